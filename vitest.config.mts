@@ -1,0 +1,11 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{apps,packages,dev,scripts,test}/**/*.test.ts'],
+    exclude: ['**/node_modules/**', 'test/native/**'],
+    setupFiles: ['test/support/seedPropertyTests.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
