@@ -1,0 +1,22 @@
+import type { Clock } from './clock';
+import type { SqlConnection } from './database';
+import type { EntitlementSource } from './entitlement';
+import type { FilePicker, FileSharer } from './files';
+import type { KeyValueStore } from './keyValueStore';
+import type { AppLifecycle } from './lifecycle';
+
+/** Everything that an entry hands to `createRuntime`. Null: the platform lacks the capability. */
+export interface Services {
+  readonly apiUrl: string;
+  readonly clock: Clock;
+  readonly entitlementSource: EntitlementSource | null;
+  readonly filePicker: FilePicker;
+  readonly fileSharer: FileSharer;
+  readonly generateId: () => string;
+  readonly lifecycle: AppLifecycle;
+  readonly openDatabase: () => Promise<SqlConnection>;
+  readonly preferences: KeyValueStore;
+  /** ISO 3166-1 alpha-2. */
+  readonly regionCode: string | null;
+  readonly secrets: KeyValueStore;
+}
