@@ -1,0 +1,3 @@
+import { exitWithError, startDevServer } from './startDevServer';
+
+startDevServer().catch(exitWithError);

@@ -1,0 +1,83 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { userInfo } from 'node:os';
+import pg from 'pg';
+
+/** Where Linux distributions, and then Homebrew and source builds, put the server's socket. */
+const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/run/postgresql', '/tmp'];
+const INVALID_CATALOG_NAME = '3D000';
+
+export interface TemporaryDatabase {
+  readonly databaseUrl: string;
+  readonly dropDatabase: () => Promise<void>;
+}
+
+/** `DATABASE_URL`, or else the database `cycling_dev` on the server that psql would reach. */
+export function resolveDatabaseUrl(): string {
+  const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER } = process.env;
+  if (DATABASE_URL) return DATABASE_URL;
+  const socketDirectory = SOCKET_DIRECTORIES.find((directory) =>
+    existsSync(`${directory}/.s.PGSQL.${PGPORT}`),
+  );
+  const parameters = new URLSearchParams({
+    host: PGHOST ?? socketDirectory ?? 'localhost',
+    port: PGPORT,
+    user: PGUSER ?? userInfo().username,
+  });
+  return `postgresql:///cycling_dev?${parameters}`;
+}
+
+function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+  const url = new URL(databaseUrl);
+  url.pathname = `/${databaseName}`;
+  return url.href;
+}
+
+/** Runs one statement on a connection of its own. */
+export async function queryDatabase<Row extends pg.QueryResultRow>(
+  databaseUrl: string,
+  statement: string,
+  parameters: unknown[] = [],
+): Promise<Row[]> {
+  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  await client.connect();
+  try {
+    return (await client.query<Row>(statement, parameters)).rows;
+  } finally {
+    await client.end();
+  }
+}
+
+function createSetupError(cause: NodeJS.ErrnoException): Error {
+  return new Error(
+    `Cannot use PostgreSQL (${cause.message || cause.code}). Start a PostgreSQL server and set ` +
+      'DATABASE_URL to a role that may create databases, such as ' +
+      'postgresql://user:password@localhost:5432/cycling_dev.',
+    { cause },
+  );
+}
+
+async function runMaintenanceStatement(databaseUrl: string, statement: string): Promise<void> {
+  await queryDatabase(replaceDatabaseName(databaseUrl, 'postgres'), statement).catch((error) => {
+    throw createSetupError(error);
+  });
+}
+
+export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  await queryDatabase(databaseUrl, 'select 1').catch((error: NodeJS.ErrnoException) => {
+    if (error.code !== INVALID_CATALOG_NAME) throw createSetupError(error);
+    const identifier = pg.escapeIdentifier(decodeURI(new URL(databaseUrl).pathname.slice(1)));
+    return runMaintenanceStatement(databaseUrl, `create database ${identifier}`);
+  });
+}
+
+export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+  const serverUrl = resolveDatabaseUrl();
+  const databaseName = `cycling_test_${randomBytes(8).toString('hex')}`;
+  await runMaintenanceStatement(serverUrl, `create database ${databaseName}`);
+  return {
+    databaseUrl: replaceDatabaseName(serverUrl, databaseName),
+    dropDatabase: () =>
+      runMaintenanceStatement(serverUrl, `drop database if exists ${databaseName} with (force)`),
+  };
+}

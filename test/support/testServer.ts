@@ -1,0 +1,33 @@
+import type { ServerDependencies } from '@cycling/server/createServer';
+import { createDevServer } from '../../dev/server/createDevServer';
+import { createTemporaryDatabase } from './postgres';
+
+interface TestServerOptions extends Partial<Omit<ServerDependencies, 'databaseUrl'>> {
+  /** Default: a free port. */
+  readonly port?: number;
+}
+
+export interface TestServer {
+  readonly url: string;
+  readonly databaseUrl: string;
+  /** Stops the server and drops its database. */
+  readonly close: () => Promise<void>;
+}
+
+/** Starts the dev server on a fresh database. It believes `X-Forwarded-For` from loopback. */
+export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+  const { port = 0, ...overrides } = options;
+  const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
+  try {
+    const server = await createDevServer({
+      databaseUrl,
+      trustedProxies: ['127.0.0.1'],
+      ...overrides,
+    });
+    const url = await server.listen({ host: '127.0.0.1', port });
+    return { url, databaseUrl, close: () => server.close().finally(dropDatabase) };
+  } catch (error) {
+    await dropDatabase();
+    throw error;
+  }
+}
