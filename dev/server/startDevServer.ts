@@ -10,6 +10,7 @@ export async function startDevServer(): Promise<Server> {
     databaseUrl,
     logging: { level: 'warn' },
     printLine: console.log,
+    publicUrl: process.env.PUBLIC_URL,
   });
   const port = Number(process.env.PORT ?? 3000);
   await server.listen({ host: process.env.HOST ?? 'localhost', port });

@@ -1,6 +1,6 @@
 import type { ServerDependencies } from '@cycling/server/createServer';
 import { createDevServer } from '../../dev/server/createDevServer';
-import { createTemporaryDatabase } from './postgres';
+import { createTemporaryDatabase, queryDatabase } from './postgres';
 
 interface TestServerOptions extends Partial<Omit<ServerDependencies, 'databaseUrl'>> {
   /** Default: a free port. */
@@ -10,6 +10,10 @@ interface TestServerOptions extends Partial<Omit<ServerDependencies, 'databaseUr
 export interface TestServer {
   readonly url: string;
   readonly databaseUrl: string;
+  readonly runSql: (
+    statement: string,
+    ...parameters: unknown[]
+  ) => Promise<Record<string, unknown>[]>;
   /** Stops the server and drops its database. */
   readonly close: () => Promise<void>;
 }
@@ -25,7 +29,12 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       ...overrides,
     });
     const url = await server.listen({ host: '127.0.0.1', port });
-    return { url, databaseUrl, close: () => server.close().finally(dropDatabase) };
+    return {
+      url,
+      databaseUrl,
+      runSql: (statement, ...parameters) => queryDatabase(databaseUrl, statement, parameters),
+      close: () => server.close().finally(dropDatabase),
+    };
   } catch (error) {
     await dropDatabase();
     throw error;

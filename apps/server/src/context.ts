@@ -1,3 +1,5 @@
+import type { Store } from '@cycling/api/account';
+import type { Platform } from '@cycling/api/connections';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -10,6 +12,8 @@ import type { Pool } from 'pg';
 import type { Database } from './database/schema';
 import type { Keyring } from './keyring';
 import type { MailSender } from './mail/mailSender';
+import type { PlatformUploader } from './platforms/platformUploader';
+import type { PurchaseVerifier } from './purchases/purchaseVerifier';
 
 export type Server = FastifyInstance<
   RawServerDefault,
@@ -22,6 +26,9 @@ export type Server = FastifyInstance<
 /** The external services that an entry hands to `createServer`. */
 export interface ServerServices {
   readonly mailSender: MailSender;
+  /** A platform without an uploader is not offered. */
+  readonly uploaders: Partial<Record<Platform, PlatformUploader>>;
+  readonly purchaseVerifiers: Partial<Record<Store, PurchaseVerifier>>;
 }
 
 /** What routes and jobs work with. */

@@ -1,6 +1,19 @@
+import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
 
 const listSchema = z.string().transform((text) => text.split(',').map((item) => item.trim()));
+
+const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
+
+/** Accepts the `\n` escapes of a key that was copied from a JSON file. */
+const privateKeySchema = z.string().transform((pem, context) => {
+  try {
+    return createPrivateKey(pem.replaceAll('\\n', '\n'));
+  } catch {
+    context.addIssue('must be a private key in PEM format');
+    return z.NEVER;
+  }
+});
 
 const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgresql:// URL'),
@@ -14,17 +27,55 @@ const environmentSchema = z.object({
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be an IP or CIDR')))
     .optional(),
   CORS_ORIGINS: listSchema.pipe(z.array(z.url())).optional(),
+  PUBLIC_URL: httpUrlSchema.optional(),
+  STRAVA_CLIENT_ID: z.string().optional(),
+  STRAVA_CLIENT_SECRET: z.string().optional(),
+  STRAVA_URL: httpUrlSchema.default('https://www.strava.com'),
+  STRAVA_API_URL: httpUrlSchema.default('https://www.strava.com/api/v3'),
+  INTERVALS_CLIENT_ID: z.string().optional(),
+  INTERVALS_CLIENT_SECRET: z.string().optional(),
+  INTERVALS_URL: httpUrlSchema.default('https://intervals.icu'),
+  APPLE_BUNDLE_ID: z.string().optional(),
+  APPLE_ISSUER_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_PRIVATE_KEY: privateKeySchema.optional(),
+  APPLE_API_URL: httpUrlSchema.default('https://api.storekit.apple.com'),
+  GOOGLE_PACKAGE_NAME: z.string().optional(),
+  GOOGLE_CLIENT_EMAIL: z.email().optional(),
+  GOOGLE_PRIVATE_KEY: privateKeySchema.optional(),
 });
 
 export type Environment = z.infer<typeof environmentSchema>;
 
+/** Setting any of a group's `names` requires all of them, and its `dependencies`. */
+const VARIABLE_GROUPS: { names: (keyof Environment)[]; dependencies?: (keyof Environment)[] }[] = [
+  { names: ['STRAVA_CLIENT_ID', 'STRAVA_CLIENT_SECRET'], dependencies: ['PUBLIC_URL'] },
+  { names: ['INTERVALS_CLIENT_ID', 'INTERVALS_CLIENT_SECRET'], dependencies: ['PUBLIC_URL'] },
+  { names: ['APPLE_BUNDLE_ID', 'APPLE_ISSUER_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'] },
+  { names: ['GOOGLE_PACKAGE_NAME', 'GOOGLE_CLIENT_EMAIL', 'GOOGLE_PRIVATE_KEY'] },
+];
+
+type Variables = Record<string, string | undefined>;
+
+function findGroupErrors(variables: Variables): string[] {
+  return VARIABLE_GROUPS.flatMap(({ names, dependencies = [] }) => {
+    const presentName = names.find((name) => variables[name]);
+    return [...names, ...dependencies]
+      .filter((name) => presentName && !variables[name])
+      .map((name) => `${name}: is required with ${presentName}`);
+  });
+}
+
 /** Empty variables count as unset. The error names each invalid variable, and never its value. */
-export function parseEnvironment(variables: Record<string, string | undefined>): Environment {
-  const result = environmentSchema.safeParse(
+export function parseEnvironment(variables: Variables): Environment {
+  const { data, error } = environmentSchema.safeParse(
     Object.fromEntries(Object.entries(variables).filter(([, value]) => value)),
     { error: (issue) => (issue.input === undefined ? 'is required' : undefined) },
   );
-  if (result.success) return result.data;
-  const lines = result.error.issues.map(({ path, message }) => `  ${String(path[0])}: ${message}`);
-  throw new Error(['Invalid environment variables:', ...lines].join('\n'));
+  const errorLines = [
+    ...(error?.issues ?? []).map(({ path, message }) => `${String(path[0])}: ${message}`),
+    ...findGroupErrors(variables),
+  ];
+  if (data && errorLines.length === 0) return data;
+  throw new Error(['Invalid environment variables:', ...errorLines].join('\n  '));
 }

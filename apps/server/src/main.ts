@@ -2,8 +2,8 @@ import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import closeWithGrace from 'close-with-grace';
 import { createServer } from './createServer';
+import { createServices } from './createServices';
 import { parseEnvironment } from './environment';
-import { createSmtpMailSender } from './mail/smtpMailSender';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
@@ -11,10 +11,11 @@ async function startServer(): Promise<void> {
   const environment = parseEnvironment(process.env);
   const webDirectory = fileURLToPath(new URL('../web', import.meta.url));
   const server = await createServer({
+    ...createServices(environment),
     corsOrigins: environment.CORS_ORIGINS,
     databaseUrl: environment.DATABASE_URL,
     logging: { level: environment.LOG_LEVEL },
-    mailSender: createSmtpMailSender(environment.SMTP_URL, environment.MAIL_FROM),
+    publicUrl: environment.PUBLIC_URL,
     serverSecret: environment.SERVER_SECRET,
     trustedProxies: environment.TRUSTED_PROXIES,
     webDirectory: existsSync(webDirectory) ? webDirectory : undefined,

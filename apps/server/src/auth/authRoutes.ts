@@ -3,7 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import type { Server, ServerContext } from '../context';
 import { SECONDS_PER_HOUR } from '../database/time';
 import { ERROR_RESPONSES, HttpError, NO_CONTENT_RESPONSES } from '../http/errors';
-import { createRateLimit } from './rateLimits';
+import { createRateLimit } from '../http/rateLimits';
 import { createSession } from './sessions';
 import { consumeSignInCode, createSignInCode, createSignInMail } from './signInCodes';
 

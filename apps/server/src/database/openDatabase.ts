@@ -1,4 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
+import { runMigrations } from 'graphile-worker';
 import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
 import { type Migration, Migrator } from 'kysely/migration';
 import pg from 'pg';
@@ -34,15 +35,16 @@ export async function assertConnection(pool: pg.Pool): Promise<void> {
   });
 }
 
-/** Kysely holds an advisory lock while it migrates, so replicas may start together. */
-export async function migrateDatabase(database: Database): Promise<void> {
+/** Both migrators lock out other processes, so replicas may start together. */
+export async function migrateDatabase(pool: pg.Pool): Promise<void> {
   const migrations = Object.entries(MIGRATIONS).map(([name, script]): [string, Migration] => [
     name,
     { up: async (transaction) => void (await sql.raw(script).execute(transaction)) },
   ]);
   const { error } = await new Migrator({
-    db: database.withoutPlugins(),
+    db: createDatabase(pool).withoutPlugins(),
     provider: { getMigrations: async () => Object.fromEntries(migrations) },
   }).migrateToLatest();
   if (error) throw error;
+  await runMigrations({ pgPool: pool });
 }

@@ -5,5 +5,5 @@ export const SECONDS_PER_DAY = 86_400;
 
 /** PostgreSQL's clock plus `offsetSec`. All replicas agree on it, whatever their own clocks say. */
 export function offsetNow(offsetSec: number): RawBuilder<Date> {
-  return sql<Date>`(now() + make_interval(secs => ${offsetSec}))`;
+  return sql<Date>`(statement_timestamp() + make_interval(secs => ${offsetSec}))`;
 }

@@ -8,12 +8,15 @@ import {
 } from 'fastify-type-provider-zod';
 import type { Server } from '../context';
 import { sendError } from './errors';
+import { registerOpenApi } from './openApi';
 
 export interface HttpOptions {
   /** Origins of web apps that are hosted elsewhere. True allows every origin. */
   readonly corsOrigins?: string[] | true;
   /** Absent: nothing is logged. */
   readonly logging?: Pick<FastifyLoggerOptions, 'level' | 'stream'>;
+  /** The origin at which browsers reach the server. Default: the listening address. */
+  readonly publicUrl?: string;
   /** Addresses or CIDR ranges of the proxies whose forwarding headers are believed. */
   readonly trustedProxies?: string[];
 }
@@ -73,5 +76,6 @@ export async function createHttpServer(options: HttpOptions): Promise<Server> {
       exposedHeaders: ['retry-after'],
     });
   }
+  await registerOpenApi(server);
   return server;
 }

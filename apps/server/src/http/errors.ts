@@ -1,6 +1,7 @@
 import { ERROR_STATUS_CODES, type ErrorCode, errorResponseSchema } from '@cycling/api/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { UpstreamError } from './upstream';
 
 export const ERROR_RESPONSES = { '4xx': errorResponseSchema, '5xx': errorResponseSchema };
 export const NO_CONTENT_RESPONSES = { 204: z.undefined(), ...ERROR_RESPONSES };
@@ -19,7 +20,7 @@ export class HttpError extends Error {
 }
 
 export function sendError(
-  error: FastifyError | HttpError,
+  error: FastifyError | HttpError | UpstreamError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): FastifyReply {
@@ -27,6 +28,10 @@ export function sendError(
   if (error instanceof HttpError) {
     if (error.retryAfterSec !== undefined) reply.header('retry-after', error.retryAfterSec);
     return reply.code(ERROR_STATUS_CODES[error.code]).send({ code: error.code, message });
+  }
+  if (error instanceof UpstreamError) {
+    request.log.warn({ err: error }, 'upstream request failed');
+    return reply.code(503).send({ code: 'unavailable', message });
   }
   if (error.statusCode !== undefined && error.statusCode < 500) {
     return reply.code(error.statusCode).send({ code: 'invalid_request', message });

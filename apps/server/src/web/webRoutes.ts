@@ -15,13 +15,15 @@ function isAppRoute({ method, url }: FastifyRequest): boolean {
 /** Serves the web export in `webDirectory`, if given, and answers every unknown route. */
 export async function registerWebRoutes(server: Server, webDirectory?: string): Promise<void> {
   if (webDirectory) {
+    server.addHook('onSend', async (_request, reply) => {
+      reply.header('vary', 'Accept-Encoding, Origin');
+    });
     await server.register(fastifyStatic, {
       root: webDirectory,
       cacheControl: false,
       logLevel: 'warn',
       preCompressed: true,
       setHeaders: (response, filePath) => {
-        response.setHeader('vary', 'Accept-Encoding');
         response.setHeader(
           'cache-control',
           HASHED_FILE_NAME.test(filePath) ? 'public, max-age=31536000, immutable' : 'no-cache',

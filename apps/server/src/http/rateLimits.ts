@@ -1,6 +1,6 @@
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { ServerContext } from '../context';
-import { HttpError } from '../http/errors';
+import { HttpError } from './errors';
 
 interface RateLimitOptions {
   readonly name: string;
