@@ -1,3 +1,5 @@
+import { isContinuous } from './segments';
+
 const REVERSAL_THRESHOLD_M = 4;
 
 export interface AscentState {
@@ -40,8 +42,7 @@ export function calculateAscentM(altitudesM: Float64Array, offsetsSec: Uint32Arr
   for (let index = 0; index < altitudesM.length; index++) {
     const altitudeM = altitudesM[index]!;
     if (Number.isNaN(altitudeM)) continue;
-    const followsPause =
-      previousIndex >= 0 && offsetsSec[index]! - offsetsSec[previousIndex]! > index - previousIndex;
+    const followsPause = previousIndex >= 0 && !isContinuous(offsetsSec, previousIndex, index);
     if (followsPause) state = skipAltitudeChange(state, altitudeM - altitudesM[previousIndex]!);
     state = addAltitude(state, altitudeM);
     previousIndex = index;

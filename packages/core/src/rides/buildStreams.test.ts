@@ -68,6 +68,13 @@ test('recorded distance takes precedence over positions and survives an odometer
   expect(buildRideStreams({ records }).channels.distanceM.at(-1)).toBe(1980);
 });
 
+test('an odometer that runs 100 m ahead every few seconds counts each metre once', () => {
+  const records = createRecords(101, (second) => ({
+    distanceM: 10 * second + (second % 7 === 3 ? 100 : 0),
+  }));
+  expect(buildRideStreams({ records }).channels.distanceM.at(-1)).toBe(1040);
+});
+
 test('all-zero channels and the position 0, 0 are absent', () => {
   const records = createRecords(5, () => ({
     hr: 0,

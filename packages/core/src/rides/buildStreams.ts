@@ -1,9 +1,11 @@
 import { createChannels } from './channels';
-import { deriveMotionChannels, MAX_HOLD_SEC, normalizeDistance } from './motion';
+import { deriveMotionChannels, normalizeDistance } from './motion';
 import { assertSampleCount, createRideStreams, type RideRecord } from './samples';
 import type { TimeInterval } from './segments';
 import { RIDE_CHANNELS, type RideStreams } from './streams';
 
+/** The longest time for which a record's values stand in for the following seconds. */
+const MAX_HOLD_SEC = 30;
 const MAX_HOLD_AT_1_HZ_SEC = 5;
 const MIN_1_HZ_INTERVAL_SHARE = 0.9;
 
@@ -82,7 +84,10 @@ export function buildRideStreams(recording: RideRecording): RideStreams {
   const streams = createRideStreams(samples, lapStartsAtMs.map(floorToSecond));
   const channels = createChannels((channel) => {
     const recorded = streams.channels[channel];
-    const values = recorded && channel === 'distanceM' ? normalizeDistance(recorded) : recorded;
+    const values =
+      recorded && channel === 'distanceM'
+        ? normalizeDistance(recorded, streams.offsetsSec)
+        : recorded;
     const isCoordinate = channel === 'latitudeDeg' || channel === 'longitudeDeg';
     // Devices write zeros throughout for a sensor that they do not have.
     return isCoordinate || values?.some(Boolean) ? values : undefined;

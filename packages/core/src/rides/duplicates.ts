@@ -50,7 +50,9 @@ export function mergeRideChannels(target: RideStreams, source: RideStreams): Rid
     const values = source.channels[channel];
     if (!values || target.channels[channel]) return undefined;
     const alignedValues = alignChannel(values, source, target);
-    return channel === 'distanceM' ? normalizeDistance(alignedValues) : alignedValues;
+    return channel === 'distanceM'
+      ? normalizeDistance(alignedValues, target.offsetsSec)
+      : alignedValues;
   });
   return Object.keys(gainedChannels).length === 0
     ? target

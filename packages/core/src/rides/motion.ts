@@ -1,27 +1,37 @@
 import { createChannels, quantizeChannel } from './channels';
 import { calculateHaversineM, isPlausibleStep } from './geo';
+import { isContinuous } from './segments';
 import type { RideStreams } from './streams';
-
-/** The longest time for which a record's values stand in for the following seconds. */
-export const MAX_HOLD_SEC = 30;
 
 /** After this many consecutive implausible positions, the track has moved for good. */
 const MAX_OUTLIER_COUNT = 3;
 
+/** An odometer that stays below its maximum for this many samples was reset; before, it jitters. */
+const ODOMETER_RESET_SEC = 10;
+
+/** Some apps report distance in bursts, so a step may also cover this many earlier seconds. */
+const ODOMETER_LAG_SEC = 10;
+
 /** Makes a recorded odometer cumulative from the ride's start, without its resets and jumps. */
-export function normalizeDistance(odometerM: Float64Array): Float64Array {
+export function normalizeDistance(odometerM: Float64Array, offsetsSec: Uint32Array): Float64Array {
   const distancesM = new Float64Array(odometerM.length).fill(NaN);
   let totalM = 0;
   let anchorM = 0;
   let anchorIndex = -1;
+  let dropIndex: number | null = null;
   for (let index = 0; index < odometerM.length; index++) {
     const readingM = odometerM[index]!;
     if (Number.isNaN(readingM)) continue;
-    const stepM = readingM - anchorM;
-    // A small backward step is jitter: the anchor stays, so the same metres do not count twice.
-    const isJitter = stepM <= 0 && isPlausibleStep(-stepM, 1);
-    if (!isJitter) {
-      if (isPlausibleStep(stepM, index - anchorIndex)) totalM += stepM;
+    dropIndex = readingM < anchorM ? (dropIndex ?? index) : null;
+    if (dropIndex !== null && index - dropIndex >= ODOMETER_RESET_SEC) {
+      anchorM = odometerM[dropIndex]!;
+      anchorIndex = dropIndex;
+      dropIndex = null;
+    }
+    if (readingM > anchorM) {
+      const lagSec = isContinuous(offsetsSec, anchorIndex, index) ? ODOMETER_LAG_SEC : 0;
+      if (isPlausibleStep(readingM - anchorM, index - anchorIndex + lagSec))
+        totalM += readingM - anchorM;
       anchorM = readingM;
       anchorIndex = index;
     }
@@ -43,8 +53,7 @@ function sumPositionSteps(
     const latitudeDeg = latitudesDeg[index]!;
     const longitudeDeg = longitudesDeg[index]!;
     if (Number.isNaN(latitudeDeg)) continue;
-    const elapsedSec = index - anchorIndex;
-    if (anchorIndex < 0 || offsetsSec[index]! - offsetsSec[anchorIndex]! > elapsedSec) {
+    if (!isContinuous(offsetsSec, anchorIndex, index)) {
       anchorIndex = index;
     } else if (
       latitudeDeg !== latitudesDeg[index - 1] ||
@@ -56,7 +65,7 @@ function sumPositionSteps(
         latitudeDeg,
         longitudeDeg,
       );
-      const isPlausible = isPlausibleStep(stepM, elapsedSec);
+      const isPlausible = isPlausibleStep(stepM, index - anchorIndex);
       if (isPlausible) totalM += stepM;
       if (isPlausible || ++outlierCount >= MAX_OUTLIER_COUNT) {
         anchorIndex = index;

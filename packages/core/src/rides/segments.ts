@@ -15,6 +15,11 @@ export function getSampleTimeMs({ startAtMs, offsetsSec }: RideStreams, index: n
   return startAtMs + offsetsSec[index]! * 1000;
 }
 
+/** True when both samples exist and no pause lies between them. */
+export function isContinuous(offsetsSec: Uint32Array, fromIndex: number, toIndex: number): boolean {
+  return offsetsSec[toIndex]! - offsetsSec[fromIndex]! === toIndex - fromIndex;
+}
+
 export function getLapRanges({ lapStartIndexes, offsetsSec }: RideStreams): SampleRange[] {
   return lapStartIndexes.map((startIndex, lapIndex) => ({
     startIndex,
