@@ -1,4 +1,5 @@
 import type { Inspector } from './inspector';
+import { inspectRide } from './inspectRide';
 
 /** In the order in which they are offered a file. */
-export const INSPECTORS: readonly Inspector[] = [];
+export const INSPECTORS: readonly Inspector[] = [inspectRide];

@@ -3,6 +3,8 @@ import { CHANNEL_SCALES } from '@cycling/core/rides/channels';
 import { RIDE_CHANNELS, type RideStreams } from '@cycling/core/rides/streams';
 import { deflateSync, inflateSync } from 'fflate';
 
+import { createDataView } from '../bytes';
+
 // Header: version (uint8), startAtMs (float64), inflated body size (uint32). The deflated body is
 // LEB128 integers: sample offsets and lap indexes, each as a count and deltas; then per channel a
 // presence flag and one code per sample, 0 for a gap, else 1 + the zigzag delta of the scaled value.
@@ -49,7 +51,7 @@ export function encodeRideStreams(streams: RideStreams): Uint8Array {
 
   const deflatedBody = deflateSync(body.subarray(0, bodyBytes), { level: 3 });
   const bytes = new Uint8Array(HEADER_BYTES + deflatedBody.length);
-  const header = new DataView(bytes.buffer);
+  const header = createDataView(bytes);
   header.setUint8(0, CODEC_VERSION);
   header.setFloat64(START_TIME_OFFSET, streams.startAtMs);
   header.setUint32(BODY_SIZE_OFFSET, bodyBytes);
@@ -65,7 +67,7 @@ export function decodeRideStreams(bytes: Uint8Array): RideStreams {
   if (bytes[0] !== CODEC_VERSION) {
     throw new RangeError(`stream codec version must be ${CODEC_VERSION}, received ${bytes[0]}`);
   }
-  const header = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const header = createDataView(bytes);
   const bodyBytes = header.getUint32(BODY_SIZE_OFFSET);
   assertAtMost('bodyBytes', bodyBytes, getMaxBodyBytes(MAX_RIDE_SAMPLE_COUNT));
   const body = inflateSync(bytes.subarray(HEADER_BYTES), { out: new Uint8Array(bodyBytes) });
