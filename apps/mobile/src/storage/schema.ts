@@ -1,0 +1,7 @@
+import { ACCOUNT_SCHEMA_V1, type AccountTables } from './account/schema';
+import { WEIGHT_SCHEMA_V1, type WeightTables } from './weight/schema';
+
+export type DeviceDatabase = AccountTables & WeightTables;
+
+/** The scripts at index N take the database from `user_version` N to N + 1. Never edit a released one. */
+export const MIGRATIONS: readonly (readonly string[])[] = [[ACCOUNT_SCHEMA_V1, WEIGHT_SCHEMA_V1]];
