@@ -1,0 +1,10 @@
+import type { LocalDate } from '@cycling/core/time/localDate';
+
+export interface DateTimeInputProps {
+  readonly label: string;
+  readonly mode: 'date' | 'time';
+  /** `YYYY-MM-DD` or `HH:MM`, by `mode`. */
+  readonly value: string;
+  readonly maxDate?: LocalDate;
+  readonly onChange: (value: string) => void;
+}

@@ -1,0 +1,36 @@
+import { getUserMessage, UserFacingError } from '@cycling/core/errors';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+
+export interface ZodForm<Input extends FieldValues, Output> extends UseFormReturn<
+  Input,
+  unknown,
+  Output
+> {
+  readonly submit: () => Promise<void>;
+}
+
+interface ZodFormOptions<Input extends FieldValues, Output> {
+  readonly schema: z.ZodType<Output, Input>;
+  readonly defaultValues: NoInfer<DefaultValues<Input>>;
+  /** If it rejects, the input stays and `SubmitButton` shows the error. */
+  readonly onSubmit: (values: NoInfer<Output>) => unknown;
+}
+
+export function useZodForm<Input extends FieldValues, Output>({
+  schema,
+  defaultValues,
+  onSubmit,
+}: ZodFormOptions<Input, Output>): ZodForm<Input, Output> {
+  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const submit = form.handleSubmit(async (values) => {
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      if (!(error instanceof UserFacingError)) console.error(error);
+      form.setError('root', { message: getUserMessage(error) });
+    }
+  });
+  return { ...form, submit: () => submit() };
+}

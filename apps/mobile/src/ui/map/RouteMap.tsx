@@ -1,0 +1,30 @@
+import { lazy, type ReactNode, Suspense } from 'react';
+import { View } from 'react-native';
+import { RADIUS, useColors } from '../theme';
+import type { RouteMapProps } from './routeMapProps';
+
+const TileMap = lazy(() => import('./TileMap'));
+
+/** Without `height`, the map fills its parent. */
+export function RouteMap({
+  height,
+  ...props
+}: RouteMapProps & { readonly height?: number }): ReactNode {
+  return (
+    <View
+      role="group"
+      aria-label="Route map"
+      style={{
+        height,
+        flex: height === undefined ? 1 : undefined,
+        overflow: 'hidden',
+        borderRadius: RADIUS,
+        backgroundColor: useColors().panel,
+      }}
+    >
+      <Suspense>
+        <TileMap {...props} />
+      </Suspense>
+    </View>
+  );
+}
