@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import type { Services } from '../services/services';
+import { systemClock } from './clock';
+import { openDatabase } from './database';
+import { createEntitlementSource } from './entitlementSource';
+import { filePicker, fileSharer } from './files';
+import { lifecycle } from './lifecycle';
+import { secrets } from './secrets';
+
+/** The real implementation of every service on this platform. None starts work until it is called. */
+export function createDeviceServices(apiUrl: string): Services {
+  return {
+    apiUrl: apiUrl.replace(/\/$/, ''),
+    clock: systemClock,
+    entitlementSource: createEntitlementSource(),
+    filePicker,
+    fileSharer,
+    generateId: randomUUID,
+    lifecycle,
+    openDatabase,
+    preferences: AsyncStorage,
+    regionCode: getLocales()[0].regionCode,
+    secrets,
+  };
+}

@@ -1,0 +1,38 @@
+import type { SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
+import type { SqlConnection } from '../services/database';
+
+export const DATABASE_NAME = 'cycling.db';
+
+/** Preparing and finalizing are two of a statement's round trips to the database thread. */
+const MAX_CACHED_STATEMENT_COUNT = 128;
+
+export function createSqlConnection(database: SQLiteDatabase): SqlConnection {
+  /** In order of last use. */
+  const statements = new Map<string, SQLiteStatement>();
+
+  async function cacheStatement(sql: string, statement: SQLiteStatement): Promise<void> {
+    statements.set(sql, statement);
+    if (statements.size <= MAX_CACHED_STATEMENT_COUNT) return;
+    const [oldestSql, oldestStatement] = statements.entries().next().value!;
+    statements.delete(oldestSql);
+    await oldestStatement.finalizeAsync();
+  }
+
+  return {
+    executeScript: (sql) => database.execAsync(sql),
+    async execute(sql, parameters) {
+      const statement = statements.get(sql) ?? (await database.prepareAsync(sql));
+      statements.delete(sql);
+      try {
+        const result = await statement.executeAsync([...parameters]);
+        const rows = await result.getAllAsync();
+        await cacheStatement(sql, statement);
+        return { rows, changeCount: result.changes };
+      } catch (error) {
+        // finalizeAsync rejects after a failed statement, which would mask the SQL error.
+        await statement.finalizeAsync().catch(() => {});
+        throw error;
+      }
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { createObservable } from '@cycling/core/observable';
+import type { Services } from '@cycling/mobile/src/services/services';
+import { type ClockState, createFakeClock, type FakeClock } from '../fakes/clock';
+import {
+  createFakeFilePicker,
+  createFakeFileSharer,
+  createFakeLifecycle,
+  createMemoryKeyValueStore,
+  type FakeFilePicker,
+  type FakeFileSharer,
+  type FakeLifecycle,
+} from '../fakes/deviceServices';
+import { createFakeEntitlementSource } from '../fakes/entitlementSource';
+import { createSqliteConnection } from './sqliteConnection';
+import { TEST_NOW, TEST_TIME_ZONE } from './testRider';
+
+/** fetch refuses port 9 without opening a socket, so the backend is unreachable unless msw answers. */
+export const TEST_API_URL = 'http://127.0.0.1:9';
+
+export interface TestServices extends Services {
+  readonly clock: FakeClock;
+  readonly filePicker: FakeFilePicker;
+  readonly fileSharer: FakeFileSharer;
+  readonly lifecycle: FakeLifecycle;
+}
+
+export interface TestServicesOptions extends Partial<TestServices> {
+  /** ISO 8601. The clock stands still until the test moves it. */
+  readonly now?: string;
+  readonly timeZone?: string;
+}
+
+export function createTestServices({
+  now = TEST_NOW,
+  timeZone = TEST_TIME_ZONE,
+  ...overrides
+}: TestServicesOptions = {}): TestServices {
+  const connection = createSqliteConnection();
+  const clock =
+    overrides.clock ??
+    createFakeClock(
+      createObservable<ClockState>({ realMs: 0, simulatedMs: Date.parse(now), speed: 0, timeZone }),
+    );
+  return {
+    apiUrl: TEST_API_URL,
+    clock,
+    entitlementSource: createFakeEntitlementSource(),
+    filePicker: createFakeFilePicker(),
+    fileSharer: createFakeFileSharer(),
+    generateId: () => crypto.randomUUID(),
+    lifecycle: createFakeLifecycle(),
+    openDatabase: async () => connection,
+    preferences: createMemoryKeyValueStore(),
+    regionCode: 'DE',
+    secrets: createMemoryKeyValueStore(),
+    ...overrides,
+  };
+}
