@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import Gauge from 'lucide-react-native/icons/gauge';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
+import { useRider } from '../context/useRider';
+import { useRiderMutation } from '../context/useRiderMutation';
+import { AccountSection } from '../features/account/AccountSection';
+import { PersonalRow } from '../features/account/PersonalRow';
+import { UnitChoices } from '../features/account/UnitChoices';
+import { ListRow } from '../ui/ListRow';
+import { Screen } from '../ui/Screen';
+import { Section } from '../ui/Section';
+import { changeProfile } from '../use-cases/account/profile';
+
+export function SettingsScreen(): ReactNode {
+  const { navigate } = useNavigation();
+  const profileChange = useRiderMutation(changeProfile);
+  return (
+    <Screen title="Settings">
+      <Section title="Profile" gap="none">
+        <PersonalRow />
+        <ListRow
+          icon={Gauge}
+          title="Thresholds and zones"
+          subtitle="FTP, heart rates and zone method"
+          onPress={() => navigate('Zones')}
+        />
+        <ListRow icon={Star} title="Subscription" onPress={() => navigate('Subscription')} />
+      </Section>
+      <Section title="Units">
+        <UnitChoices units={useRider()} onChange={profileChange.run} />
+      </Section>
+      <Section title="Devices and services" gap="none">
+        <ListRow icon={ShieldCheck} title="Permissions" onPress={() => navigate('Permissions')} />
+      </Section>
+      <AccountSection />
+    </Screen>
+  );
+}

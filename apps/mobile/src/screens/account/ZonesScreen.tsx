@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useCurrentThresholds } from '../../context/useRider';
+import { useRiderMutation } from '../../context/useRiderMutation';
+import { ThresholdSection } from '../../features/account/ThresholdSection';
+import { HrZonesSection, PowerZonesSection } from '../../features/account/ZoneSections';
+import { Screen } from '../../ui/Screen';
+import { changeProfile } from '../../use-cases/account/profile';
+
+export function ZonesScreen(): ReactNode {
+  const thresholds = useCurrentThresholds();
+  const profileChange = useRiderMutation(changeProfile);
+  return (
+    <Screen title="Thresholds and zones">
+      <ThresholdSection kind="ftpW" />
+      <PowerZonesSection ftpW={thresholds.ftpW} />
+      <ThresholdSection kind="maxHr" />
+      <ThresholdSection kind="restingHr" />
+      <ThresholdSection kind="lthr" />
+      <HrZonesSection
+        method={thresholds.hrZoneMethod}
+        thresholds={thresholds}
+        onMethodChange={(hrZoneMethod) => profileChange.run({ hrZoneMethod })}
+      />
+    </Screen>
+  );
+}

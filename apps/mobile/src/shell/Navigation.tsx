@@ -1,0 +1,59 @@
+import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useHasProfile } from '../context/useRider';
+import { OnboardingScreen } from '../screens/account/OnboardingScreen';
+import { useColors } from '../ui/theme';
+import { ACCOUNT_ROUTES } from './routes/accountRoutes';
+import { renderScreenLayout } from './ScreenLayout';
+import { Tabs } from './Tabs';
+
+function useNeedsProfile(): boolean {
+  return !useHasProfile();
+}
+
+const RootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  screenLayout: renderScreenLayout,
+  groups: {
+    onboarding: {
+      if: useNeedsProfile,
+      screens: { Onboarding: { screen: OnboardingScreen, linking: 'welcome' } },
+    },
+    rider: {
+      if: useHasProfile,
+      screens: {
+        Tabs,
+        ...ACCOUNT_ROUTES,
+      },
+    },
+  },
+});
+
+type RootStackType = typeof RootStack;
+
+declare module '@react-navigation/core' {
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- types useNavigation everywhere
+  interface RootNavigator extends RootStackType {}
+}
+
+const StaticNavigation = createStaticNavigation(RootStack);
+
+const HOME_STATE = { routes: [{ name: 'Tabs' }] };
+
+/** Only the first session opens the launch URL; a later one would reopen the screen of the sign-out. */
+export function Navigation({ isFirstSession }: { readonly isFirstSession: boolean }): ReactNode {
+  const { background } = useColors();
+  return (
+    <StaticNavigation
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }}
+      linking={{
+        enabled: 'auto',
+        prefixes: ['cyclingtracker://'],
+        config: { initialRouteName: 'Tabs' },
+      }}
+      initialState={isFirstSession ? undefined : HOME_STATE}
+      documentTitle={{ enabled: false }}
+    />
+  );
+}
