@@ -1,0 +1,1 @@
+module.exports = require('@cycling/mobile/createMetroConfig')(__dirname);

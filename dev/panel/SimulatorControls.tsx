@@ -1,0 +1,19 @@
+import type { Runtime } from '@cycling/mobile/src/use-cases/runtime';
+import type { ReactNode } from 'react';
+import type { StandIns } from '../standIns';
+import { ClockControls } from './ClockControls';
+import { StoreControls } from './StoreControls';
+
+export interface SimulatorProps {
+  readonly runtime: Runtime;
+  readonly standIns: StandIns;
+}
+
+export function SimulatorControls({ standIns }: SimulatorProps): ReactNode {
+  return (
+    <>
+      <ClockControls clock={standIns.clock} />
+      <StoreControls store={standIns.entitlementSource} />
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import { completeOnboarding } from '@cycling/mobile/src/use-cases/account/profile';
+import type { Runtime } from '@cycling/mobile/src/use-cases/runtime';
+import type { StandIns } from './standIns';
+
+/** Use cases that browser tests call by name to set up a rider. */
+const USE_CASES = {
+  completeOnboarding,
+};
+
+/** Publishes `globalThis.simulator`, through which Playwright drives the same stand-ins as the panel. */
+export function exposeSimulatorApi(runtime: Runtime, standIns: StandIns): void {
+  Object.assign(globalThis, { simulator: { ...standIns, runtime, useCases: USE_CASES } });
+}

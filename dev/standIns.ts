@@ -1,0 +1,25 @@
+import { createFakeClock, type FakeClock } from '@cycling/test/fakes/clock';
+import {
+  createFakeEntitlementSource,
+  type FakeEntitlementSource,
+  INITIAL_STORE_STATE,
+} from '@cycling/test/fakes/entitlementSource';
+import { createPersistentState } from './persistentState';
+
+/** Each replaces the service of the same name. */
+export interface StandIns {
+  readonly clock: FakeClock;
+  readonly entitlementSource: FakeEntitlementSource;
+}
+
+export function createStandIns(): StandIns {
+  const clock = createFakeClock(
+    createPersistentState('clock', { realMs: 0, simulatedMs: 0, speed: 1 }),
+  );
+  return {
+    clock,
+    entitlementSource: createFakeEntitlementSource(
+      createPersistentState('store', INITIAL_STORE_STATE),
+    ),
+  };
+}
