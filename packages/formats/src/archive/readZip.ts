@@ -19,8 +19,8 @@ const ZIP64_MARKER = 0xffffffff;
 const MAX_COMMENT_BYTES = 0xffff;
 const MAX_DIRECTORY_BYTES = MAX_ARCHIVE_ENTRY_COUNT * 1000;
 const ENCRYPTED_FLAG = 1;
-const STORED_METHOD = 0;
-const DEFLATE_METHOD = 8;
+export const STORED_METHOD = 0;
+export const DEFLATE_METHOD = 8;
 
 export interface ZipEntry {
   readonly path: string;
