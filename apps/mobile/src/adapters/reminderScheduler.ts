@@ -1,0 +1,90 @@
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+import type { PermissionStatus } from '../services/permission';
+import {
+  type Reminder,
+  type ReminderGroup,
+  type ReminderScheduler,
+  selectPendingReminders,
+} from '../services/reminders';
+
+const CHANNEL_NAMES: Record<ReminderGroup, string> = { dose: 'Reminders', rest: 'Rest timer' };
+/** Android 14, which denies SCHEDULE_EXACT_ALARM by default. */
+const EXACT_ALARM_OPT_IN_API_LEVEL = 34;
+
+async function createChannels(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  for (const [channelId, name] of Object.entries(CHANNEL_NAMES)) {
+    await Notifications.setNotificationChannelAsync(channelId, {
+      name,
+      importance: Notifications.AndroidImportance.HIGH,
+      enableVibrate: true,
+    });
+  }
+}
+
+function toPermissionStatus({
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PermissionStatus {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+async function getPermission(): Promise<PermissionStatus> {
+  return toPermissionStatus(await Notifications.getPermissionsAsync());
+}
+
+async function replaceNotifications(
+  group: ReminderGroup,
+  reminders: readonly Reminder[],
+): Promise<void> {
+  for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+    if (identifier.startsWith(`${group}-`))
+      await Notifications.cancelScheduledNotificationAsync(identifier);
+  }
+  if (reminders.length === 0 || (await getPermission()) !== 'granted') return;
+  await createChannels();
+  // Without a handler, a notification that arrives in the foreground is not shown.
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+  const pendingReminders = selectPendingReminders(group, reminders, Date.now());
+  for (const [index, { atMs, title, body }] of pendingReminders.entries()) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: `${group}-${index}`,
+      content: { title, body, sound: true },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: atMs,
+        channelId: group,
+      },
+    });
+  }
+}
+
+export function createReminderScheduler(): ReminderScheduler | null {
+  let lastReplacement = Promise.resolve();
+  return {
+    deliversWhenClosed: true,
+    openExactAlarmSettings:
+      Platform.OS === 'android' && Platform.Version >= EXACT_ALARM_OPT_IN_API_LEVEL
+        ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+        : null,
+    getPermission,
+    async requestPermission() {
+      // Android 13 shows its permission prompt only once a channel exists.
+      await createChannels();
+      return toPermissionStatus(await Notifications.requestPermissionsAsync());
+    },
+    replaceReminders(group, reminders) {
+      const runReplacement = (): Promise<void> => replaceNotifications(group, reminders);
+      return (lastReplacement = lastReplacement.then(runReplacement, runReplacement));
+    },
+  };
+}
