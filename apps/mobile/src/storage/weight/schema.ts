@@ -1,13 +1,16 @@
-import type { Instant } from '@cycling/core/time/instant';
+import type { WeightReading } from '@cycling/core/weight/duplicates';
 
-export interface WeightEntry extends Instant {
+export interface WeightEntry extends WeightReading {
+  /** For a weight from the health store, the id of its sample. */
   readonly id: string;
-  readonly weightKg: number;
+  /** An edit makes it `manual`, so that the health store no longer changes it. */
   readonly source: 'manual' | 'import' | 'health';
 }
 
 export interface WeightTables {
   weightEntry: WeightEntry & { userId: string };
+  /** Ids that a health sync must not store: deleted entries, and duplicates of stored ones. */
+  weightTombstone: { userId: string; id: string };
 }
 
 export const WEIGHT_SCHEMA_V1 = `
@@ -22,4 +25,10 @@ create table weightEntry (
   primary key (userId, id)
 ) strict;
 create index weightEntryByDate on weightEntry (userId, localDate, atMs);
+
+create table weightTombstone (
+  userId text not null references account on delete cascade,
+  id text not null,
+  primary key (userId, id)
+) strict, without rowid;
 `;

@@ -1,0 +1,94 @@
+import {
+  addDays,
+  countDaysBetween,
+  type DateRange,
+  fromEpochDay,
+  getWeekdayIndex,
+  type LocalDate,
+  toEpochDay,
+} from '../time/localDate';
+import type { Interruption, Medication, ScheduledDose } from './medication';
+
+type Schedule = Pick<Medication, 'steps' | 'interruptions' | 'intervalDays' | 'weekdayIndex'>;
+
+export function findInterruption(
+  { interruptions }: Pick<Schedule, 'interruptions'>,
+  localDate: LocalDate,
+): Interruption | undefined {
+  return interruptions.find(
+    ({ fromDate, resumeDate }) => fromDate <= localDate && (!resumeDate || localDate < resumeDate),
+  );
+}
+
+/** An interruption that starts tomorrow counts: that is how one entered after today's dose is stored. */
+export function getMedicationStatus(
+  schedule: Schedule,
+  today: LocalDate,
+): 'active' | Interruption['kind'] {
+  return findInterruption(schedule, addDays(today, 1))?.kind ?? 'active';
+}
+
+/** The dose of the step in effect on `localDate`, else that of the first step. */
+export function getStepDoseMg({ steps }: Pick<Schedule, 'steps'>, localDate: LocalDate): number {
+  return (steps.findLast(({ fromDate }) => fromDate <= localDate) ?? steps[0]!).doseMg;
+}
+
+export function listScheduledDoses(
+  schedule: Schedule,
+  { fromDate, toDate }: DateRange,
+): ScheduledDose[] {
+  const { steps, intervalDays, weekdayIndex } = schedule;
+  const startDate = steps[0]!.fromDate;
+  const firstDay =
+    toEpochDay(startDate) +
+    (weekdayIndex === null ? 0 : (weekdayIndex - getWeekdayIndex(startDate) + 7) % 7);
+  const skippedCycleCount = Math.max(
+    0,
+    Math.ceil((toEpochDay(fromDate) - firstDay) / intervalDays),
+  );
+  const lastDay = toEpochDay(toDate);
+  const doses: ScheduledDose[] = [];
+  for (let day = firstDay + skippedCycleCount * intervalDays; day <= lastDay; day += intervalDays) {
+    const scheduledDate = fromEpochDay(day);
+    if (findInterruption(schedule, scheduledDate)) continue;
+    doses.push({ scheduledDate, doseMg: getStepDoseMg(schedule, scheduledDate) });
+  }
+  return doses;
+}
+
+/**
+ * A logged dose answers the scheduled one less than half an interval from its own `scheduledDate`,
+ * so that moving the weekday does not ask again for a dose that was just logged.
+ */
+export function omitAnsweredDoses(
+  scheduledDoses: readonly ScheduledDose[],
+  answeredDates: readonly LocalDate[],
+  intervalDays: number,
+): ScheduledDose[] {
+  const answeredDays = answeredDates.map(toEpochDay);
+  return scheduledDoses.filter(({ scheduledDate }) => {
+    const scheduledDay = toEpochDay(scheduledDate);
+    return !answeredDays.some((day) => Math.abs(day - scheduledDay) < intervalDays / 2);
+  });
+}
+
+/**
+ * The scheduled date that a dose on `localDate` answers: `preferredDate` if it is at most an interval
+ * earlier, else the open dose of the current cycle, else one less than half an interval ahead.
+ */
+export function matchScheduledDate(
+  openDoses: readonly ScheduledDose[],
+  intervalDays: number,
+  localDate: LocalDate,
+  preferredDate: LocalDate | null,
+): LocalDate | null {
+  const isWithin = (scheduledDate: LocalDate, maxDelayDays: number): boolean => {
+    const delayDays = countDaysBetween(scheduledDate, localDate);
+    return delayDays > -intervalDays / 2 && delayDays <= maxDelayDays;
+  };
+  if (preferredDate && isWithin(preferredDate, intervalDays)) return preferredDate;
+  return (
+    openDoses.find(({ scheduledDate }) => isWithin(scheduledDate, intervalDays - 1))
+      ?.scheduledDate ?? null
+  );
+}

@@ -1,0 +1,69 @@
+import { addDays, type DateRange, type LocalDate } from '../time/localDate';
+import type { Interruption, Medication } from './medication';
+import { findInterruption, getStepDoseMg } from './schedule';
+
+export interface TimelineSegment {
+  readonly kind: 'dose' | Interruption['kind'];
+  readonly fromDate: LocalDate;
+  /** Inclusive. Null for the last segment. */
+  readonly toDate: LocalDate | null;
+  /** 0 during an interruption. */
+  readonly doseMg: number;
+}
+
+/** Consecutive days on one dose of one medication. */
+export interface DosePeriod extends DateRange {
+  readonly medicationId: string;
+  readonly doseMg: number;
+}
+
+/** The steps and interruptions of `medication`, past and future, as segments without gaps. */
+export function buildTimeline(medication: Medication): TimelineSegment[] {
+  const { steps, interruptions } = medication;
+  const changeDates = [
+    ...steps.map(({ fromDate }) => fromDate),
+    ...interruptions.flatMap(({ fromDate, resumeDate }) => [fromDate, resumeDate ?? fromDate]),
+  ];
+  return changeDates
+    .filter((fromDate) => fromDate >= steps[0]!.fromDate)
+    .sort()
+    .map((fromDate): Omit<TimelineSegment, 'toDate'> => {
+      const kind = findInterruption(medication, fromDate)?.kind ?? 'dose';
+      return { kind, fromDate, doseMg: kind === 'dose' ? getStepDoseMg(medication, fromDate) : 0 };
+    })
+    .filter(
+      ({ kind, doseMg }, index, all) =>
+        kind !== all[index - 1]?.kind || doseMg !== all[index - 1]?.doseMg,
+    )
+    .map((segment, index, all) => {
+      const next = all[index + 1];
+      return { ...segment, toDate: next ? addDays(next.fromDate, -1) : null };
+    });
+}
+
+/** The periods that have begun by `today`, cut off there, ascending by start. */
+export function listDosePeriods(
+  medications: readonly Medication[],
+  today: LocalDate,
+): DosePeriod[] {
+  return medications
+    .flatMap((medication) =>
+      buildTimeline(medication)
+        .filter(({ kind, fromDate }) => kind === 'dose' && fromDate <= today)
+        .map(({ fromDate, toDate, doseMg }) => ({
+          medicationId: medication.id,
+          doseMg,
+          fromDate,
+          toDate: toDate && toDate < today ? toDate : today,
+        })),
+    )
+    .sort((first, second) => first.fromDate.localeCompare(second.fromDate));
+}
+
+export function formatDose(doseMg: number): string {
+  return `${doseMg} mg`;
+}
+
+export function formatSegment({ kind, doseMg }: TimelineSegment): string {
+  return { dose: formatDose(doseMg), paused: 'Paused', stopped: 'Stopped' }[kind];
+}
