@@ -1,0 +1,100 @@
+import { isSameRide, mergeRideChannels } from '@cycling/core/rides/duplicates';
+import { selectPrimaryRecording } from '@cycling/core/rides/primaryRecording';
+import { getRecordedIntervals, type TimeInterval } from '@cycling/core/rides/segments';
+import type { RideStreams } from '@cycling/core/rides/streams';
+import { createInstant } from '@cycling/core/time/instant';
+import { deleteRideRow, listOverlappingRides } from '../../storage/rides/rideRepository';
+import type { RideAttributes, RideSummary } from '../../storage/rides/schema';
+import { findRideStreams } from '../../storage/rides/streamRepository';
+import { listDeletedIntervals } from '../../storage/rides/tombstoneRepository';
+import type { Store } from '../../storage/store';
+import { createDefaultTitle } from './defaultTitle';
+import { replaceStoredRide, type StoredRide } from './storedRide';
+
+interface Recording {
+  readonly ride: RideAttributes;
+  readonly streams: RideStreams;
+}
+
+const OPTIONAL_ATTRIBUTES = ['rpe', 'loadOverride', 'hrRecovery', 'reportedDistanceM'] as const;
+
+function getSpan(intervals: readonly TimeInterval[]): TimeInterval {
+  return { startAtMs: intervals[0]!.startAtMs, endAtMs: intervals.at(-1)!.endAtMs };
+}
+
+/** The stored rides that are the same ride as `streams`, longest first. */
+export async function listDuplicates(store: Store, streams: RideStreams): Promise<StoredRide[]> {
+  const intervals = getRecordedIntervals(streams);
+  const duplicates: StoredRide[] = [];
+  for (const ride of await listOverlappingRides(store, getSpan(intervals))) {
+    const storedStreams = await findRideStreams(store, ride.id);
+    if (storedStreams && isSameRide(intervals, getRecordedIntervals(storedStreams))) {
+      duplicates.push({ ride, streams: storedStreams });
+    }
+  }
+  return duplicates.sort((first, second) => second.ride.movingSec - first.ride.movingSec);
+}
+
+export async function matchesDeletedRide(store: Store, streams: RideStreams): Promise<boolean> {
+  const intervals = getRecordedIntervals(streams);
+  const deletedRides = await listDeletedIntervals(store, getSpan(intervals));
+  return deletedRides.some((deletedIntervals) => isSameRide(intervals, deletedIntervals));
+}
+
+function hasDefaultTitle({ ride, streams }: Recording): boolean {
+  const start = createInstant(streams.startAtMs, ride.utcOffsetMin);
+  return ride.title === createDefaultTitle(ride.type, start);
+}
+
+/** Adds the channels and attributes that `target` lacks. Returns `target` itself if it gains none. */
+function mergeRecordings(target: Recording, source: Recording): Recording {
+  const streams = mergeRideChannels(target.streams, source.streams);
+  let { ride } = target;
+  for (const key of OPTIONAL_ATTRIBUTES) {
+    if (key === 'reportedDistanceM' && streams.channels.distanceM) continue;
+    if (ride[key] === null && source.ride[key] !== null) ride = { ...ride, [key]: source.ride[key] };
+  }
+  if (hasDefaultTitle(target) && !hasDefaultTitle(source) && ride.title !== source.ride.title) {
+    ride = { ...ride, title: source.ride.title };
+  }
+  return ride === target.ride && streams === target.streams ? target : { ride, streams };
+}
+
+function isPrimaryRecording(incoming: Recording, stored: StoredRide): boolean {
+  const isPreferred = incoming.ride.source === 'recorded' && stored.ride.source !== 'recorded';
+  const primaryStreams = isPreferred
+    ? selectPrimaryRecording(incoming.streams, stored.streams)
+    : selectPrimaryRecording(stored.streams, incoming.streams);
+  return primaryStreams === incoming.streams;
+}
+
+/** `stored` with the samples of `incoming`, and all that the rider has entered for it. */
+function replaceSamples(stored: RideSummary, { ride, streams }: Recording): Recording {
+  const isTitleDefault = stored.title === createDefaultTitle(stored.type, stored);
+  const start = createInstant(streams.startAtMs, stored.utcOffsetMin);
+  const title = isTitleDefault ? createDefaultTitle(stored.type, start) : stored.title;
+  return { ride: { ...stored, title, source: ride.source, isTrimmed: ride.isTrimmed }, streams };
+}
+
+/** Merges `incoming` into the non-empty result of `listDuplicates`. False when nothing changed. */
+export async function mergeIntoDuplicates(
+  transaction: Store,
+  incoming: Recording,
+  duplicates: readonly StoredRide[],
+): Promise<boolean> {
+  const longest = duplicates[0]!;
+  if (duplicates.every(({ ride }) => !ride.isTrimmed) && isPrimaryRecording(incoming, longest)) {
+    const merged = duplicates.reduce(mergeRecordings, replaceSamples(longest.ride, incoming));
+    for (const { ride } of duplicates.slice(1)) await deleteRideRow(transaction, ride.id);
+    await replaceStoredRide(transaction, merged.ride, merged.streams);
+    return true;
+  }
+  let hasChanged = false;
+  for (const duplicate of duplicates) {
+    const merged = mergeRecordings(duplicate, incoming);
+    if (merged === duplicate) continue;
+    await replaceStoredRide(transaction, merged.ride, merged.streams);
+    hasChanged = true;
+  }
+  return hasChanged;
+}
