@@ -58,3 +58,28 @@ export function calculateWeeklyRate(
     7 * linearRegression(points.map((point) => [point.epochDay - epochDay, point.trendKg])).m;
   return { kgPerWeek, fractionPerWeek: kgPerWeek / latest.trendKg, sampleCount: points.length };
 }
+
+export interface TrendChange {
+  readonly startKg: number;
+  readonly endKg: number;
+  readonly changeKg: number;
+  readonly kgPerWeek: number;
+}
+
+/** From the trend at `fromDay`, else its first point after that, to its last point by `toDay`. */
+export function calculateTrendChange(
+  trend: readonly TrendPoint[],
+  fromDay: number,
+  toDay: number,
+): TrendChange | null {
+  const start = findTrendPoint(trend, fromDay) ?? trend.find(({ epochDay }) => epochDay > fromDay);
+  const end = trend.findLast(({ epochDay }) => epochDay <= toDay);
+  if (!start || !end || end.epochDay <= start.epochDay) return null;
+  const changeKg = end.trendKg - start.trendKg;
+  return {
+    startKg: start.trendKg,
+    endKg: end.trendKg,
+    changeKg,
+    kgPerWeek: (7 * changeKg) / (end.epochDay - start.epochDay),
+  };
+}
