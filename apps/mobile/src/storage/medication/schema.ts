@@ -1,5 +1,6 @@
-import type { Dose, Medication, ScheduledDose } from '@cycling/core/medication/medication';
+import type { Dose, Medication } from '@cycling/core/medication/medication';
 import type { CheckIn } from '@cycling/core/medication/symptoms';
+import type { LocalDate } from '@cycling/core/time/localDate';
 
 export interface MedicationTables {
   medication: Omit<Medication, 'steps' | 'interruptions'> & {
@@ -9,7 +10,7 @@ export interface MedicationTables {
   };
   dose: Dose & { userId: string };
   /** Doses that were unanswered when the medication's `trackedFromDate` moved past them. */
-  missedDose: ScheduledDose & { userId: string; medicationId: string };
+  missedDose: { userId: string; medicationId: string; scheduledDate: LocalDate };
   checkIn: CheckIn & { userId: string };
 }
 
@@ -51,7 +52,6 @@ create table missedDose (
   userId text not null references account on delete cascade,
   medicationId text not null,
   scheduledDate text not null,
-  doseMg real not null,
   primary key (userId, medicationId, scheduledDate),
   foreign key (userId, medicationId) references medication (userId, id) on delete cascade
 ) strict, without rowid;

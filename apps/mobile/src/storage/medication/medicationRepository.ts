@@ -1,0 +1,57 @@
+import { UserFacingError } from '@cycling/core/errors';
+import type { Medication } from '@cycling/core/medication/medication';
+import type { Store } from '../store';
+
+/** The latest to start comes first. */
+export async function listMedications({ db, userId }: Store): Promise<Medication[]> {
+  const rows = await db
+    .selectFrom('medication')
+    .select(['id', 'name', 'form', 'halfLifeH', 'intervalDays', 'weekdayIndex', 'minuteOfDay'])
+    .select(['trackedFromDate', 'stepsJson', 'interruptionsJson'])
+    .where('userId', '=', userId)
+    .execute();
+  return rows
+    .map(({ stepsJson, interruptionsJson, ...row }): Medication => ({
+      ...row,
+      steps: JSON.parse(stepsJson),
+      interruptions: JSON.parse(interruptionsJson),
+    }))
+    .sort((first, second) => second.steps[0]!.fromDate.localeCompare(first.steps[0]!.fromDate));
+}
+
+export async function getMedication(store: Store, medicationId: string): Promise<Medication> {
+  const medication = (await listMedications(store)).find(({ id }) => id === medicationId);
+  if (medication) return medication;
+  throw new UserFacingError(
+    `medicationId ${medicationId} does not exist`,
+    'This medication has been deleted.',
+  );
+}
+
+export async function upsertMedication(
+  { db, userId }: Store,
+  { steps, interruptions, ...fields }: Medication,
+): Promise<void> {
+  const row = {
+    ...fields,
+    stepsJson: JSON.stringify(steps),
+    interruptionsJson: JSON.stringify(interruptions),
+  };
+  await db
+    .insertInto('medication')
+    .values({ ...row, userId })
+    .onConflict((conflict) => conflict.columns(['userId', 'id']).doUpdateSet(row))
+    .execute();
+}
+
+/** Its doses cascade. */
+export async function deleteMedicationRow(
+  { db, userId }: Store,
+  medicationId: string,
+): Promise<void> {
+  await db
+    .deleteFrom('medication')
+    .where('userId', '=', userId)
+    .where('id', '=', medicationId)
+    .execute();
+}
