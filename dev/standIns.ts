@@ -1,15 +1,21 @@
+import type { PermissionStatus } from '@cycling/mobile/src/services/permission';
 import { createFakeClock, type FakeClock } from '@cycling/test/fakes/clock';
 import {
   createFakeEntitlementSource,
   type FakeEntitlementSource,
   INITIAL_STORE_STATE,
 } from '@cycling/test/fakes/entitlementSource';
+import {
+  createFakeReminderScheduler,
+  type FakeReminderScheduler,
+} from '@cycling/test/fakes/reminderScheduler';
 import { createPersistentState } from './persistentState';
 
 /** Each replaces the service of the same name. */
 export interface StandIns {
   readonly clock: FakeClock;
   readonly entitlementSource: FakeEntitlementSource;
+  readonly reminderScheduler: FakeReminderScheduler;
 }
 
 export function createStandIns(): StandIns {
@@ -20,6 +26,10 @@ export function createStandIns(): StandIns {
     clock,
     entitlementSource: createFakeEntitlementSource(
       createPersistentState('store', INITIAL_STORE_STATE),
+    ),
+    reminderScheduler: createFakeReminderScheduler(
+      clock,
+      createPersistentState<PermissionStatus>('notificationPermission', 'undetermined'),
     ),
   };
 }

@@ -25,6 +25,7 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: {
       foregroundImage: './assets/icon-foreground.png',
       backgroundColor: ACCENT_COLOR,
@@ -36,6 +37,7 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-iap',
     'expo-localization',
+    'expo-notifications',
     'expo-sqlite',
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false }],

@@ -11,6 +11,10 @@ import {
   type FakeLifecycle,
 } from '../fakes/deviceServices';
 import { createFakeEntitlementSource } from '../fakes/entitlementSource';
+import {
+  createFakeReminderScheduler,
+  type FakeReminderScheduler,
+} from '../fakes/reminderScheduler';
 import { createSqliteConnection } from './sqliteConnection';
 import { TEST_NOW, TEST_TIME_ZONE } from './testRider';
 
@@ -22,6 +26,7 @@ export interface TestServices extends Services {
   readonly filePicker: FakeFilePicker;
   readonly fileSharer: FakeFileSharer;
   readonly lifecycle: FakeLifecycle;
+  readonly reminderScheduler: FakeReminderScheduler;
 }
 
 export interface TestServicesOptions extends Partial<TestServices> {
@@ -52,6 +57,7 @@ export function createTestServices({
     openDatabase: async () => connection,
     preferences: createMemoryKeyValueStore(),
     regionCode: 'DE',
+    reminderScheduler: createFakeReminderScheduler(clock),
     secrets: createMemoryKeyValueStore(),
     ...overrides,
   };

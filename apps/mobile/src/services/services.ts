@@ -4,6 +4,7 @@ import type { EntitlementSource } from './entitlement';
 import type { FilePicker, FileSharer } from './files';
 import type { KeyValueStore } from './keyValueStore';
 import type { AppLifecycle } from './lifecycle';
+import type { ReminderScheduler } from './reminders';
 
 /** Everything that an entry hands to `createRuntime`. Null: the platform lacks the capability. */
 export interface Services {
@@ -18,5 +19,6 @@ export interface Services {
   readonly preferences: KeyValueStore;
   /** ISO 3166-1 alpha-2. */
   readonly regionCode: string | null;
+  readonly reminderScheduler: ReminderScheduler | null;
   readonly secrets: KeyValueStore;
 }

@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import type { PermissionSource } from '../../services/permission';
 import type { Services } from '../../services/services';
 import type { IconSource } from '../../ui/Icon';
@@ -12,4 +13,11 @@ export interface Permission {
   readonly request?: (session: RiderSession) => Promise<unknown>;
 }
 
-export const PERMISSIONS: readonly Permission[] = [];
+export const PERMISSIONS: readonly Permission[] = [
+  {
+    name: 'Notifications',
+    purpose: 'Dose reminders, and the end of a rest between gym sets.',
+    icon: Bell,
+    getSource: (services) => services.reminderScheduler,
+  },
+];
