@@ -1,12 +1,13 @@
 import type { RiderContext } from '../use-cases/riderContext';
 import type { RiderSession } from '../use-cases/riderSession';
+import { startRideRecalculation } from '../use-cases/rides/rideRecalculation';
 import { startEntitlementMonitor } from '../use-cases/subscription/entitlementMonitor';
 
 export async function createRiderSession(context: RiderContext): Promise<RiderSession> {
   const entitlement = await startEntitlementMonitor(context);
 
   /** In start order; they stop in reverse. */
-  const workers: { stop(): unknown }[] = [entitlement];
+  const workers: { stop(): unknown }[] = [entitlement, startRideRecalculation(context)];
 
   return {
     ...context,
