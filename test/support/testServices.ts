@@ -15,6 +15,7 @@ import {
   createFakeReminderScheduler,
   type FakeReminderScheduler,
 } from '../fakes/reminderScheduler';
+import { createFakePrinter, type FakePrinter } from '../fakes/printer';
 import { createSqliteConnection } from './sqliteConnection';
 import { TEST_NOW, TEST_TIME_ZONE } from './testRider';
 
@@ -27,6 +28,7 @@ export interface TestServices extends Services {
   readonly fileSharer: FakeFileSharer;
   readonly lifecycle: FakeLifecycle;
   readonly reminderScheduler: FakeReminderScheduler;
+  readonly printer: FakePrinter;
 }
 
 export interface TestServicesOptions extends Partial<TestServices> {
@@ -56,6 +58,7 @@ export function createTestServices({
     lifecycle: createFakeLifecycle(),
     openDatabase: async () => connection,
     preferences: createMemoryKeyValueStore(),
+    printer: createFakePrinter(),
     regionCode: 'DE',
     reminderScheduler: createFakeReminderScheduler(clock),
     secrets: createMemoryKeyValueStore(),

@@ -8,6 +8,7 @@ import { createEntitlementSource } from './entitlementSource';
 import { filePicker, fileSharer } from './files';
 import { lifecycle } from './lifecycle';
 import { createReminderScheduler } from './reminderScheduler';
+import { printer } from './printer';
 import { secrets } from './secrets';
 
 /** The real implementation of every service on this platform. None starts work until it is called. */
@@ -22,6 +23,7 @@ export function createDeviceServices(apiUrl: string): Services {
     lifecycle,
     openDatabase,
     preferences: AsyncStorage,
+    printer,
     regionCode: getLocales()[0].regionCode,
     reminderScheduler: createReminderScheduler(),
     secrets,

@@ -5,6 +5,7 @@ import type { FilePicker, FileSharer } from './files';
 import type { KeyValueStore } from './keyValueStore';
 import type { AppLifecycle } from './lifecycle';
 import type { ReminderScheduler } from './reminders';
+import type { Printer } from './printer';
 
 /** Everything that an entry hands to `createRuntime`. Null: the platform lacks the capability. */
 export interface Services {
@@ -17,6 +18,7 @@ export interface Services {
   readonly lifecycle: AppLifecycle;
   readonly openDatabase: () => Promise<SqlConnection>;
   readonly preferences: KeyValueStore;
+  readonly printer: Printer;
   /** ISO 3166-1 alpha-2. */
   readonly regionCode: string | null;
   readonly reminderScheduler: ReminderScheduler | null;
