@@ -6,7 +6,12 @@ import { saveRideTombstone } from '../../storage/rides/tombstoneRepository';
 import { runTransaction } from '../../storage/store';
 import type { RiderContext } from '../riderContext';
 import { createDefaultTitle } from './defaultTitle';
-import { findStoredRide, getStoredRide, recalculateStoredRide, replaceStoredRide } from './storedRide';
+import {
+  findStoredRide,
+  getStoredRide,
+  recalculateStoredRide,
+  replaceStoredRide,
+} from './storedRide';
 
 export type RideEdits = Pick<RideAttributes, 'title' | 'type' | 'rpe' | 'loadOverride'>;
 

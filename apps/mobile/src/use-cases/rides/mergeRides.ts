@@ -52,7 +52,8 @@ function mergeRecordings(target: Recording, source: Recording): Recording {
   let { ride } = target;
   for (const key of OPTIONAL_ATTRIBUTES) {
     if (key === 'reportedDistanceM' && streams.channels.distanceM) continue;
-    if (ride[key] === null && source.ride[key] !== null) ride = { ...ride, [key]: source.ride[key] };
+    if (ride[key] === null && source.ride[key] !== null)
+      ride = { ...ride, [key]: source.ride[key] };
   }
   if (hasDefaultTitle(target) && !hasDefaultTitle(source) && ride.title !== source.ride.title) {
     ride = { ...ride, title: source.ride.title };

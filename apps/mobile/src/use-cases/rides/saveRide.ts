@@ -89,7 +89,8 @@ export function addRideChannels({ store }: RiderContext, streams: RideStreams): 
   return runTransaction(store, async (transaction) => {
     for (const duplicate of await listDuplicates(transaction, streams)) {
       const merged = mergeRideChannels(duplicate.streams, streams);
-      if (merged !== duplicate.streams) await replaceStoredRide(transaction, duplicate.ride, merged);
+      if (merged !== duplicate.streams)
+        await replaceStoredRide(transaction, duplicate.ride, merged);
     }
   });
 }
