@@ -1,0 +1,27 @@
+import { getTrailingRange } from '@cycling/core/time/localDate';
+import { getToday } from '@cycling/mobile/src/use-cases/riderContext';
+import type { RiderSession } from '@cycling/mobile/src/use-cases/riderSession';
+import type { DemoPlan } from './demoPlan';
+import { loadDemoRides } from './loadDemoRides';
+
+interface DemoOptions {
+  readonly seed?: number;
+  readonly dayCount?: number;
+  /** At most one a day. Default: two in three days. */
+  readonly rideCount?: number;
+  readonly onProgress?: (fraction: number) => void;
+}
+
+/** Gives an onboarded rider a history that ends today, through the real use cases. */
+export async function loadDemoRider(
+  session: RiderSession,
+  {
+    seed = 1,
+    dayCount = 365,
+    rideCount = Math.round((2 * dayCount) / 3),
+    onProgress,
+  }: DemoOptions = {},
+): Promise<void> {
+  const plan: DemoPlan = { seed, dayCount, range: getTrailingRange(getToday(session), dayCount) };
+  await loadDemoRides(session, plan, rideCount, onProgress);
+}
