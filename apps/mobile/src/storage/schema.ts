@@ -1,16 +1,25 @@
 import { ACCOUNT_SCHEMA_V1, type AccountTables } from './account/schema';
 import { MEDICATION_SCHEMA_V1, type MedicationTables } from './medication/schema';
+import { RECOVERY_SCHEMA_V1, type RecoveryTables } from './recovery/schema';
 import { RIDE_SCHEMA_V1, type RideTables } from './rides/schema';
 import { STRENGTH_SCHEMA_V1, type StrengthTables } from './strength/schema';
 import { WEIGHT_SCHEMA_V1, type WeightTables } from './weight/schema';
 
 export type DeviceDatabase = AccountTables &
   MedicationTables &
+  RecoveryTables &
   RideTables &
   StrengthTables &
   WeightTables;
 
 /** The scripts at index N take the database from `user_version` N to N + 1. Never edit a released one. */
 export const MIGRATIONS: readonly (readonly string[])[] = [
-  [ACCOUNT_SCHEMA_V1, MEDICATION_SCHEMA_V1, RIDE_SCHEMA_V1, STRENGTH_SCHEMA_V1, WEIGHT_SCHEMA_V1],
+  [
+    ACCOUNT_SCHEMA_V1,
+    MEDICATION_SCHEMA_V1,
+    RECOVERY_SCHEMA_V1,
+    RIDE_SCHEMA_V1,
+    STRENGTH_SCHEMA_V1,
+    WEIGHT_SCHEMA_V1,
+  ],
 ];
