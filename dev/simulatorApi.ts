@@ -1,10 +1,12 @@
 import { completeOnboarding } from '@cycling/mobile/src/use-cases/account/profile';
 import type { Runtime } from '@cycling/mobile/src/use-cases/runtime';
+import { loadDemoRider } from './demo/loadDemoRider';
 import type { StandIns } from './standIns';
 
 /** Use cases that browser tests call by name to set up a rider. */
 const USE_CASES = {
   completeOnboarding,
+  loadDemoRider,
 };
 
 /** Publishes `globalThis.simulator`, through which Playwright drives the same stand-ins as the panel. */

@@ -2,6 +2,7 @@ import type { Runtime } from '@cycling/mobile/src/use-cases/runtime';
 import type { ReactNode } from 'react';
 import type { StandIns } from '../standIns';
 import { ClockControls } from './ClockControls';
+import { DemoRiderControls } from './DemoRiderControls';
 import { StoreControls } from './StoreControls';
 
 export interface SimulatorProps {
@@ -9,9 +10,10 @@ export interface SimulatorProps {
   readonly standIns: StandIns;
 }
 
-export function SimulatorControls({ standIns }: SimulatorProps): ReactNode {
+export function SimulatorControls({ runtime, standIns }: SimulatorProps): ReactNode {
   return (
     <>
+      <DemoRiderControls runtime={runtime} />
       <ClockControls clock={standIns.clock} />
       <StoreControls store={standIns.entitlementSource} />
     </>
