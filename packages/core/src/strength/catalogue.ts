@@ -1,0 +1,127 @@
+import {
+  createExercise,
+  type Equipment,
+  type Exercise,
+  type ExerciseKind,
+  MUSCLE_GROUPS,
+  type MuscleGroup,
+} from './exercise';
+
+type Definition = readonly [name: string, equipment: Equipment, kind?: ExerciseKind];
+
+/** Names carry their equipment in brackets, as those in Strong and Hevy exports do. */
+const DEFINITIONS: Record<MuscleGroup, readonly Definition[]> = {
+  quads: [
+    ['Squat (barbell)', 'barbell'],
+    ['Front squat (barbell)', 'barbell'],
+    ['Squat (dumbbell)', 'dumbbell'],
+    ['Goblet squat (kettlebell)', 'kettlebell'],
+    ['Squat (bodyweight)', 'none', 'bodyWeight'],
+    ['Leg press', 'machine'],
+    ['Single-leg press', 'machine'],
+    ['Hack squat', 'machine'],
+    ['Leg extension (machine)', 'machine'],
+    ['Bulgarian split squat', 'dumbbell'],
+    ['Lunge (dumbbell)', 'dumbbell'],
+    ['Reverse lunge', 'none', 'bodyWeight'],
+    ['Step-up', 'dumbbell'],
+    ['Pistol squat', 'none', 'bodyWeight'],
+    ['Jump squat', 'none', 'bodyWeight'],
+    ['Box jump', 'other', 'bodyWeight'],
+    ['Wall sit', 'none', 'timed'],
+  ],
+  hamstrings: [
+    ['Deadlift (barbell)', 'barbell'],
+    ['Romanian deadlift (barbell)', 'barbell'],
+    ['Romanian deadlift (dumbbell)', 'dumbbell'],
+    ['Single-leg Romanian deadlift (dumbbell)', 'dumbbell'],
+    ['Good morning (barbell)', 'barbell'],
+    ['Lying leg curl (machine)', 'machine'],
+    ['Seated leg curl (machine)', 'machine'],
+    ['Nordic hamstring curl', 'none', 'bodyWeight'],
+  ],
+  glutes: [
+    ['Hip thrust (barbell)', 'barbell'],
+    ['Trap bar deadlift', 'barbell'],
+    ['Sumo deadlift (barbell)', 'barbell'],
+    ['Glute bridge', 'none', 'bodyWeight'],
+    ['Single-leg glute bridge', 'none', 'bodyWeight'],
+    ['Glute kickback (cable)', 'cable'],
+    ['Hip abductor (machine)', 'machine'],
+    ['Lateral walk (band)', 'band', 'bodyWeight'],
+  ],
+  calves: [
+    ['Standing calf raise (machine)', 'machine'],
+    ['Standing calf raise (dumbbell)', 'dumbbell'],
+    ['Seated calf raise (machine)', 'machine'],
+    ['Single-leg calf raise', 'none', 'bodyWeight'],
+  ],
+  core: [
+    ['Plank', 'none', 'timed'],
+    ['Side plank', 'none', 'timed'],
+    ['Copenhagen plank', 'none', 'timed'],
+    ['Hollow hold', 'none', 'timed'],
+    ['Dead bug', 'none', 'bodyWeight'],
+    ['Bird dog', 'none', 'bodyWeight'],
+    ['Crunch', 'none', 'bodyWeight'],
+    ['Russian twist', 'none', 'bodyWeight'],
+    ['Hanging leg raise', 'other', 'bodyWeight'],
+    ['Ab wheel', 'other', 'bodyWeight'],
+    ['Cable crunch', 'cable'],
+    ['Pallof press', 'cable'],
+  ],
+  back: [
+    ['Pull-up', 'other', 'bodyWeight'],
+    ['Pull-up (assisted)', 'machine', 'assisted'],
+    ['Chin-up', 'other', 'bodyWeight'],
+    ['Inverted row', 'other', 'bodyWeight'],
+    ['Back extension', 'other', 'bodyWeight'],
+    ['Lat pulldown (cable)', 'cable'],
+    ['Lat pulldown (machine)', 'machine'],
+    ['Seated row (cable)', 'cable'],
+    ['Seated row (machine)', 'machine'],
+    ['Bent-over row (barbell)', 'barbell'],
+    ['Dumbbell row', 'dumbbell'],
+    ['T-bar row', 'barbell'],
+  ],
+  chest: [
+    ['Bench press (barbell)', 'barbell'],
+    ['Bench press (dumbbell)', 'dumbbell'],
+    ['Incline bench press (barbell)', 'barbell'],
+    ['Incline bench press (dumbbell)', 'dumbbell'],
+    ['Chest press (machine)', 'machine'],
+    ['Chest fly (dumbbell)', 'dumbbell'],
+    ['Push-up', 'none', 'bodyWeight'],
+    ['Chest dip', 'other', 'bodyWeight'],
+  ],
+  shoulders: [
+    ['Overhead press (barbell)', 'barbell'],
+    ['Shoulder press (dumbbell)', 'dumbbell'],
+    ['Shoulder press (machine)', 'machine'],
+    ['Lateral raise (dumbbell)', 'dumbbell'],
+    ['Reverse fly (dumbbell)', 'dumbbell'],
+    ['Face pull', 'cable'],
+  ],
+  arms: [
+    ['Bicep curl (barbell)', 'barbell'],
+    ['Bicep curl (dumbbell)', 'dumbbell'],
+    ['Hammer curl (dumbbell)', 'dumbbell'],
+    ['Triceps pushdown', 'cable'],
+    ['Skullcrusher (barbell)', 'barbell'],
+  ],
+  fullBody: [
+    ['Power clean', 'barbell'],
+    ['Kettlebell swing', 'kettlebell'],
+    ["Farmer's walk", 'dumbbell', 'timed'],
+  ],
+  other: [],
+};
+
+/** The built-in exercises by key. */
+export const EXERCISE_CATALOGUE: ReadonlyMap<string, Exercise> = new Map(
+  MUSCLE_GROUPS.flatMap((muscleGroup) =>
+    DEFINITIONS[muscleGroup].map(([name, equipment, kind = 'weighted']) =>
+      createExercise({ name, kind, muscleGroup, equipment }),
+    ),
+  ).map((exercise) => [exercise.key, exercise]),
+);

@@ -1,0 +1,188 @@
+import { UserFacingError } from '../errors';
+import type { Instant } from '../time/instant';
+import type { Exercise } from './exercise';
+import {
+  DEFAULT_TARGET,
+  type ExerciseTarget,
+  getAmountField,
+  selectWorkingSets,
+  type StrengthSet,
+  type WorkoutEntry,
+} from './workout';
+
+export type SetField = 'weightKg' | 'repCount' | 'durationSec';
+
+/** A `SetField` is null while its input is missing or invalid. */
+type SetValues = Omit<StrengthSet, SetField> & Readonly<Record<SetField, number | null>>;
+
+export interface DraftSet extends SetValues {
+  /** Unique within its entry. */
+  readonly id: number;
+  readonly isCompleted: boolean;
+  readonly prefilledWeightKg: number | null;
+}
+
+export type DraftEntry = WorkoutEntry<DraftSet>;
+
+export interface RestPeriod {
+  readonly startAtMs: number;
+  readonly endAtMs: number;
+}
+
+/** A workout in progress. */
+export interface WorkoutDraft extends Instant {
+  readonly id: string;
+  readonly title: string;
+  readonly entries: readonly DraftEntry[];
+  readonly lastSetAtMs: number;
+  readonly rest: RestPeriod | null;
+}
+
+function createDraftSet(values: SetValues, id: number): DraftSet {
+  return { ...values, id, rpe: null, isCompleted: false, prefilledWeightKg: values.weightKg };
+}
+
+function createBlankSet(exercise: Exercise, target: ExerciseTarget): SetValues {
+  return {
+    isWarmUp: false,
+    weightKg: exercise.kind === 'weighted' ? null : 0,
+    repCount: 0,
+    durationSec: 0,
+    rpe: null,
+    [getAmountField(exercise)]: target.repRange?.min ?? null,
+  };
+}
+
+/** Repeats the sets of `previousEntry`; `templateTarget` overrides their count. */
+export function createDraftEntry(
+  exercise: Exercise,
+  previousEntry: Pick<WorkoutEntry, 'sets' | 'target'> | null,
+  templateTarget?: ExerciseTarget,
+): DraftEntry {
+  const target = templateTarget ?? previousEntry?.target ?? DEFAULT_TARGET;
+  const previousSets = previousEntry?.sets ?? [];
+  const workingSets = selectWorkingSets(previousSets);
+  const setCount = templateTarget?.setCount ?? (workingSets.length || target.setCount);
+  const sets = [
+    ...previousSets.filter(({ isWarmUp }) => isWarmUp),
+    ...Array.from(
+      { length: setCount },
+      (_, index) => workingSets[index] ?? workingSets.at(-1) ?? createBlankSet(exercise, target),
+    ),
+  ];
+  return { exercise, target, note: '', sets: sets.map(createDraftSet) };
+}
+
+export function reopenEntry(entry: WorkoutEntry): DraftEntry {
+  return {
+    ...entry,
+    sets: entry.sets.map((set, id) => ({ ...createDraftSet(set, id), ...set, isCompleted: true })),
+  };
+}
+
+export function appendSet(entry: DraftEntry): DraftEntry {
+  const values = entry.sets.at(-1) ?? createBlankSet(entry.exercise, entry.target);
+  const id = Math.max(-1, ...entry.sets.map((set) => set.id)) + 1;
+  return { ...entry, sets: [...entry.sets, createDraftSet({ ...values, isWarmUp: false }, id)] };
+}
+
+export function updateSet(
+  entry: DraftEntry,
+  setId: number,
+  changes: Partial<DraftSet>,
+): DraftEntry {
+  return {
+    ...entry,
+    sets: entry.sets.map((set) => (set.id === setId ? { ...set, ...changes } : set)),
+  };
+}
+
+export function removeSet(entry: DraftEntry, setId: number): DraftEntry {
+  return { ...entry, sets: entry.sets.filter(({ id }) => id !== setId) };
+}
+
+/** Gives `weightKg` to each open working set that is easier than that. */
+export function applySuggestedWeight(entry: DraftEntry, weightKg: number): DraftEntry {
+  const selectHarder = entry.exercise.kind === 'assisted' ? Math.min : Math.max;
+  const sets = entry.sets.map((set) => {
+    if (set.isCompleted || set.isWarmUp) return set;
+    const nextWeightKg = selectHarder(weightKg, set.weightKg ?? weightKg);
+    return { ...set, weightKg: nextWeightKg, prefilledWeightKg: nextWeightKg };
+  });
+  return { ...entry, sets };
+}
+
+/** Later open sets take the values that they lack, and the weight if they shared the prefilled one. */
+export function completeSet(entry: DraftEntry, setId: number): DraftEntry {
+  const source = entry.sets.find(({ id }) => id === setId);
+  if (!source) return entry;
+  const sets = entry.sets.map((set) => {
+    if (set === source) return { ...set, isCompleted: true, prefilledWeightKg: set.weightKg };
+    if (set.id < setId || set.isCompleted || set.isWarmUp !== source.isWarmUp) return set;
+    const followsWeight = set.weightKg === null || set.weightKg === source.prefilledWeightKg;
+    return {
+      ...set,
+      ...(followsWeight && { weightKg: source.weightKg, prefilledWeightKg: source.weightKg }),
+      repCount: set.repCount ?? source.repCount,
+      durationSec: set.durationSec ?? source.durationSec,
+    };
+  });
+  return { ...entry, sets };
+}
+
+/** Null while a value is missing. */
+export function toStrengthSet({
+  isWarmUp,
+  weightKg,
+  repCount,
+  durationSec,
+  rpe,
+}: DraftSet): StrengthSet | null {
+  if (weightKg === null || repCount === null || durationSec === null) return null;
+  return repCount + durationSec > 0 ? { isWarmUp, weightKg, repCount, durationSec, rpe } : null;
+}
+
+export function isSetLogged(set: DraftSet): boolean {
+  return set.isCompleted && toStrengthSet(set) !== null;
+}
+
+export function toLoggedEntry(entry: DraftEntry): WorkoutEntry {
+  return { ...entry, sets: entry.sets.filter(isSetLogged).map((set) => toStrengthSet(set)!) };
+}
+
+/** The entries that have a completed set. Throws if there is none, or a completed set lacks a value. */
+export function finalizeEntries(entries: readonly DraftEntry[]): WorkoutEntry[] {
+  for (const { exercise, sets } of entries) {
+    if (sets.some((set) => set.isCompleted && !isSetLogged(set))) {
+      throw new UserFacingError(
+        `A completed set of exerciseKey ${exercise.key} has a null value`,
+        `A set of ${exercise.name} is missing a value. Fill it in or remove the set.`,
+      );
+    }
+  }
+  const loggedEntries = entries.map(toLoggedEntry).filter(({ sets }) => sets.length > 0);
+  if (loggedEntries.length === 0)
+    throw new UserFacingError(
+      'entries must contain a completed set',
+      'Log at least one set first.',
+    );
+  return loggedEntries;
+}
+
+export function updateEntry(
+  entries: readonly DraftEntry[],
+  exerciseKey: string,
+  change: (entry: DraftEntry) => DraftEntry,
+): DraftEntry[] {
+  return entries.map((entry) => (entry.exercise.key === exerciseKey ? change(entry) : entry));
+}
+
+export function moveEntry(
+  entries: readonly DraftEntry[],
+  fromIndex: number,
+  toIndex: number,
+): DraftEntry[] {
+  const movedEntries = [...entries];
+  movedEntries.splice(toIndex, 0, ...movedEntries.splice(fromIndex, 1));
+  return movedEntries;
+}
