@@ -1,0 +1,29 @@
+import { calculateTotals } from '@cycling/core/strength/metrics';
+import { readStrengthCsv } from '@cycling/formats/strength/readStrengthCsv';
+import { decodeText } from '@cycling/formats/text';
+
+import type { Inspector } from './inspector';
+
+export const inspectStrength: Inspector = ({ bytes }, options) => {
+  const result = readStrengthCsv(decodeText(bytes), { getUtcOffsetMin: () => 0 }, options);
+  if (!result) return null;
+  if (result.status === 'needsWeightUnit')
+    throw new Error('The file states no weight unit. Pass --weight-unit kg or --weight-unit lb.');
+  if (result.status === 'ambiguous')
+    throw new Error(
+      `The date “${result.exampleText}” is ambiguous. Pass --date-order dayFirst or --date-order monthFirst.`,
+    );
+
+  const entries = result.workouts.flatMap((workout) => workout.entries);
+  return {
+    recordType: 'strength',
+    sessionCount: result.workouts.length,
+    setCount: entries.reduce((sum, { sets }) => sum + sets.length, 0),
+    volumeKg: calculateTotals(entries, 0).volumeKg,
+    ...(result.skippedRows.length > 0 && {
+      skippedRows: result.skippedRows
+        .map(({ rowNumber, cause }) => `Row ${rowNumber}: ${cause}`)
+        .join(' '),
+    }),
+  };
+};
