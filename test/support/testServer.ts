@@ -2,10 +2,7 @@ import type { ServerDependencies } from '@cycling/server/createServer';
 import { createDevServer } from '../../dev/server/createDevServer';
 import { createTemporaryDatabase, queryDatabase } from './postgres';
 
-interface TestServerOptions extends Partial<Omit<ServerDependencies, 'databaseUrl'>> {
-  /** Default: a free port. */
-  readonly port?: number;
-}
+type TestServerOptions = Partial<Omit<ServerDependencies, 'databaseUrl'>>;
 
 export interface TestServer {
   readonly url: string;
@@ -19,8 +16,7 @@ export interface TestServer {
 }
 
 /** Starts the dev server on a fresh database. It believes `X-Forwarded-For` from loopback. */
-export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
-  const { port = 0, ...overrides } = options;
+export async function startTestServer(overrides: TestServerOptions = {}): Promise<TestServer> {
   const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
   try {
     const server = await createDevServer({
@@ -28,7 +24,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
       trustedProxies: ['127.0.0.1'],
       ...overrides,
     });
-    const url = await server.listen({ host: '127.0.0.1', port });
+    const url = await server.listen({ host: '127.0.0.1', port: 0 });
     return {
       url,
       databaseUrl,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** Where the server sends a phone's browser after OAuth. The scheme is in the app config. */
-export const NATIVE_OAUTH_RETURN_URL = 'cyclingtracker://oauth';
+export const NATIVE_OAUTH_RETURN_URL = 'cyclingtracker-oauth://callback';
 
 export const PLATFORMS = ['strava', 'intervals'] as const;
 export type Platform = (typeof PLATFORMS)[number];

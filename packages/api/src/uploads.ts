@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { platformParamsSchema } from './connections';
 
 /** The body of an upload is a gzipped TCX file. */
-export const UPLOAD_CONTENT_TYPE = 'application/gzip';
+export const UPLOAD_CONTENT_TYPE = 'application/octet-stream';
 export const MAX_UPLOAD_BYTES = 10_000_000;
 export const MAX_UPLOAD_TITLE_LENGTH = 200;
 

@@ -101,7 +101,7 @@ test('every route in the OpenAPI document needs a token unless it is declared pu
     '/v1/oauth/callback',
   ]);
   expect(paths['/v1/uploads/{platform}/{rideId}'].put.requestBody.content).toHaveProperty([
-    'application/gzip',
+    'application/octet-stream',
   ]);
 });
 

@@ -159,7 +159,7 @@ test('an oversized upload is refused before its body is read', async () => {
     headers: {
       authorization: `Bearer ${sessionToken}`,
       'content-length': MAX_UPLOAD_BYTES + 1,
-      'content-type': 'application/gzip',
+      'content-type': 'application/octet-stream',
     },
   });
   upload.flushHeaders();

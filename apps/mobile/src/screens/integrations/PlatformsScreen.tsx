@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { ConnectionList } from '../../features/integrations/ConnectionList';
+import { PrivacySection } from '../../features/integrations/PrivacySection';
+import { MusicSection } from '../../features/music/MusicSection';
+import { Screen } from '../../ui/Screen';
+
+export function PlatformsScreen(): ReactNode {
+  return (
+    <Screen title="Connected platforms">
+      <ConnectionList />
+      <PrivacySection />
+      <MusicSection />
+    </Screen>
+  );
+}

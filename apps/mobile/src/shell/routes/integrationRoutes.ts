@@ -1,0 +1,3 @@
+import { PlatformsScreen } from '../../screens/integrations/PlatformsScreen';
+
+export const INTEGRATION_ROUTES = { Platforms: PlatformsScreen };

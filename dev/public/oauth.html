@@ -1,0 +1,1 @@
+../../apps/mobile/public/oauth.html
