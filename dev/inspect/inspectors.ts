@@ -1,5 +1,6 @@
 import type { Inspector } from './inspector';
 import { inspectRide } from './inspectRide';
+import { inspectStrength } from './inspectStrength';
 
 /** In the order in which they are offered a file. */
-export const INSPECTORS: readonly Inspector[] = [inspectRide];
+export const INSPECTORS: readonly Inspector[] = [inspectRide, inspectStrength];
