@@ -6,6 +6,7 @@ import { createZipWriter } from '../archive/writeZip';
 import { concatBytes } from '../bytes';
 import type { InputFile } from '../inputFile';
 import { decodeText, encodeText } from '../text';
+import { createDamagedBackupError } from './backupErrors';
 
 const FORMAT_VERSION = 1;
 const MANIFEST_PATH = 'cycling-backup.json';
@@ -45,14 +46,6 @@ type Manifest = z.infer<typeof manifestSchema>;
 
 function getPagePath(tableName: string, pageIndex: number): string {
   return `${tableName}/${String(pageIndex).padStart(5, '0')}`;
-}
-
-export function createDamagedBackupError(message: string, cause?: unknown): UserFacingError {
-  return new UserFacingError(
-    message,
-    'This backup is damaged or incomplete, so nothing was restored. Try another copy of it.',
-    { cause },
-  );
 }
 
 /** `producePages` calls `writePage` for each non-empty page, and awaits it. */

@@ -12,13 +12,13 @@ import { readFitTracks } from './readFit';
 import { readGpxTracks } from './readGpx';
 import { readTcxTracks } from './readTcx';
 import { createOtherSportError, type Sport } from './sport';
+import { normalizeTitle } from './title';
 import type { Track } from './track';
 
 const FORMAT_DETECTION_BYTES = 16_384;
 const ROOT_ELEMENT_PATTERN = /<(?:\w+:)?(gpx|TrainingCenterDatabase)[\s>/]/i;
 /** Tracks of one file that lie further apart are separate rides. */
 const MAX_TRACK_GAP_MS = 4 * MS_PER_HOUR;
-const MAX_TITLE_LENGTH = 100;
 
 export interface DecodedRide {
   readonly streams: RideStreams;
@@ -70,12 +70,6 @@ function groupTracksByRide(tracks: Track[]): Track[][] {
     endAtMs = Math.max(endAtMs, track.records.at(-1)!.atMs);
   }
   return groups;
-}
-
-/** One line of at most 100 characters. The copy also releases the document that `title` is a slice of. */
-export function normalizeTitle(title: string | null | undefined): string | null {
-  const characters = Array.from((title ?? '').replace(/[\s\0-\x1f]+/g, ' ').trim());
-  return characters.slice(0, MAX_TITLE_LENGTH).join('') || null;
 }
 
 function createRide(tracks: readonly Track[], labels: RideLabels): DecodedRide {

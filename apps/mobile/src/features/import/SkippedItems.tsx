@@ -1,0 +1,71 @@
+import { type ReactNode, useState } from 'react';
+import { Button } from '../../ui/Button';
+import { formatNumber } from '../../ui/format/numbers';
+import { Divider, Row, Stack } from '../../ui/layout';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import type { SkippedItem } from '../../use-cases/import/importRides';
+
+const NAMES_PER_CAUSE = 3;
+const CAUSE_COUNT = 20;
+const EXPANSION_STEP = 100;
+
+interface ExpandableListProps {
+  readonly initialCount: number;
+  readonly children: readonly ReactNode[];
+}
+
+function ExpandableList({ initialCount, children }: ExpandableListProps): ReactNode {
+  const [visibleCount, setVisibleCount] = useState(initialCount);
+  const nextCount = Math.min(EXPANSION_STEP, children.length - visibleCount);
+  return (
+    <>
+      {children.slice(0, visibleCount)}
+      {nextCount > 0 && (
+        <Row>
+          <Button
+            variant="quiet"
+            label={`Show ${nextCount} more`}
+            onPress={() => setVisibleCount(visibleCount + nextCount)}
+          />
+        </Row>
+      )}
+    </>
+  );
+}
+
+/** Rare causes come first: one damaged ride matters more than a thousand runs. */
+export function SkippedItems({ items }: { readonly items: readonly SkippedItem[] }): ReactNode {
+  const namesByCause = new Map<string, string[]>();
+  for (const { name, cause } of items) {
+    if (!namesByCause.has(cause)) namesByCause.set(cause, []);
+    namesByCause.get(cause)!.push(name);
+  }
+  const groups = [...namesByCause].sort(([, first], [, second]) => first.length - second.length);
+  return (
+    <Section title="Skipped files">
+      <ExpandableList initialCount={CAUSE_COUNT}>
+        {groups.map(([cause, names]) => (
+          <Stack key={cause}>
+            <Stack gap="xs">
+              <Row align="flex-start" justify="space-between">
+                <Text variant="strong">{cause}</Text>
+                <Text variant="numeralSmall" style={{ flexShrink: 0 }}>
+                  {formatNumber(names.length)}
+                </Text>
+              </Row>
+              <ExpandableList initialCount={NAMES_PER_CAUSE}>
+                {names.map((name, index) => (
+                  <Text key={index} variant="caption" color="muted" numberOfLines={2}>
+                    {name}
+                  </Text>
+                ))}
+              </ExpandableList>
+            </Stack>
+            <Divider />
+          </Stack>
+        ))}
+      </ExpandableList>
+    </Section>
+  );
+}

@@ -1,0 +1,5 @@
+import { ImportRidesScreen } from '../../screens/transfer/ImportRidesScreen';
+
+export const TRANSFER_ROUTES = {
+  ImportRides: ImportRidesScreen,
+};
