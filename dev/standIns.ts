@@ -1,3 +1,4 @@
+import { hashText } from '@cycling/mobile/src/adapters/spotifyGateway';
 import type { PermissionStatus } from '@cycling/mobile/src/services/permission';
 import { createFakeClock, type FakeClock } from '@cycling/test/fakes/clock';
 import {
@@ -9,6 +10,11 @@ import {
   createFakeReminderScheduler,
   type FakeReminderScheduler,
 } from '@cycling/test/fakes/reminderScheduler';
+import {
+  createFakeSpotify,
+  type FakeSpotify,
+  INITIAL_SPOTIFY_STATE,
+} from '@cycling/test/fakes/spotify';
 import { createPersistentState } from './persistentState';
 
 /** Each replaces the service of the same name. */
@@ -16,6 +22,7 @@ export interface StandIns {
   readonly clock: FakeClock;
   readonly entitlementSource: FakeEntitlementSource;
   readonly reminderScheduler: FakeReminderScheduler;
+  readonly spotify: FakeSpotify;
 }
 
 export function createStandIns(): StandIns {
@@ -31,5 +38,6 @@ export function createStandIns(): StandIns {
       clock,
       createPersistentState<PermissionStatus>('notificationPermission', 'undetermined'),
     ),
+    spotify: createFakeSpotify(hashText, createPersistentState('spotify', INITIAL_SPOTIFY_STATE)),
   };
 }

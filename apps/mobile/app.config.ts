@@ -13,7 +13,7 @@ const config: ExpoConfig = {
   name: 'Cycling Training Tracker',
   slug: 'cycling-training-tracker',
   version: '1.0.0',
-  scheme: 'cyclingtracker',
+  scheme: ['cyclingtracker', 'cyclingtracker-oauth'],
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { StandIns } from '../standIns';
 import { ClockControls } from './ClockControls';
 import { DemoRiderControls } from './DemoRiderControls';
+import { SpotifyControls } from './SpotifyControls';
 import { StoreControls } from './StoreControls';
 
 export interface SimulatorProps {
@@ -16,6 +17,7 @@ export function SimulatorControls({ runtime, standIns }: SimulatorProps): ReactN
       <DemoRiderControls runtime={runtime} />
       <ClockControls clock={standIns.clock} />
       <StoreControls store={standIns.entitlementSource} />
+      <SpotifyControls spotify={standIns.spotify} />
     </>
   );
 }

@@ -50,6 +50,7 @@ export function createTestServices({
     );
   return {
     apiUrl: TEST_API_URL,
+    authorizationBrowser: { returnUrl: TEST_API_URL, requestAuthorization: async () => null },
     clock,
     entitlementSource: createFakeEntitlementSource(),
     filePicker: createFakeFilePicker(),
@@ -62,6 +63,7 @@ export function createTestServices({
     regionCode: 'DE',
     reminderScheduler: createFakeReminderScheduler(clock),
     secrets: createMemoryKeyValueStore(),
+    spotify: null,
     ...overrides,
   };
 }

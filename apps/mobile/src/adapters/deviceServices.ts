@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import type { Services } from '../services/services';
+import { authorizationBrowser } from './authorizationBrowser';
 import { systemClock } from './clock';
 import { openDatabase } from './database';
 import { createEntitlementSource } from './entitlementSource';
@@ -10,11 +11,13 @@ import { lifecycle } from './lifecycle';
 import { createReminderScheduler } from './reminderScheduler';
 import { printer } from './printer';
 import { secrets } from './secrets';
+import { createSpotifyGateway } from './spotifyGateway';
 
 /** The real implementation of every service on this platform. None starts work until it is called. */
 export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl: apiUrl.replace(/\/$/, ''),
+    authorizationBrowser,
     clock: systemClock,
     entitlementSource: createEntitlementSource(),
     filePicker,
@@ -27,5 +30,6 @@ export function createDeviceServices(apiUrl: string): Services {
     regionCode: getLocales()[0].regionCode,
     reminderScheduler: createReminderScheduler(),
     secrets,
+    spotify: createSpotifyGateway(),
   };
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
+import Plug from 'lucide-react-native/icons/plug';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
@@ -32,6 +33,12 @@ export function SettingsScreen(): ReactNode {
         <UnitChoices units={useRider()} onChange={profileChange.run} />
       </Section>
       <Section title="Devices and services" gap="none">
+        <ListRow
+          icon={Plug}
+          title="Connected platforms"
+          subtitle="Uploads, route privacy, music and nutrition"
+          onPress={() => navigate('Platforms')}
+        />
         <ListRow icon={ShieldCheck} title="Permissions" onPress={() => navigate('Permissions')} />
       </Section>
       <AccountSection />

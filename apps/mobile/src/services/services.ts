@@ -1,3 +1,4 @@
+import type { AuthorizationBrowser } from './authorization';
 import type { Clock } from './clock';
 import type { SqlConnection } from './database';
 import type { EntitlementSource } from './entitlement';
@@ -6,10 +7,12 @@ import type { KeyValueStore } from './keyValueStore';
 import type { AppLifecycle } from './lifecycle';
 import type { ReminderScheduler } from './reminders';
 import type { Printer } from './printer';
+import type { SpotifyGateway } from './spotify';
 
 /** Everything that an entry hands to `createRuntime`. Null: the platform lacks the capability. */
 export interface Services {
   readonly apiUrl: string;
+  readonly authorizationBrowser: AuthorizationBrowser;
   readonly clock: Clock;
   readonly entitlementSource: EntitlementSource | null;
   readonly filePicker: FilePicker;
@@ -23,4 +26,5 @@ export interface Services {
   readonly regionCode: string | null;
   readonly reminderScheduler: ReminderScheduler | null;
   readonly secrets: KeyValueStore;
+  readonly spotify: SpotifyGateway | null;
 }

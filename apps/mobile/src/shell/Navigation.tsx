@@ -5,6 +5,7 @@ import { useHasProfile } from '../context/useRider';
 import { OnboardingScreen } from '../screens/account/OnboardingScreen';
 import { useColors } from '../ui/theme';
 import { ACCOUNT_ROUTES } from './routes/accountRoutes';
+import { INTEGRATION_ROUTES } from './routes/integrationRoutes';
 import { renderScreenLayout } from './ScreenLayout';
 import { Tabs } from './Tabs';
 
@@ -25,6 +26,7 @@ const RootStack = createNativeStackNavigator({
       screens: {
         Tabs,
         ...ACCOUNT_ROUTES,
+        ...INTEGRATION_ROUTES,
       },
     },
   },

@@ -1,24 +1,32 @@
+import { createMusicPlayer } from '../use-cases/music/musicPlayer';
 import type { RiderContext } from '../use-cases/riderContext';
 import type { RiderSession } from '../use-cases/riderSession';
 import { startRideRecalculation } from '../use-cases/rides/rideRecalculation';
 import { startStrengthLog } from '../use-cases/strength/strengthLog';
 import { startEntitlementMonitor } from '../use-cases/subscription/entitlementMonitor';
+import { startUploadQueue } from '../use-cases/uploads/uploadQueue';
 
 export async function createRiderSession(context: RiderContext): Promise<RiderSession> {
   const entitlement = await startEntitlementMonitor(context);
   const strengthLog = await startStrengthLog(context);
+  const music = createMusicPlayer(context.services);
+  const uploads = startUploadQueue(context);
 
   /** In start order; they stop in reverse. */
   const workers: { stop(): unknown }[] = [
     entitlement,
     strengthLog,
     startRideRecalculation(context),
+    uploads,
+    ...(music ? [music] : []),
   ];
 
   return {
     ...context,
     entitlement,
     strengthLog,
+    music,
+    uploads,
     async stop() {
       for (const worker of workers.splice(0).reverse()) {
         try {

@@ -3,6 +3,7 @@ import { MEDICATION_SCHEMA_V1, type MedicationTables } from './medication/schema
 import { RECOVERY_SCHEMA_V1, type RecoveryTables } from './recovery/schema';
 import { RIDE_SCHEMA_V1, type RideTables } from './rides/schema';
 import { STRENGTH_SCHEMA_V1, type StrengthTables } from './strength/schema';
+import { UPLOAD_SCHEMA_V1, type UploadTables } from './uploads/schema';
 import { WEIGHT_SCHEMA_V1, type WeightTables } from './weight/schema';
 
 export type DeviceDatabase = AccountTables &
@@ -10,7 +11,8 @@ export type DeviceDatabase = AccountTables &
   RecoveryTables &
   RideTables &
   StrengthTables &
-  WeightTables;
+  WeightTables &
+  UploadTables;
 
 /** The scripts at index N take the database from `user_version` N to N + 1. Never edit a released one. */
 export const MIGRATIONS: readonly (readonly string[])[] = [
@@ -21,5 +23,6 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     RIDE_SCHEMA_V1,
     STRENGTH_SCHEMA_V1,
     WEIGHT_SCHEMA_V1,
+    UPLOAD_SCHEMA_V1,
   ],
 ];

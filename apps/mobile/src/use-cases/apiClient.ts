@@ -27,13 +27,14 @@ export class ApiError extends UserFacingError {
 interface RequestOptions {
   /** Sent as JSON, or as application/octet-stream where it is a `Uint8Array`. */
   readonly body?: object;
+  readonly signal?: AbortSignal;
   readonly timeoutMs?: number;
 }
 
 export interface ApiClient {
   /** Resolves to the JSON body, or undefined for status 204. Rejects with an `ApiError`. */
   sendRequest(
-    method: 'GET' | 'POST' | 'PUT' | 'DELETE',
+    method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE',
     path: string,
     options?: RequestOptions,
   ): Promise<unknown>;
@@ -44,11 +45,14 @@ export function createApiClient(
   getToken: () => Promise<string | null>,
 ): ApiClient {
   return {
-    async sendRequest(method, path, { body, timeoutMs = DEFAULT_TIMEOUT_MS } = {}) {
+    async sendRequest(method, path, { body, signal, timeoutMs = DEFAULT_TIMEOUT_MS } = {}) {
       const token = await getToken();
       const isBinary = body instanceof Uint8Array;
       const abortController = new AbortController();
-      const timeoutId = setTimeout(() => abortController.abort(), timeoutMs);
+      const abortRequest = (): void => abortController.abort();
+      const timeoutId = setTimeout(abortRequest, timeoutMs);
+      signal?.addEventListener('abort', abortRequest);
+      if (signal?.aborted) abortRequest();
       try {
         const response = await fetch(baseUrl + path, {
           method,
@@ -74,6 +78,7 @@ export function createApiClient(
           : new ApiError(`${method} ${path} received no response`, null, null, { cause });
       } finally {
         clearTimeout(timeoutId);
+        signal?.removeEventListener('abort', abortRequest);
       }
     },
   };

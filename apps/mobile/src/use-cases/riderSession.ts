@@ -1,11 +1,15 @@
+import type { MusicPlayer } from './music/musicPlayer';
 import type { RiderContext } from './riderContext';
 import type { StrengthLog } from './strength/strengthLog';
 import type { EntitlementMonitor } from './subscription/entitlementMonitor';
+import type { UploadQueue } from './uploads/uploadQueue';
 
 /** The long-lived objects of a signed-in rider. They exist without any mounted component. */
 export interface RiderSession extends RiderContext {
   readonly entitlement: EntitlementMonitor;
   readonly strengthLog: StrengthLog;
+  readonly music: MusicPlayer | null;
+  readonly uploads: UploadQueue;
   /** Ends all background work. Runs at sign-out and before the rider's records are deleted. */
   stop(): Promise<void>;
 }

@@ -4,6 +4,7 @@ import type { Services } from '../../services/services';
 import { findOrCreateAccount } from '../../storage/account/accountRepository';
 import type { Store } from '../../storage/store';
 import { type ApiClient, ApiError } from '../apiClient';
+import { deleteSpotifyTokens } from '../music/spotifyTokens';
 
 const USER_ID_KEY = 'signedInUserId';
 const SESSION_TOKEN_KEY = 'sessionToken';
@@ -53,4 +54,5 @@ export async function saveCredentials(
 export async function clearCredentials(services: Services): Promise<void> {
   await services.preferences.removeItem(USER_ID_KEY);
   await services.secrets.removeItem(SESSION_TOKEN_KEY);
+  await deleteSpotifyTokens(services);
 }
