@@ -4,10 +4,10 @@ export interface SpeechOutput {
   stopSpeaking(): Promise<void>;
 }
 
-/** Lowers and restores the volume of other apps. */
+/** Holds the audio session while cues are spoken. Releasing it restores the volume of other apps. */
 export interface AudioDucker {
-  duckAudio(): Promise<void>;
-  restoreAudio(): Promise<void>;
+  acquireAudio(options: { readonly ducksOthers: boolean }): Promise<void>;
+  releaseAudio(): Promise<void>;
 }
 
 export type HapticPattern = 'notice' | 'warning';

@@ -4,7 +4,7 @@ export type WorkoutEffort = 'easy' | 'moderate' | 'hard';
 
 export const RAMP_TEST_ID = 'ramp-test';
 
-function createPowerStep(minutes: number, start: number, end = start): WorkoutStep {
+export function createPowerStep(minutes: number, start: number, end = start): WorkoutStep {
   return { durationSec: Math.round(minutes * 60), target: { type: 'pctFtp', start, end } };
 }
 

@@ -1,0 +1,52 @@
+import { estimateTss } from '@cycling/core/workouts/estimate';
+import {
+  calculateDurationSec,
+  type ExpandedStep,
+  expandSteps,
+  type Workout,
+  type WorkoutBlock,
+} from '@cycling/core/workouts/workout';
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+import { useCurrentThresholds } from '../../context/useRider';
+import { formatDurationWords, formatNumber } from '../../ui/format/numbers';
+import { ListRow } from '../../ui/ListRow';
+import { joinDetails } from './stepText';
+import { WorkoutProfile } from './WorkoutProfile';
+
+export function useWorkoutTotals(blocks: readonly WorkoutBlock[]): {
+  steps: ExpandedStep[];
+  durationSec: number;
+  tss: number | null;
+} {
+  const thresholds = useCurrentThresholds();
+  return useMemo(
+    () => ({
+      steps: expandSteps(blocks),
+      durationSec: calculateDurationSec(blocks),
+      tss: estimateTss(blocks, thresholds),
+    }),
+    [blocks, thresholds],
+  );
+}
+
+interface WorkoutRowProps {
+  readonly workout: Workout;
+  readonly onPress: () => void;
+}
+
+export function WorkoutRow({ workout, onPress }: WorkoutRowProps): ReactNode {
+  const { steps, durationSec, tss } = useWorkoutTotals(workout.blocks);
+  return (
+    <ListRow
+      title={workout.name}
+      subtitle={joinDetails(formatDurationWords(durationSec), tss !== null && `TSS ${formatNumber(tss)}`)}
+      leading={
+        <View style={{ width: 108 }}>
+          <WorkoutProfile steps={steps} height={44} />
+        </View>
+      }
+      onPress={onPress}
+    />
+  );
+}

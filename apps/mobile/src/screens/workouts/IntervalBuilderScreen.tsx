@@ -1,0 +1,41 @@
+import type { Workout, WorkoutPlan } from '@cycling/core/workouts/workout';
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { PaidGate, usePaidFeature } from '../../context/paidFeature';
+import { useSession } from '../../context/runtimeContext';
+import { useRiderQuery } from '../../context/useRiderQuery';
+import { IntervalBuilder } from '../../features/workouts/builder/IntervalBuilder';
+import { QueryView } from '../../ui/QueryView';
+import { Screen } from '../../ui/Screen';
+import { loadWorkout, saveWorkout } from '../../use-cases/workouts/library';
+
+/** `workoutId` edits that workout; `templateId` starts a new one as its copy. */
+type IntervalBuilderProps = StaticScreenProps<{ workoutId?: string; templateId?: string } | undefined>;
+
+function createInitialPlan(source: Workout | null, isCopy: boolean): WorkoutPlan {
+  const { name = '', description = '', blocks = [] } = source ?? {};
+  return { name: source && isCopy ? `${name} (copy)` : name, description, blocks };
+}
+
+export function IntervalBuilderScreen({ route }: IntervalBuilderProps): ReactNode {
+  const { workoutId, templateId } = route.params ?? {};
+  const navigation = useNavigation();
+  const session = useSession();
+  const { isUnlocked } = usePaidFeature('intervalBuilder');
+  const query = useRiderQuery(loadWorkout, [workoutId ?? templateId ?? null]);
+
+  async function savePlan(plan: WorkoutPlan): Promise<void> {
+    const savedId = await saveWorkout(session, plan, workoutId);
+    navigation.dispatch(StackActions.popTo('WorkoutDetail', { workoutId: savedId }));
+  }
+
+  if (isUnlocked && query.data !== undefined)
+    return <IntervalBuilder initialPlan={createInitialPlan(query.data, !workoutId)} onSave={savePlan} />;
+  return (
+    <Screen title="Interval builder">
+      <PaidGate feature="intervalBuilder">
+        <QueryView query={query}>{() => null}</QueryView>
+      </PaidGate>
+    </Screen>
+  );
+}

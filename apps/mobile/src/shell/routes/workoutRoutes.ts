@@ -1,0 +1,9 @@
+import { CoachingScreen } from '../../screens/workouts/CoachingScreen';
+import { IntervalBuilderScreen } from '../../screens/workouts/IntervalBuilderScreen';
+import { WorkoutDetailScreen } from '../../screens/workouts/WorkoutDetailScreen';
+
+export const WORKOUT_ROUTES = {
+  WorkoutDetail: WorkoutDetailScreen,
+  IntervalBuilder: IntervalBuilderScreen,
+  Coaching: CoachingScreen,
+};
