@@ -1,0 +1,32 @@
+import { FTP_RANGE_W, isInRange } from '../limits';
+import { createPowerSeries, findBestEfforts } from '../rides/power';
+import { sliceRideStreams } from '../rides/slice';
+import type { RideStreams } from '../rides/streams';
+import { RAMP_TEST_ID } from './builtInWorkouts';
+import type { StepResult } from './results';
+import type { WorkoutRun } from './run';
+
+/** The ramp ends after this many seconds in a row below this fraction of the target. */
+export const RAMP_FAILURE = { durationSec: 15, targetFraction: 0.8 };
+
+const FTP_FRACTION_OF_BEST_MINUTE = 0.75;
+/** A shorter ramp was abandoned, not ridden to exhaustion. */
+const MIN_RAMP_SEC = 300;
+
+/** True between the warm-up and the cool-down of the ramp test. */
+export function isRampStep({ workoutId, steps }: WorkoutRun, stepIndex: number): boolean {
+  return workoutId === RAMP_TEST_ID && stepIndex > 0 && stepIndex < steps.length - 1;
+}
+
+export function calculateRampTestFtp(run: WorkoutRun, results: readonly StepResult[], streams: RideStreams): number | null {
+  const rampResults = results.filter(({ stepIndex }) => isRampStep(run, stepIndex));
+  const startIndex = rampResults[0]?.startIndex ?? 0;
+  const endIndex = rampResults.at(-1)?.endIndex ?? 0;
+  if (endIndex - startIndex < MIN_RAMP_SEC) return null;
+  const { channels, offsetsSec } = sliceRideStreams(streams, { startIndex, endIndex });
+  const bestMinute = findBestEfforts(createPowerSeries(channels.powerW), offsetsSec).find(
+    ({ durationSec }) => durationSec === 60,
+  );
+  const ftpW = Math.round((bestMinute?.powerW ?? 0) * FTP_FRACTION_OF_BEST_MINUTE);
+  return isInRange(ftpW, FTP_RANGE_W) ? ftpW : null;
+}
