@@ -1,6 +1,6 @@
-import { type DistanceUnit } from '@cycling/core/units';
+import type { DistanceUnit } from '@cycling/core/units';
 import { resolveTarget } from '@cycling/core/workouts/targets';
-import type { LiveWorkout } from '../workouts/workoutRunner';
+import type { LiveWorkout } from '../workouts/liveWorkout';
 
 const UNIT_NAMES: Record<DistanceUnit, string> = { km: 'kilometre', mi: 'mile' };
 

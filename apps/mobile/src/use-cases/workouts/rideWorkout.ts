@@ -1,13 +1,15 @@
+import type { LocalDate } from '@cycling/core/time/localDate';
 import { calculateRampTestFtp } from '@cycling/core/workouts/rampTest';
 import { calculateStepResults, type StepResult } from '@cycling/core/workouts/results';
 import type { WorkoutRun } from '@cycling/core/workouts/run';
 import { findRide } from '../../storage/rides/rideRepository';
-import { findRideStreams } from '../../storage/rides/streamRepository';
 import { runTransaction, type Store } from '../../storage/store';
 import { deleteRecordingRun, findRideRun, type RideRun, upsertRun } from '../../storage/workouts/runRepository';
 import type { RiderContext } from '../riderContext';
+import { findStoredRide } from '../rides/storedRide';
 
-export interface RideWorkout {
+interface RideWorkout {
+  readonly localDate: LocalDate;
   readonly run: WorkoutRun;
   /** The ridden steps only. */
   readonly results: readonly StepResult[];
@@ -25,10 +27,12 @@ export function archiveRun(store: Store, { rideId, run }: RideRun, savedRideId =
 
 export async function loadRideWorkout({ store }: RiderContext, rideId: string): Promise<RideWorkout | null> {
   const run = await findRideRun(store, rideId);
-  const streams = run && (await findRideStreams(store, rideId));
-  if (!run || !streams) return null;
+  const storedRide = run && (await findStoredRide(store, rideId));
+  if (!run || !storedRide) return null;
+  const { ride, streams } = storedRide;
   const results = calculateStepResults(run, streams);
   return {
+    localDate: ride.localDate,
     run,
     results: results.filter(({ startIndex, endIndex }) => endIndex > startIndex),
     proposedFtpW: calculateRampTestFtp(run, results, streams),
