@@ -26,7 +26,8 @@ export function createCoachingFakes(outputs?: {
       spokenTexts,
       async speakText(text) {
         spokenTexts.push(text);
-        await outputs?.speech.speakText(text);
+        // Not awaited: real speech takes real time, which a fast simulated clock would outrun.
+        outputs?.speech.speakText(text).catch(console.warn);
       },
       stopSpeaking: async () => outputs?.speech.stopSpeaking(),
     },

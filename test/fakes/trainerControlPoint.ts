@@ -26,7 +26,8 @@ export function attachTrainerControlPoint(
   function executeCommand(command: Uint8Array): number {
     const [opcode] = command;
     const mode = behavior.getSnapshot();
-    hasGrantedControl = mode !== 'occupied' && (hasGrantedControl || opcode === CONTROL_OPCODES.requestControl);
+    hasGrantedControl =
+      mode !== 'occupied' && (hasGrantedControl || opcode === CONTROL_OPCODES.requestControl);
     if (!hasGrantedControl) return CONTROL_RESULTS.notPermitted;
     if (opcode === CONTROL_OPCODES.setTargetPower && mode !== 'noErg') {
       const powerW = command.length === 3 ? createDataView(command).getInt16(1, true) : -1;
@@ -42,7 +43,9 @@ export function attachTrainerControlPoint(
 
   trainer.isConnected.subscribe(() => (hasGrantedControl = false));
   trainer.setWriteHandler(FTMS_CONTROL_POINT, (command) => {
-    writtenCommands.push(Array.from(command, (byte) => byte.toString(16).padStart(2, '0')).join(''));
+    writtenCommands.push(
+      Array.from(command, (byte) => byte.toString(16).padStart(2, '0')).join(''),
+    );
     if (behavior.getSnapshot() === 'silent') return;
     const response = Uint8Array.of(CONTROL_OPCODES.response, command[0]!, executeCommand(command));
     queueMicrotask(() => trainer.notify(FTMS_CONTROL_POINT, response));

@@ -11,7 +11,12 @@ const FEEDBACK_TYPES: Record<HapticPattern, NotificationFeedbackType> = {
 export const speech: SpeechOutput = {
   speakText: (text) =>
     new Promise((resolve, reject) =>
-      speak(text, { language: 'en', onDone: () => resolve(), onStopped: () => resolve(), onError: reject }),
+      speak(text, {
+        language: 'en',
+        onDone: () => resolve(),
+        onStopped: () => resolve(),
+        onError: reject,
+      }),
     ),
   stopSpeaking: stop,
 };

@@ -14,7 +14,12 @@ export function WorkoutsScreen(): ReactNode {
   const [discipline, setDiscipline] = useState<Discipline>('bike');
   return (
     <TabScreen title="Workouts">
-      <Choice label="Kind of workout" options={DISCIPLINE_OPTIONS} value={discipline} onChange={setDiscipline} />
+      <Choice
+        label="Kind of workout"
+        options={DISCIPLINE_OPTIONS}
+        value={discipline}
+        onChange={setDiscipline}
+      />
       {discipline === 'bike' && <BikeWorkouts />}
     </TabScreen>
   );

@@ -18,7 +18,11 @@ export function isRampStep({ workoutId, steps }: WorkoutRun, stepIndex: number):
   return workoutId === RAMP_TEST_ID && stepIndex > 0 && stepIndex < steps.length - 1;
 }
 
-export function calculateRampTestFtp(run: WorkoutRun, results: readonly StepResult[], streams: RideStreams): number | null {
+export function calculateRampTestFtp(
+  run: WorkoutRun,
+  results: readonly StepResult[],
+  streams: RideStreams,
+): number | null {
   const rampResults = results.filter(({ stepIndex }) => isRampStep(run, stepIndex));
   const startIndex = rampResults[0]?.startIndex ?? 0;
   const endIndex = rampResults.at(-1)?.endIndex ?? 0;

@@ -39,9 +39,11 @@ export function calculateStepResults(run: WorkoutRun, streams: RideStreams): Ste
     const riddenSec = Math.min(step.adjustedSec, range.endIndex - range.startIndex);
     const target = getRunTarget(run, startSec + Math.floor(riddenSec / 2));
     startSec += step.adjustedSec;
-    const totals = riddenSec > 0 ? calculateRideTotals(sliceRideStreams(effortStreams, range)) : null;
+    const totals =
+      riddenSec > 0 ? calculateRideTotals(sliceRideStreams(effortStreams, range)) : null;
     const actualValue = (target?.kind === 'hr' ? totals?.avgHr : totals?.avgPowerW) ?? null;
-    const compliance = target && actualValue !== null ? getCompliance(Math.round(actualValue), target.range) : null;
+    const compliance =
+      target && actualValue !== null ? getCompliance(Math.round(actualValue), target.range) : null;
     return { ...range, stepIndex, step, target, actualValue, compliance };
   });
 }

@@ -37,7 +37,15 @@ export function createWorkoutRun(
   isErgEnabled: boolean,
 ): WorkoutRun {
   const steps = expandSteps(blocks).map((step) => ({ ...step, adjustedSec: step.durationSec }));
-  return { workoutId: id, name, thresholds, steps, intensityChanges: [], stepStartsAtMs: {}, isErgEnabled };
+  return {
+    workoutId: id,
+    name,
+    thresholds,
+    steps,
+    intensityChanges: [],
+    stepStartsAtMs: {},
+    isErgEnabled,
+  };
 }
 
 export function findRunPosition({ steps }: WorkoutRun, sampleIndex: number): RunPosition {
@@ -49,7 +57,9 @@ export function findRunPosition({ steps }: WorkoutRun, sampleIndex: number): Run
 }
 
 export function getIntensityPercent({ intensityChanges }: WorkoutRun, sampleIndex: number): number {
-  return intensityChanges.filter((change) => change.sampleIndex <= sampleIndex).at(-1)?.percent ?? 100;
+  return (
+    intensityChanges.filter((change) => change.sampleIndex <= sampleIndex).at(-1)?.percent ?? 100
+  );
 }
 
 export function getRunTarget(run: WorkoutRun, sampleIndex: number): ResolvedTarget | null {
@@ -57,10 +67,19 @@ export function getRunTarget(run: WorkoutRun, sampleIndex: number): ResolvedTarg
   const step = run.steps[stepIndex];
   if (!step) return null;
   const fraction = getStepFraction(step, stepElapsedSec);
-  return resolveTarget(step.target, fraction, run.thresholds, getIntensityPercent(run, sampleIndex));
+  return resolveTarget(
+    step.target,
+    fraction,
+    run.thresholds,
+    getIntensityPercent(run, sampleIndex),
+  );
 }
 
-export function changeIntensity(run: WorkoutRun, sampleIndex: number, changePercent: number): WorkoutRun {
+export function changeIntensity(
+  run: WorkoutRun,
+  sampleIndex: number,
+  changePercent: number,
+): WorkoutRun {
   const { min, max } = INTENSITY_RANGE_PERCENT;
   const percent = clamp(getIntensityPercent(run, sampleIndex) + changePercent, min, max);
   const earlierChanges = run.intensityChanges.filter((change) => change.sampleIndex < sampleIndex);
@@ -76,7 +95,11 @@ export function extendStep(run: WorkoutRun, sampleIndex: number, extensionSec: n
 }
 
 /** Makes `sampleIndex` the first sample of a later step. */
-export function skipToStep(run: WorkoutRun, sampleIndex: number, nextStepIndex: number): WorkoutRun {
+export function skipToStep(
+  run: WorkoutRun,
+  sampleIndex: number,
+  nextStepIndex: number,
+): WorkoutRun {
   const { stepIndex, stepElapsedSec } = findRunPosition(run, sampleIndex);
   const steps = run.steps.map((step, index) =>
     index < stepIndex || index >= nextStepIndex
@@ -90,5 +113,8 @@ export function skipToStep(run: WorkoutRun, sampleIndex: number, nextStepIndex: 
 export function recordStepStart(run: WorkoutRun, sampleIndex: number, atMs: number): WorkoutRun {
   const { stepIndex, stepElapsedSec } = findRunPosition(run, sampleIndex);
   if (stepElapsedSec > 0 && stepIndex in run.stepStartsAtMs) return run;
-  return { ...run, stepStartsAtMs: { ...run.stepStartsAtMs, [stepIndex]: atMs - stepElapsedSec * 1000 } };
+  return {
+    ...run,
+    stepStartsAtMs: { ...run.stepStartsAtMs, [stepIndex]: atMs - stepElapsedSec * 1000 },
+  };
 }

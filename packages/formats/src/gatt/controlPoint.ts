@@ -25,7 +25,9 @@ export function encodeTargetPower(powerW: number): Uint8Array {
 }
 
 /** Null for a truncated packet, or one that is not a response. */
-export function decodeControlResponse(bytes: Uint8Array): { requestOpcode: number; resultCode: number } | null {
+export function decodeControlResponse(
+  bytes: Uint8Array,
+): { requestOpcode: number; resultCode: number } | null {
   if (bytes.length < 3 || bytes[0] !== CONTROL_OPCODES.response) return null;
   return { requestOpcode: bytes[1]!, resultCode: bytes[2]! };
 }

@@ -8,5 +8,11 @@ import { formatZone } from '../../ui/zones';
 export function HrAlertBanner(): ReactNode {
   const zoneIndex = useObservable(useSession().coach.exceededZoneIndex);
   if (zoneIndex === null) return null;
-  return <Banner tone="danger" icon={HeartPulse} message={`Your heart rate is above ${formatZone(zoneIndex)}.`} />;
+  return (
+    <Banner
+      tone="danger"
+      icon={HeartPulse}
+      message={`Your heart rate is above ${formatZone(zoneIndex)}.`}
+    />
+  );
 }

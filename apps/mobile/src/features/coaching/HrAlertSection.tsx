@@ -25,9 +25,14 @@ export function HrAlertSection(): ReactNode {
       <FieldFrame label={LABEL} hint={hint}>
         <Choice<number | 'off'>
           label={LABEL}
-          options={[{ value: 'off', label: 'Off' }, ...lowerBounds.map((_, value) => ({ value, label: formatZone(value) }))]}
+          options={[
+            { value: 'off', label: 'Off' },
+            ...lowerBounds.map((_, value) => ({ value, label: formatZone(value) })),
+          ]}
           value={hrAlertZoneIndex ?? 'off'}
-          onChange={(value) => setPreferences({ ...preferences, hrAlertZoneIndex: value === 'off' ? null : value })}
+          onChange={(value) =>
+            setPreferences({ ...preferences, hrAlertZoneIndex: value === 'off' ? null : value })
+          }
         />
       </FieldFrame>
     </Section>

@@ -16,7 +16,9 @@ export function ImportWorkoutsButton(): ReactNode {
   const task = useMutation({
     mutationFn: async ({ signal }: AbortController) => {
       const files = await session.services.filePicker.pickFiles({ multiple: true });
-      return files.length > 0 ? importWorkouts(session, files, { signal, onProgress: setProgress }) : null;
+      return files.length > 0
+        ? importWorkouts(session, files, { signal, onProgress: setProgress })
+        : null;
     },
   });
   const report = task.data ?? progress;

@@ -4,7 +4,13 @@ import { type ReactNode, useState } from 'react';
 import { useRiderQuery } from '../../context/useRiderQuery';
 import { ErrorBanner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { formatCount, formatDuration, formatNumber, formatQuantity, MISSING_VALUE } from '../../ui/format/numbers';
+import {
+  formatCount,
+  formatDuration,
+  formatNumber,
+  formatQuantity,
+  MISSING_VALUE,
+} from '../../ui/format/numbers';
 import { Stack } from '../../ui/layout';
 import { Section } from '../../ui/Section';
 import { Table, type TableColumn } from '../../ui/Table';
@@ -46,13 +52,17 @@ const COLUMNS: TableColumn<StepResult>[] = [
     align: 'left',
     renderCell: ({ actualValue, target, startIndex, endIndex }) =>
       renderEffort(
-        formatQuantity({ value: formatNumber(actualValue), unit: TARGET_UNITS[target?.kind ?? 'power'] }),
+        formatQuantity({
+          value: formatNumber(actualValue),
+          unit: TARGET_UNITS[target?.kind ?? 'power'],
+        }),
         endIndex - startIndex,
       ),
   },
   {
     title: 'Result',
-    renderCell: ({ compliance }) => (compliance ? <ComplianceBadge compliance={compliance} /> : MISSING_VALUE),
+    renderCell: ({ compliance }) =>
+      compliance ? <ComplianceBadge compliance={compliance} /> : MISSING_VALUE,
   },
 ];
 
@@ -65,17 +75,24 @@ export function PlannedVersusActual({ rideId }: { readonly rideId: string }): Re
   const onTargetCount = results.filter(({ compliance }) => compliance === 'within').length;
   return (
     <>
-      {run.workoutId === RAMP_TEST_ID && <RampTestResult proposedFtpW={proposedFtpW} localDate={data.localDate} />}
+      {run.workoutId === RAMP_TEST_ID && (
+        <RampTestResult proposedFtpW={proposedFtpW} localDate={data.localDate} />
+      )}
       <Section title="Planned and actual">
         <Stack gap="none">
           <Text variant="strong">{run.name}</Text>
           <Text variant="caption" color="muted">
-            You rode {results.length} of {formatCount(run.steps.length, 'step')}, {onTargetCount} on target.
+            You rode {results.length} of {formatCount(run.steps.length, 'step')}, {onTargetCount} on
+            target.
           </Text>
         </Stack>
         <Table label="Workout steps" columns={COLUMNS} rows={results.slice(0, rowCount)} />
         {results.length > rowCount && (
-          <Button variant="quiet" label="Show more steps" onPress={() => setRowCount(4 * rowCount)} />
+          <Button
+            variant="quiet"
+            label="Show more steps"
+            onPress={() => setRowCount(4 * rowCount)}
+          />
         )}
       </Section>
     </>

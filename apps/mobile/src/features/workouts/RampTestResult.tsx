@@ -22,10 +22,22 @@ export function RampTestResult({ proposedFtpW, localDate }: RampTestResultProps)
   const { ftpW } = resolveThresholds(useRider(), localDate);
   const adoption = useRiderMutation(saveThreshold);
   if (proposedFtpW === null)
-    return <Banner title="No FTP from this test" message="The ramp was too short, or its power gives no plausible FTP." />;
+    return (
+      <Banner
+        title="No FTP from this test"
+        message="The ramp was too short, or its power gives no plausible FTP."
+      />
+    );
   return (
     <Card>
-      <Stat size="large" label="Ramp test FTP" value={String(proposedFtpW)} unit="W" caption="75% of your best minute" term={TERMS.ftp} />
+      <Stat
+        size="large"
+        label="Ramp test FTP"
+        value={String(proposedFtpW)}
+        unit="W"
+        caption="75% of your best minute"
+        term={TERMS.ftp}
+      />
       {ftpW === proposedFtpW ? (
         <Badge tone="positive" icon={Check} label="Your FTP from this day" />
       ) : (
@@ -33,7 +45,14 @@ export function RampTestResult({ proposedFtpW, localDate }: RampTestResultProps)
           variant="secondary"
           label={`Use ${proposedFtpW} W as my FTP`}
           isBusy={adoption.isPending}
-          onPress={() => adoption.run({ kind: 'ftpW', value: proposedFtpW, effectiveDate: localDate, source: 'ride' })}
+          onPress={() =>
+            adoption.run({
+              kind: 'ftpW',
+              value: proposedFtpW,
+              effectiveDate: localDate,
+              source: 'ride',
+            })
+          }
         />
       )}
     </Card>

@@ -14,7 +14,12 @@ export function StepLabel({ step }: { readonly step: WorkoutStep }): ReactNode {
   const thresholds = useCurrentThresholds();
   return (
     <Row align="stretch" gap="sm" style={{ paddingVertical: SPACE.xs }}>
-      <View style={{ width: 6, backgroundColor: getTargetColor(step.target, thresholds) ?? colors.hairline }} />
+      <View
+        style={{
+          width: 6,
+          backgroundColor: getTargetColor(step.target, thresholds) ?? colors.hairline,
+        }}
+      />
       <Stack gap="none" fill>
         <Text variant="numeralSmall">{formatDuration(step.durationSec)}</Text>
         <Text variant="caption" color="muted">

@@ -21,10 +21,16 @@ function getGroupTitle(workout: Workout): (typeof GROUP_TITLES)[number] {
 }
 
 /** The rider's own workouts, then the built-in ones. */
-export function WorkoutLibrary({ onSelect }: { readonly onSelect: (workoutId: string) => void }): ReactNode {
+export function WorkoutLibrary({
+  onSelect,
+}: {
+  readonly onSelect: (workoutId: string) => void;
+}): ReactNode {
   const [searchText, setSearchText] = useState<string | null>(null);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const query = useRiderQuery(loadSavedWorkouts, [searchText ?? '', visibleCount + 1], { keepsPreviousData: true });
+  const query = useRiderQuery(loadSavedWorkouts, [searchText ?? '', visibleCount + 1], {
+    keepsPreviousData: true,
+  });
   const isSearching = searchText !== null;
   const renderRow = (workout: Workout): ReactNode => (
     <WorkoutRow key={workout.id} workout={workout} onPress={() => onSelect(workout.id)} />
@@ -51,7 +57,11 @@ export function WorkoutLibrary({ onSelect }: { readonly onSelect: (workoutId: st
                 </Text>
               )}
               {workouts.length > visibleCount && (
-                <Button variant="quiet" label="Show more" onPress={() => setVisibleCount(2 * visibleCount)} />
+                <Button
+                  variant="quiet"
+                  label="Show more"
+                  onPress={() => setVisibleCount(2 * visibleCount)}
+                />
               )}
             </Section>
           )

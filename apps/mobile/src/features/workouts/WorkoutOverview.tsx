@@ -45,7 +45,11 @@ export function WorkoutOverview({ workout }: { readonly workout: Workout }): Rea
           );
         })}
         {blocks.length > visibleCount && (
-          <Button variant="quiet" label="Show more" onPress={() => setVisibleCount(2 * visibleCount)} />
+          <Button
+            variant="quiet"
+            label="Show more"
+            onPress={() => setVisibleCount(2 * visibleCount)}
+          />
         )}
       </Section>
     </>

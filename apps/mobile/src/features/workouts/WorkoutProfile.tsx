@@ -22,13 +22,20 @@ export const WorkoutProfile = memo(function WorkoutProfile({
   hasFtpLine,
 }: WorkoutProfileProps): ReactNode {
   const colors = useColors();
-  const { durationSec, topPercent, pathsByColor } = createProfileShapes(steps, useCurrentThresholds());
+  const { durationSec, topPercent, pathsByColor } = createProfileShapes(
+    steps,
+    useCurrentThresholds(),
+  );
   const ftpLineY = (height * 100) / topPercent;
   return (
     <View aria-hidden style={{ height, paddingLeft: hasFtpLine ? FTP_LABEL_WIDTH : 0 }}>
       {hasFtpLine && (
         <>
-          <Text variant="label" color="muted" style={{ position: 'absolute', left: 0, bottom: ftpLineY - 8 }}>
+          <Text
+            variant="label"
+            color="muted"
+            style={{ position: 'absolute', left: 0, bottom: ftpLineY - 8 }}
+          >
             FTP
           </Text>
           <View

@@ -40,7 +40,10 @@ export function WorkoutRow({ workout, onPress }: WorkoutRowProps): ReactNode {
   return (
     <ListRow
       title={workout.name}
-      subtitle={joinDetails(formatDurationWords(durationSec), tss !== null && `TSS ${formatNumber(tss)}`)}
+      subtitle={joinDetails(
+        formatDurationWords(durationSec),
+        tss !== null && `TSS ${formatNumber(tss)}`,
+      )}
       leading={
         <View style={{ width: 108 }}>
           <WorkoutProfile steps={steps} height={44} />

@@ -30,7 +30,8 @@ function getBarPercent(target: StepTarget, fraction: number, thresholds: RiderTh
   if (target.type === 'free') return FREE_STEP_PERCENT;
   if (target.type === 'pctFtp') return fraction === 0 ? target.start : target.end;
   const nominal = applyNominalFtp(thresholds);
-  const powerTarget: StepTarget = target.type === 'hrZone' ? { ...target, type: 'powerZone' } : target;
+  const powerTarget: StepTarget =
+    target.type === 'hrZone' ? { ...target, type: 'powerZone' } : target;
   return (100 * resolveTarget(powerTarget, fraction, nominal)!.value) / nominal.ftpW;
 }
 
@@ -45,11 +46,18 @@ export function createProfileShapes(
   for (const { durationSec, target } of steps) {
     const startPercent = getBarPercent(target, 0, thresholds);
     const changePercent = getBarPercent(target, 1, thresholds) - startPercent;
-    const gapSec = Math.min(totalSec * GAP_FRACTION_OF_WORKOUT, durationSec * MAX_GAP_FRACTION_OF_STEP);
-    const getX = (fraction: number): string => (startSec + (durationSec - gapSec) * fraction).toFixed(1);
+    const gapSec = Math.min(
+      totalSec * GAP_FRACTION_OF_WORKOUT,
+      durationSec * MAX_GAP_FRACTION_OF_STEP,
+    );
+    const getX = (fraction: number): string =>
+      (startSec + (durationSec - gapSec) * fraction).toFixed(1);
     const getPercent = (fraction: number): number => startPercent + changePercent * fraction;
-    const getY = (fraction: number): string => (-Math.max(MIN_BAR_PERCENT, getPercent(fraction))).toFixed(1);
-    const zoneCrossings = POWER_ZONE_UPPER_PERCENTS.map((percent) => (percent - startPercent) / changePercent)
+    const getY = (fraction: number): string =>
+      (-Math.max(MIN_BAR_PERCENT, getPercent(fraction))).toFixed(1);
+    const zoneCrossings = POWER_ZONE_UPPER_PERCENTS.map(
+      (percent) => (percent - startPercent) / changePercent,
+    )
       .filter((fraction) => fraction > 0 && fraction < 1)
       .sort((first, second) => first - second);
     [...zoneCrossings, 1].forEach((to, index) => {

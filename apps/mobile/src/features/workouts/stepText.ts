@@ -26,9 +26,12 @@ export function formatAbsoluteTarget(
   intensityPercent?: number,
 ): string | null {
   if (target.type === 'free') return 'Free ride';
-  const [start, end] = [0, 1].map((fraction) => resolveTarget(target, fraction, thresholds, intensityPercent));
+  const [start, end] = [0, 1].map((fraction) =>
+    resolveTarget(target, fraction, thresholds, intensityPercent),
+  );
   if (!start || !end) return null;
-  const value = 'zoneIndex' in target ? formatRange(start.range) : formatRamp(start.value, end.value);
+  const value =
+    'zoneIndex' in target ? formatRange(start.range) : formatRamp(start.value, end.value);
   return `${value}\u00A0${TARGET_UNITS[start.kind]}`;
 }
 

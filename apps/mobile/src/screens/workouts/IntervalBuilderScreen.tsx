@@ -10,7 +10,9 @@ import { Screen } from '../../ui/Screen';
 import { loadWorkout, saveWorkout } from '../../use-cases/workouts/library';
 
 /** `workoutId` edits that workout; `templateId` starts a new one as its copy. */
-type IntervalBuilderProps = StaticScreenProps<{ workoutId?: string; templateId?: string } | undefined>;
+type IntervalBuilderProps = StaticScreenProps<
+  { workoutId?: string; templateId?: string } | undefined
+>;
 
 function createInitialPlan(source: Workout | null, isCopy: boolean): WorkoutPlan {
   const { name = '', description = '', blocks = [] } = source ?? {};
@@ -30,7 +32,9 @@ export function IntervalBuilderScreen({ route }: IntervalBuilderProps): ReactNod
   }
 
   if (isUnlocked && query.data !== undefined)
-    return <IntervalBuilder initialPlan={createInitialPlan(query.data, !workoutId)} onSave={savePlan} />;
+    return (
+      <IntervalBuilder initialPlan={createInitialPlan(query.data, !workoutId)} onSave={savePlan} />
+    );
   return (
     <Screen title="Interval builder">
       <PaidGate feature="intervalBuilder">

@@ -16,7 +16,9 @@ import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { loadWorkout, removeWorkout } from '../../use-cases/workouts/library';
 
-export function WorkoutDetailScreen({ route }: StaticScreenProps<{ workoutId: string }>): ReactNode {
+export function WorkoutDetailScreen({
+  route,
+}: StaticScreenProps<{ workoutId: string }>): ReactNode {
   const { workoutId } = route.params;
   const { navigate, goBack } = useNavigation();
   const session = useSession();
@@ -28,10 +30,18 @@ export function WorkoutDetailScreen({ route }: StaticScreenProps<{ workoutId: st
 
   const actions = (
     <>
-      <IconButton icon={Copy} label="Duplicate workout" onPress={() => openBuilder({ templateId: workoutId })} />
+      <IconButton
+        icon={Copy}
+        label="Duplicate workout"
+        onPress={() => openBuilder({ templateId: workoutId })}
+      />
       {!findBuiltInWorkout(workoutId) && (
         <>
-          <IconButton icon={Pencil} label="Edit workout" onPress={() => openBuilder({ workoutId })} />
+          <IconButton
+            icon={Pencil}
+            label="Edit workout"
+            onPress={() => openBuilder({ workoutId })}
+          />
           <IconButton icon={Trash} label="Delete workout" onPress={() => setIsDeleting(true)} />
         </>
       )}
@@ -41,14 +51,26 @@ export function WorkoutDetailScreen({ route }: StaticScreenProps<{ workoutId: st
     <Screen
       title="Workout"
       actions={query.data && actions}
-      footer={query.data && <Button icon={Bike} label="Ride this workout" onPress={() => navigate('RideSetup', { workoutId })} />}
+      footer={
+        query.data && (
+          <Button
+            icon={Bike}
+            label="Ride this workout"
+            onPress={() => navigate('RideSetup', { workoutId })}
+          />
+        )
+      }
     >
       <QueryView query={query} skeletonHeight={320}>
         {(workout) =>
           workout ? (
             <WorkoutOverview workout={workout} />
           ) : (
-            <EmptyState icon={Bike} title="Workout not found" message="It has been deleted. Go back and choose another." />
+            <EmptyState
+              icon={Bike}
+              title="Workout not found"
+              message="It has been deleted. Go back and choose another."
+            />
           )
         }
       </QueryView>

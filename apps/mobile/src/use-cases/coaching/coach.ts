@@ -23,7 +23,11 @@ export interface Coach {
 }
 
 /** Start it after `workoutRunner`, so that an interval cue precedes the other cues of its second. */
-export function startCoach(context: RiderContext, recorder: Recorder, workoutRunner: WorkoutRunner): Coach {
+export function startCoach(
+  context: RiderContext,
+  recorder: Recorder,
+  workoutRunner: WorkoutRunner,
+): Coach {
   const { store, services } = context;
   const exceededZoneIndex = createObservable<number | null>(null);
   let preferences = COACHING_SETTING.defaultValue;
@@ -36,7 +40,8 @@ export function startCoach(context: RiderContext, recorder: Recorder, workoutRun
 
   function playCue(kind: CueKind, text: string, isSpoken: boolean, pattern?: HapticPattern): void {
     if (preferences.isVoiceEnabled && isSpoken) speechQueue.enqueueCue(kind, text);
-    if (preferences.hasHaptics && pattern) services.haptics.playPattern(pattern).catch(console.warn);
+    if (preferences.hasHaptics && pattern)
+      services.haptics.playPattern(pattern).catch(console.warn);
   }
 
   function announceWorkout(live: LiveWorkout | null): void {
@@ -53,7 +58,11 @@ export function startCoach(context: RiderContext, recorder: Recorder, workoutRun
     const unitCount = Math.floor(distanceM / unitLengthM);
     if (unitCount <= Math.floor(announcedDistanceM / unitLengthM)) return;
     announcedDistanceM = distanceM;
-    playCue('distance', createDistanceCue(unitCount, distanceUnit, movingSec), preferences.speaksDistance);
+    playCue(
+      'distance',
+      createDistanceCue(unitCount, distanceUnit, movingSec),
+      preferences.speaksDistance,
+    );
   }
 
   function checkHr(hr: number, isRecent: boolean): void {
@@ -61,19 +70,27 @@ export function startCoach(context: RiderContext, recorder: Recorder, workoutRun
     if (zoneIndex === null || hr < (hrLowerBounds[zoneIndex] ?? Infinity)) {
       aboveZoneSec = 0;
       exceededZoneIndex.setValue(null);
-    } else if (++aboveZoneSec >= HR_ALERT_DELAY_SEC && isRecent && exceededZoneIndex.getSnapshot() === null) {
+    } else if (
+      ++aboveZoneSec >= HR_ALERT_DELAY_SEC &&
+      isRecent &&
+      exceededZoneIndex.getSnapshot() === null
+    ) {
       exceededZoneIndex.setValue(zoneIndex);
       playCue('hr', createHrAlertCue(hr, zoneIndex), true, 'warning');
     }
   }
 
-  const preferenceJob = startBackgroundJob(context, { tables: ['setting', 'profile', 'threshold'] }, async () => {
-    preferences = await readSetting(store, COACHING_SETTING);
-    const rider = await findRider(store);
-    if (!rider) return;
-    distanceUnit = rider.distanceUnit;
-    hrLowerBounds = getHrZoneLowerBounds(resolveThresholds(rider, getToday(context)));
-  });
+  const preferenceJob = startBackgroundJob(
+    context,
+    { tables: ['setting', 'profile', 'threshold'] },
+    async () => {
+      preferences = await readSetting(store, COACHING_SETTING);
+      const rider = await findRider(store);
+      if (!rider) return;
+      distanceUnit = rider.distanceUnit;
+      hrLowerBounds = getHrZoneLowerBounds(resolveThresholds(rider, getToday(context)));
+    },
+  );
   const subscriptions = [
     workoutRunner.liveWorkout.subscribe(announceWorkout),
     recorder.onEvent((event) => {

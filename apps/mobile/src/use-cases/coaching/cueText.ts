@@ -34,7 +34,11 @@ export function createIntervalCue(live: LiveWorkout): string {
   return `${spellDuration(step.adjustedSec - stepElapsedSec)} ${describeTarget(live)}${cadence}.`;
 }
 
-export function createDistanceCue(unitCount: number, unit: DistanceUnit, movingSec: number): string {
+export function createDistanceCue(
+  unitCount: number,
+  unit: DistanceUnit,
+  movingSec: number,
+): string {
   return `${spellCount(unitCount, UNIT_NAMES[unit])} in ${spellDuration(movingSec)}.`;
 }
 

@@ -29,10 +29,12 @@ export function createControlChannel(connection: GattConnection, clock: Clock): 
   }
 
   function enableIndications(): Promise<void> {
-    subscription ??= connection.subscribe(FTMS_CONTROL_POINT, handleIndication).catch((error: unknown) => {
-      subscription = null;
-      throw error;
-    });
+    subscription ??= connection
+      .subscribe(FTMS_CONTROL_POINT, handleIndication)
+      .catch((error: unknown) => {
+        subscription = null;
+        throw error;
+      });
     return subscription;
   }
 

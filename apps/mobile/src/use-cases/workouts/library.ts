@@ -17,7 +17,10 @@ export interface WorkoutImportReport {
   readonly skippedFiles: readonly { readonly name: string; readonly cause: string }[];
 }
 
-export async function loadWorkout({ store }: RiderContext, id: string | null): Promise<Workout | null> {
+export async function loadWorkout(
+  { store }: RiderContext,
+  id: string | null,
+): Promise<Workout | null> {
   return id === null ? null : (findBuiltInWorkout(id) ?? findWorkout(store, id));
 }
 

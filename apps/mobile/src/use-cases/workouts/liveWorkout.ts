@@ -25,10 +25,16 @@ export interface LiveWorkout extends RunPosition {
   readonly message: StepMessage | null;
 }
 
-export function createLiveWorkout(run: WorkoutRun, elapsedSec: number, isRunning: boolean): LiveWorkout {
+export function createLiveWorkout(
+  run: WorkoutRun,
+  elapsedSec: number,
+  isRunning: boolean,
+): LiveWorkout {
   const position = findRunPosition(run, elapsedSec);
   const step = run.steps[position.stepIndex] ?? null;
-  const message = step?.messages?.filter(({ offsetSec }) => offsetSec <= position.stepElapsedSec).at(-1);
+  const message = step?.messages
+    ?.filter(({ offsetSec }) => offsetSec <= position.stepElapsedSec)
+    .at(-1);
   return {
     ...position,
     run,
@@ -37,7 +43,8 @@ export function createLiveWorkout(run: WorkoutRun, elapsedSec: number, isRunning
     step,
     target: getRunTarget(run, elapsedSec),
     intensityPercent: getIntensityPercent(run, elapsedSec),
-    message: message && position.stepElapsedSec < message.offsetSec + MESSAGE_VISIBLE_SEC ? message : null,
+    message:
+      message && position.stepElapsedSec < message.offsetSec + MESSAGE_VISIBLE_SEC ? message : null,
   };
 }
 

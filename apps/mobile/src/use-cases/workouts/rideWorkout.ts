@@ -4,7 +4,12 @@ import { calculateStepResults, type StepResult } from '@cycling/core/workouts/re
 import type { WorkoutRun } from '@cycling/core/workouts/run';
 import { findRide } from '../../storage/rides/rideRepository';
 import { runTransaction, type Store } from '../../storage/store';
-import { deleteRecordingRun, findRideRun, type RideRun, upsertRun } from '../../storage/workouts/runRepository';
+import {
+  deleteRecordingRun,
+  findRideRun,
+  type RideRun,
+  upsertRun,
+} from '../../storage/workouts/runRepository';
 import type { RiderContext } from '../riderContext';
 import { findStoredRide } from '../rides/storedRide';
 
@@ -17,7 +22,11 @@ interface RideWorkout {
 }
 
 /** Moves the run of an ended recording to the ride `savedRideId`, or drops it if there is none. */
-export function archiveRun(store: Store, { rideId, run }: RideRun, savedRideId = rideId): Promise<void> {
+export function archiveRun(
+  store: Store,
+  { rideId, run }: RideRun,
+  savedRideId = rideId,
+): Promise<void> {
   return runTransaction(store, async (transaction) => {
     if (await findRide(transaction, savedRideId))
       await upsertRun(transaction, 'rideWorkout', { rideId: savedRideId, run });
@@ -25,7 +34,10 @@ export function archiveRun(store: Store, { rideId, run }: RideRun, savedRideId =
   });
 }
 
-export async function loadRideWorkout({ store }: RiderContext, rideId: string): Promise<RideWorkout | null> {
+export async function loadRideWorkout(
+  { store }: RiderContext,
+  rideId: string,
+): Promise<RideWorkout | null> {
   const run = await findRideRun(store, rideId);
   const storedRide = run && (await findStoredRide(store, rideId));
   if (!run || !storedRide) return null;

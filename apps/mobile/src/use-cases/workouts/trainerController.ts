@@ -1,5 +1,9 @@
 import { createObservable, type Observable } from '@cycling/core/observable';
-import { CONTROL_RESULTS, encodeTargetPower, FLAT_ROAD_COMMAND } from '@cycling/formats/gatt/controlPoint';
+import {
+  CONTROL_RESULTS,
+  encodeTargetPower,
+  FLAT_ROAD_COMMAND,
+} from '@cycling/formats/gatt/controlPoint';
 import type { Clock } from '../../services/clock';
 import type { GattConnection } from '../../services/sensors';
 import { type ControlChannel, createControlChannel } from './controlChannel';
@@ -24,7 +28,9 @@ export interface TrainerController {
 /** A flat road lets the rider use the gears. 0 W is for trainers that simulate no road. */
 async function releaseResistance(channel: ControlChannel): Promise<number | null> {
   const resultCode = await channel.sendCommand(FLAT_ROAD_COMMAND);
-  return resultCode === CONTROL_RESULTS.success ? resultCode : channel.sendCommand(encodeTargetPower(0));
+  return resultCode === CONTROL_RESULTS.success
+    ? resultCode
+    : channel.sendCommand(encodeTargetPower(0));
 }
 
 /**
@@ -49,7 +55,8 @@ export function startTrainerController(
       ? releaseResistance(activeChannel)
       : activeChannel.sendCommand(encodeTargetPower(powerW)));
     // Otherwise the trainer would hold the previous target, which may be far harder.
-    if (powerW !== null && resultCode === CONTROL_RESULTS.invalidParameter) await releaseResistance(activeChannel);
+    if (powerW !== null && resultCode === CONTROL_RESULTS.invalidParameter)
+      await releaseResistance(activeChannel);
     const isConfirmed = resultCode === CONTROL_RESULTS.success;
     pendingUpdate = null;
     confirmedW = isConfirmed && activeChannel === channel ? powerW : undefined;
@@ -63,7 +70,8 @@ export function startTrainerController(
 
   function updateTrainer(): void {
     cancelRetry?.();
-    if (channel && !pendingUpdate && requestedW !== confirmedW) pendingUpdate = applyTarget(channel, requestedW);
+    if (channel && !pendingUpdate && requestedW !== confirmedW)
+      pendingUpdate = applyTarget(channel, requestedW);
   }
 
   function handleConnection(connection: GattConnection | null): void {

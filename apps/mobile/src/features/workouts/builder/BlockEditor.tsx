@@ -20,12 +20,19 @@ interface BlockEditorProps {
 
 const MAX_REPEAT_COUNT = 99;
 
-export function BlockEditor({ blocks, blockIndex, onChange, onEditStep }: BlockEditorProps): ReactNode {
+export function BlockEditor({
+  blocks,
+  blockIndex,
+  onChange,
+  onEditStep,
+}: BlockEditorProps): ReactNode {
   const colors = useColors();
   const { repeatCount, steps } = blocks[blockIndex]!;
   const isSingleStep = repeatCount === 1 && steps.length === 1;
   const blockName = `${isSingleStep ? 'step' : 'repeat'} ${blockIndex + 1}`;
-  const blockActions = <ItemActions itemName={blockName} items={blocks} index={blockIndex} onChange={onChange} />;
+  const blockActions = (
+    <ItemActions itemName={blockName} items={blocks} index={blockIndex} onChange={onChange} />
+  );
 
   function updateBlock(changes: Partial<WorkoutBlock>): void {
     const block = { repeatCount, steps, ...changes };
@@ -33,10 +40,15 @@ export function BlockEditor({ blocks, blockIndex, onChange, onEditStep }: BlockE
   }
 
   function renderStep(step: WorkoutStep, stepIndex: number): ReactNode {
-    const onSave = (editedStep: WorkoutStep): void => updateBlock({ steps: replaceItem(steps, stepIndex, editedStep) });
+    const onSave = (editedStep: WorkoutStep): void =>
+      updateBlock({ steps: replaceItem(steps, stepIndex, editedStep) });
     return (
       <Row key={stepIndex} gap="none" style={{ paddingLeft: isSingleStep ? 0 : SPACE.md }}>
-        <Touchable accessibilityHint="Edits the step" onPress={() => onEditStep({ step, onSave })} style={{ flex: 1 }}>
+        <Touchable
+          accessibilityHint="Edits the step"
+          onPress={() => onEditStep({ step, onSave })}
+          style={{ flex: 1 }}
+        >
           <StepLabel step={step} />
         </Touchable>
         {isSingleStep ? (
@@ -55,14 +67,27 @@ export function BlockEditor({ blocks, blockIndex, onChange, onEditStep }: BlockE
 
   if (isSingleStep) return steps.map(renderStep);
   return (
-    <Stack gap="xs" style={{ paddingVertical: SPACE.xs, borderRadius: RADIUS, backgroundColor: colors.panel }}>
+    <Stack
+      gap="xs"
+      style={{ paddingVertical: SPACE.xs, borderRadius: RADIUS, backgroundColor: colors.panel }}
+    >
       <Row gap="none" justify="space-between">
         <Row gap="none">
-          <IconButton icon={Minus} label={`Fewer rounds of ${blockName}`} isDisabled={repeatCount === 1} onPress={() => updateBlock({ repeatCount: repeatCount - 1 })} />
+          <IconButton
+            icon={Minus}
+            label={`Fewer rounds of ${blockName}`}
+            isDisabled={repeatCount === 1}
+            onPress={() => updateBlock({ repeatCount: repeatCount - 1 })}
+          />
           <Text variant="title" aria-live="polite">
             {repeatCount} ×
           </Text>
-          <IconButton icon={Plus} label={`More rounds of ${blockName}`} isDisabled={repeatCount >= MAX_REPEAT_COUNT} onPress={() => updateBlock({ repeatCount: repeatCount + 1 })} />
+          <IconButton
+            icon={Plus}
+            label={`More rounds of ${blockName}`}
+            isDisabled={repeatCount >= MAX_REPEAT_COUNT}
+            onPress={() => updateBlock({ repeatCount: repeatCount + 1 })}
+          />
         </Row>
         {blockActions}
       </Row>
@@ -73,7 +98,12 @@ export function BlockEditor({ blocks, blockIndex, onChange, onEditStep }: BlockE
         icon={Plus}
         label="Add step"
         accessibleLabel={`Add step to ${blockName}`}
-        onPress={() => onEditStep({ step: steps.at(-1)!, onSave: (step) => updateBlock({ steps: [...steps, step] }) })}
+        onPress={() =>
+          onEditStep({
+            step: steps.at(-1)!,
+            onSave: (step) => updateBlock({ steps: [...steps, step] }),
+          })
+        }
       />
     </Stack>
   );

@@ -38,7 +38,10 @@ const PLAN_SCHEMA = z.object({
   blocks: z.custom<Blocks>(),
 });
 const DEFAULT_STEP = createPowerStep(10, 60);
-const DEFAULT_REPEAT: WorkoutBlock = { repeatCount: 4, steps: [createPowerStep(2, 105), createPowerStep(2, 50)] };
+const DEFAULT_REPEAT: WorkoutBlock = {
+  repeatCount: 4,
+  steps: [createPowerStep(2, 105), createPowerStep(2, 50)],
+};
 
 function LiveTotals({ blocks }: { readonly blocks: Blocks }): ReactNode {
   const { steps, durationSec, tss } = useWorkoutTotals(blocks);
@@ -79,7 +82,10 @@ export function IntervalBuilder({ initialPlan, onSave }: IntervalBuilderProps): 
 
   const summary =
     calculateDurationSec(blocks) > MAX_WORKOUT_DURATION_SEC ? (
-      <Banner tone="warning" message={`Shorten the workout to ${MAX_WORKOUT_DURATION_SEC / 3600} hours or less.`} />
+      <Banner
+        tone="warning"
+        message={`Shorten the workout to ${MAX_WORKOUT_DURATION_SEC / 3600} hours or less.`}
+      />
     ) : (
       blocks.length > 0 && <LiveTotals blocks={blocks} />
     );
@@ -89,17 +95,31 @@ export function IntervalBuilder({ initialPlan, onSave }: IntervalBuilderProps): 
       title="Interval builder"
       submitLabel="Save workout"
       summary={summary}
-      actions={<IconButton icon={Undo} label="Undo" isDisabled={undoStack.length === 0} onPress={undoChange} />}
+      actions={
+        <IconButton
+          icon={Undo}
+          label="Undo"
+          isDisabled={undoStack.length === 0}
+          onPress={undoChange}
+        />
+      }
     >
       <TextField form={form} name="name" label="Name" maxLength={MAX_WORKOUT_NAME_LENGTH} />
       <Section title="Steps">
         {blocks.length === 0 && (
           <Text color="muted">
-            Start with a step to warm up, then add a repeat for the intervals. Tap any step to change it.
+            Start with a step to warm up, then add a repeat for the intervals. Tap any step to
+            change it.
           </Text>
         )}
         {blocks.map((_, blockIndex) => (
-          <BlockEditor key={blockIndex} blocks={blocks} blockIndex={blockIndex} onChange={changeBlocks} onEditStep={setStepEdit} />
+          <BlockEditor
+            key={blockIndex}
+            blocks={blocks}
+            blockIndex={blockIndex}
+            onChange={changeBlocks}
+            onEditStep={setStepEdit}
+          />
         ))}
         <Row gap="sm">
           <Button
@@ -108,12 +128,30 @@ export function IntervalBuilder({ initialPlan, onSave }: IntervalBuilderProps): 
             size="small"
             icon={Plus}
             label="Add step"
-            onPress={() => setStepEdit({ step: DEFAULT_STEP, onSave: (step) => changeBlocks([...blocks, createSingleBlock(step)]) })}
+            onPress={() =>
+              setStepEdit({
+                step: DEFAULT_STEP,
+                onSave: (step) => changeBlocks([...blocks, createSingleBlock(step)]),
+              })
+            }
           />
-          <Button fill variant="secondary" size="small" icon={Repeat} label="Add repeat" onPress={() => changeBlocks([...blocks, DEFAULT_REPEAT])} />
+          <Button
+            fill
+            variant="secondary"
+            size="small"
+            icon={Repeat}
+            label="Add repeat"
+            onPress={() => changeBlocks([...blocks, DEFAULT_REPEAT])}
+          />
         </Row>
       </Section>
-      <TextField form={form} name="description" label="Notes (optional)" multiline maxLength={MAX_WORKOUT_DESCRIPTION_LENGTH} />
+      <TextField
+        form={form}
+        name="description"
+        label="Notes (optional)"
+        multiline
+        maxLength={MAX_WORKOUT_DESCRIPTION_LENGTH}
+      />
       {stepEdit && <StepSheet {...stepEdit} onClose={() => setStepEdit(null)} />}
     </FormScreen>
   );

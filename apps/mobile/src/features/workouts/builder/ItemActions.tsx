@@ -19,16 +19,43 @@ interface ItemActionsProps<T> {
   readonly onChange: (items: T[]) => void;
 }
 
-export function ItemActions<T>({ itemName, items, index, onChange }: ItemActionsProps<T>): ReactNode {
+export function ItemActions<T>({
+  itemName,
+  items,
+  index,
+  onChange,
+}: ItemActionsProps<T>): ReactNode {
   const item = items[index]!;
   const swapItems = (otherIndex: number): void =>
     onChange(replaceItem(replaceItem(items, index, items[otherIndex]!), otherIndex, item));
   return (
     <Row gap="none">
-      <IconButton icon={ArrowUp} color="muted" label={`Move ${itemName} up`} isDisabled={index === 0} onPress={() => swapItems(index - 1)} />
-      <IconButton icon={ArrowDown} color="muted" label={`Move ${itemName} down`} isDisabled={index === items.length - 1} onPress={() => swapItems(index + 1)} />
-      <IconButton icon={Copy} color="muted" label={`Duplicate ${itemName}`} onPress={() => onChange(replaceItem(items, index, item, item))} />
-      <IconButton icon={Trash} color="muted" label={`Delete ${itemName}`} onPress={() => onChange(replaceItem(items, index))} />
+      <IconButton
+        icon={ArrowUp}
+        color="muted"
+        label={`Move ${itemName} up`}
+        isDisabled={index === 0}
+        onPress={() => swapItems(index - 1)}
+      />
+      <IconButton
+        icon={ArrowDown}
+        color="muted"
+        label={`Move ${itemName} down`}
+        isDisabled={index === items.length - 1}
+        onPress={() => swapItems(index + 1)}
+      />
+      <IconButton
+        icon={Copy}
+        color="muted"
+        label={`Duplicate ${itemName}`}
+        onPress={() => onChange(replaceItem(items, index, item, item))}
+      />
+      <IconButton
+        icon={Trash}
+        color="muted"
+        label={`Delete ${itemName}`}
+        onPress={() => onChange(replaceItem(items, index))}
+      />
     </Row>
   );
 }

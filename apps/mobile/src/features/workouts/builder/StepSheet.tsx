@@ -25,7 +25,11 @@ export interface StepEdit {
   readonly onSave: (step: WorkoutStep) => void;
 }
 
-export function StepSheet({ step, onSave, onClose }: StepEdit & { readonly onClose: () => void }): ReactNode {
+export function StepSheet({
+  step,
+  onSave,
+  onClose,
+}: StepEdit & { readonly onClose: () => void }): ReactNode {
   const thresholds = useCurrentThresholds();
   const form = useZodForm({
     schema: STEP_SCHEMA,
@@ -39,7 +43,9 @@ export function StepSheet({ step, onSave, onClose }: StepEdit & { readonly onClo
   const zoneStyles = ZONE_STYLES[type === 'hrZone' ? 'hr' : 'power'];
   const powerUnit = type === 'watts' ? 'W' : '% FTP';
   // Fixed watts come only from imported ERG files.
-  const targetOptions = TARGET_OPTIONS.filter(({ value }) => value !== 'watts' || step.target.type === 'watts');
+  const targetOptions = TARGET_OPTIONS.filter(
+    ({ value }) => value !== 'watts' || step.target.type === 'watts',
+  );
   return (
     <FormSheet form={form} title="Step" submitLabel="Done" onClose={onClose}>
       <Grid columnCount={2}>
@@ -66,7 +72,13 @@ export function StepSheet({ step, onSave, onClose }: StepEdit & { readonly onClo
           options={zoneStyles.map((_, value) => ({ value, label: formatZone(value) }))}
         />
       )}
-      <NumberField form={form} name="cadenceRpm" label="Cadence (optional)" unit="rpm" inputMode="numeric" />
+      <NumberField
+        form={form}
+        name="cadenceRpm"
+        label="Cadence (optional)"
+        unit="rpm"
+        inputMode="numeric"
+      />
     </FormSheet>
   );
 }

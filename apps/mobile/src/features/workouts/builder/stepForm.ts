@@ -7,7 +7,11 @@ import {
   type WorkoutStep,
 } from '@cycling/core/workouts/workout';
 import { z } from 'zod';
-import { createNumberSchema, createOptionalNumberSchema, type NumberRule } from '../../../ui/forms/numberSchema';
+import {
+  createNumberSchema,
+  createOptionalNumberSchema,
+  type NumberRule,
+} from '../../../ui/forms/numberSchema';
 
 /** Holds the fields of every target type, so that switching types loses no input. */
 interface StepFormValues {
@@ -39,24 +43,39 @@ const TARGET_SCHEMA = z
       .object({ start: createNumberSchema(rule), end: createOptionalNumberSchema(rule) })
       .safeParse(values);
     if (data) return { type, start: data.start, end: data.end ?? data.start };
-    for (const { path, message } of error.issues) context.addIssue({ code: 'custom', path, message });
+    for (const { path, message } of error.issues)
+      context.addIssue({ code: 'custom', path, message });
     return z.NEVER;
   });
 
 export const STEP_SCHEMA: z.ZodType<WorkoutStep, StepFormValues> = z
   .object({
-    minutes: createOptionalNumberSchema({ noun: 'minutes', min: 0, max: MAX_WORKOUT_DURATION_SEC / 60 }),
+    minutes: createOptionalNumberSchema({
+      noun: 'minutes',
+      min: 0,
+      max: MAX_WORKOUT_DURATION_SEC / 60,
+    }),
     seconds: createOptionalNumberSchema({ noun: 'seconds', min: 0, max: 3600, isInteger: true }),
-    cadenceRpm: createOptionalNumberSchema({ ...CADENCE_RANGE_RPM, noun: 'a cadence', unit: 'rpm', isInteger: true }),
+    cadenceRpm: createOptionalNumberSchema({
+      ...CADENCE_RANGE_RPM,
+      noun: 'a cadence',
+      unit: 'rpm',
+      isInteger: true,
+    }),
     target: TARGET_SCHEMA,
   })
   .transform(({ minutes, seconds, cadenceRpm, target }, context) => {
     const durationSec = Math.round((minutes ?? 0) * 60 + (seconds ?? 0));
-    if (durationSec === 0) context.addIssue({ code: 'custom', path: ['minutes'], message: 'Enter a duration.' });
+    if (durationSec === 0)
+      context.addIssue({ code: 'custom', path: ['minutes'], message: 'Enter a duration.' });
     return { durationSec, target, cadenceRpm: cadenceRpm ?? undefined };
   });
 
-export function createStepFormValues({ durationSec, target, cadenceRpm }: WorkoutStep): StepFormValues {
+export function createStepFormValues({
+  durationSec,
+  target,
+  cadenceRpm,
+}: WorkoutStep): StepFormValues {
   const power = 'start' in target ? target : null;
   return {
     minutes: String(Math.floor(durationSec / 60)),

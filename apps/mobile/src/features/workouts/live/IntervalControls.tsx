@@ -75,10 +75,18 @@ export function IntervalControls({ live }: { readonly live: LiveWorkout }): Reac
             isDisabled={!hasPowerTarget || intensityPercent >= INTENSITY_RANGE_PERCENT.max}
             onPress={() => workoutRunner.changeIntensity(INTENSITY_STEP_PERCENT)}
           />
-          <Control icon={ClockPlus} label="+1 min" onPress={() => workoutRunner.extendStep(EXTENSION_SEC)} />
+          <Control
+            icon={ClockPlus}
+            label="+1 min"
+            onPress={() => workoutRunner.extendStep(EXTENSION_SEC)}
+          />
         </>
       )}
-      <Control icon={SkipForward} label={isRampStep(run, stepIndex) ? 'End test' : 'Skip'} onPress={workoutRunner.skipStep} />
+      <Control
+        icon={SkipForward}
+        label={isRampStep(run, stepIndex) ? 'End test' : 'Skip'}
+        onPress={workoutRunner.skipStep}
+      />
       {hasTrainer && (
         <Control
           icon={run.isErgEnabled ? Zap : ZapOff}

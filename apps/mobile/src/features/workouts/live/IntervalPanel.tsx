@@ -13,18 +13,37 @@ import { Text } from '../../../ui/Text';
 import { useColors } from '../../../ui/theme';
 import type { LiveWorkout } from '../../../use-cases/workouts/liveWorkout';
 import { ComplianceBadge } from '../ComplianceBadge';
-import { formatAbsoluteTarget, formatCadence, formatRange, joinDetails, TARGET_UNITS } from '../stepText';
+import {
+  formatAbsoluteTarget,
+  formatCadence,
+  formatRange,
+  joinDetails,
+  TARGET_UNITS,
+} from '../stepText';
 import { WorkoutProfile } from '../WorkoutProfile';
 import { IntervalControls } from './IntervalControls';
 
 function LiveCompliance({ target }: { readonly target: ResolvedTarget }): ReactNode {
-  const value = useRecorderState(({ progress }) => (target.kind === 'hr' ? progress.hr : progress.powerW));
-  return value !== null && <ComplianceBadge compliance={getCompliance(Math.round(value), target.range)} />;
+  const value = useRecorderState(({ progress }) =>
+    target.kind === 'hr' ? progress.hr : progress.powerW,
+  );
+  return (
+    value !== null && (
+      <ComplianceBadge compliance={getCompliance(Math.round(value), target.range)} />
+    )
+  );
 }
 
-function ProfileWithCursor({ live: { run, elapsedSec } }: { readonly live: LiveWorkout }): ReactNode {
+function ProfileWithCursor({
+  live: { run, elapsedSec },
+}: {
+  readonly live: LiveWorkout;
+}): ReactNode {
   const colors = useColors();
-  const steps = useMemo(() => run.steps.map(({ target, adjustedSec }) => ({ target, durationSec: adjustedSec })), [run.steps]);
+  const steps = useMemo(
+    () => run.steps.map(({ target, adjustedSec }) => ({ target, durationSec: adjustedSec })),
+    [run.steps],
+  );
   const totalSec = steps.reduce((sum, { durationSec }) => sum + durationSec, 0);
   const offset = `${(100 * elapsedSec) / totalSec}%` as const;
   return (
@@ -36,21 +55,51 @@ function ProfileWithCursor({ live: { run, elapsedSec } }: { readonly live: LiveW
       aria-valuenow={elapsedSec}
     >
       <WorkoutProfile steps={steps} height={28} />
-      <View style={{ position: 'absolute', height: '100%', width: offset, opacity: 0.6, backgroundColor: colors.background }} />
-      <View style={{ position: 'absolute', height: '100%', left: offset, width: 3, backgroundColor: colors.text }} />
+      <View
+        style={{
+          position: 'absolute',
+          height: '100%',
+          width: offset,
+          opacity: 0.6,
+          backgroundColor: colors.background,
+        }}
+      />
+      <View
+        style={{
+          position: 'absolute',
+          height: '100%',
+          left: offset,
+          width: 3,
+          backgroundColor: colors.text,
+        }}
+      />
     </View>
   );
 }
 
-function CurrentStep({ live, step }: { readonly live: LiveWorkout; readonly step: RunStep }): ReactNode {
+function CurrentStep({
+  live,
+  step,
+}: {
+  readonly live: LiveWorkout;
+  readonly step: RunStep;
+}): ReactNode {
   const { run, stepIndex, stepElapsedSec, target, intensityPercent } = live;
   const nextStep = run.steps[stepIndex + 1];
-  const targetText = !target ? 'Free' : 'zoneIndex' in step.target ? formatRange(target.range) : String(target.value);
+  const targetText = !target
+    ? 'Free'
+    : 'zoneIndex' in step.target
+      ? formatRange(target.range)
+      : String(target.value);
   return (
     <Stack gap="none">
       <Row justify="space-between" gap="sm">
         <Text variant="label" numberOfLines={1}>
-          {joinDetails(`Step ${stepIndex + 1} of ${run.steps.length}`, formatCadence(step), intensityPercent !== 100 && `${intensityPercent}%`)}
+          {joinDetails(
+            `Step ${stepIndex + 1} of ${run.steps.length}`,
+            formatCadence(step),
+            intensityPercent !== 100 && `${intensityPercent}%`,
+          )}
         </Text>
         <Text variant="label" color="muted" numberOfLines={1}>
           {nextStep
@@ -60,7 +109,11 @@ function CurrentStep({ live, step }: { readonly live: LiveWorkout; readonly step
       </Row>
       <Row justify="space-between" gap="sm">
         <View testID="step-target">
-          <Figure size={targetText.length > 4 ? 'regular' : 'large'} value={targetText} unit={target ? TARGET_UNITS[target.kind] : undefined} />
+          <Figure
+            size={targetText.length > 4 ? 'regular' : 'large'}
+            value={targetText}
+            unit={target ? TARGET_UNITS[target.kind] : undefined}
+          />
         </View>
         <Stack fill>{target && live.isRunning && <LiveCompliance target={target} />}</Stack>
         <View role="timer" aria-label="Time left in step">
@@ -76,13 +129,18 @@ export function IntervalPanel(): ReactNode {
   const live = useObservable(workoutRunner.liveWorkout);
   const trainerFailure = useObservable(workoutRunner.trainerFailure);
   if (!live) return null;
-  if (!live.step) return <Banner tone="positive" message="Workout complete. Ride on, or finish to save it." />;
+  if (!live.step)
+    return <Banner tone="positive" message="Workout complete. Ride on, or finish to save it." />;
   return (
     <Stack role="region" aria-label="Workout" gap="xs">
       {trainerFailure !== null && live.run.isErgEnabled && (
         <Banner tone="warning" message={`${trainerFailure} Follow the target with your gears.`} />
       )}
-      {live.message && <Text variant="strong" numberOfLines={2}>{live.message.text}</Text>}
+      {live.message && (
+        <Text variant="strong" numberOfLines={2}>
+          {live.message.text}
+        </Text>
+      )}
       <CurrentStep live={live} step={live.step} />
       <ProfileWithCursor live={live} />
       <IntervalControls live={live} />
