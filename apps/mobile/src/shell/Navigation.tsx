@@ -6,6 +6,7 @@ import { OnboardingScreen } from '../screens/account/OnboardingScreen';
 import { useColors } from '../ui/theme';
 import { ACCOUNT_ROUTES } from './routes/accountRoutes';
 import { INTEGRATION_ROUTES } from './routes/integrationRoutes';
+import { TRANSFER_ROUTES } from './routes/transferRoutes';
 import { renderScreenLayout } from './ScreenLayout';
 import { Tabs } from './Tabs';
 
@@ -27,6 +28,7 @@ const RootStack = createNativeStackNavigator({
         Tabs,
         ...ACCOUNT_ROUTES,
         ...INTEGRATION_ROUTES,
+        ...TRANSFER_ROUTES,
       },
     },
   },

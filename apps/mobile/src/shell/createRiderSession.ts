@@ -1,4 +1,5 @@
 import { createMusicPlayer } from '../use-cases/music/musicPlayer';
+import { createRideImporter } from '../use-cases/import/rideImporter';
 import type { RiderContext } from '../use-cases/riderContext';
 import type { RiderSession } from '../use-cases/riderSession';
 import { startRideRecalculation } from '../use-cases/rides/rideRecalculation';
@@ -11,6 +12,7 @@ export async function createRiderSession(context: RiderContext): Promise<RiderSe
   const strengthLog = await startStrengthLog(context);
   const music = createMusicPlayer(context.services);
   const uploads = startUploadQueue(context);
+  const rideImporter = createRideImporter(context);
 
   /** In start order; they stop in reverse. */
   const workers: { stop(): unknown }[] = [
@@ -19,6 +21,7 @@ export async function createRiderSession(context: RiderContext): Promise<RiderSe
     startRideRecalculation(context),
     uploads,
     ...(music ? [music] : []),
+    rideImporter,
   ];
 
   return {
@@ -27,6 +30,7 @@ export async function createRiderSession(context: RiderContext): Promise<RiderSe
     strengthLog,
     music,
     uploads,
+    rideImporter,
     async stop() {
       for (const worker of workers.splice(0).reverse()) {
         try {

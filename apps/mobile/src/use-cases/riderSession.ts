@@ -1,4 +1,5 @@
 import type { MusicPlayer } from './music/musicPlayer';
+import type { RideImporter } from './import/rideImporter';
 import type { RiderContext } from './riderContext';
 import type { StrengthLog } from './strength/strengthLog';
 import type { EntitlementMonitor } from './subscription/entitlementMonitor';
@@ -10,6 +11,7 @@ export interface RiderSession extends RiderContext {
   readonly strengthLog: StrengthLog;
   readonly music: MusicPlayer | null;
   readonly uploads: UploadQueue;
+  readonly rideImporter: RideImporter;
   /** Ends all background work. Runs at sign-out and before the rider's records are deleted. */
   stop(): Promise<void>;
 }
