@@ -1,6 +1,8 @@
 import { hashText } from '@cycling/mobile/src/adapters/spotifyGateway';
+import { haptics, speech } from '@cycling/mobile/src/adapters/coaching';
 import type { PermissionStatus } from '@cycling/mobile/src/services/permission';
 import { createFakeClock, type FakeClock } from '@cycling/test/fakes/clock';
+import { type CoachingFakes, createCoachingFakes } from '@cycling/test/fakes/coaching';
 import {
   createFakeEntitlementSource,
   type FakeEntitlementSource,
@@ -18,7 +20,7 @@ import {
 import { createPersistentState } from './persistentState';
 
 /** Each replaces the service of the same name. */
-export interface StandIns {
+export interface StandIns extends CoachingFakes {
   readonly clock: FakeClock;
   readonly entitlementSource: FakeEntitlementSource;
   readonly reminderScheduler: FakeReminderScheduler;
@@ -31,6 +33,7 @@ export function createStandIns(): StandIns {
   );
   return {
     clock,
+    ...createCoachingFakes({ speech, haptics }),
     entitlementSource: createFakeEntitlementSource(
       createPersistentState('store', INITIAL_STORE_STATE),
     ),

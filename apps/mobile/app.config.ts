@@ -20,7 +20,7 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { UIBackgroundModes: ['bluetooth-central'] },
+    infoPlist: { UIBackgroundModes: ['audio', 'bluetooth-central'] },
   },
   android: {
     package: APPLICATION_ID,
@@ -40,6 +40,10 @@ const config: ExpoConfig = {
     'expo-notifications',
     'expo-sqlite',
     '@react-native-community/datetimepicker',
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -1,6 +1,7 @@
 import { createObservable } from '@cycling/core/observable';
 import type { Services } from '@cycling/mobile/src/services/services';
 import { type ClockState, createFakeClock, type FakeClock } from '../fakes/clock';
+import { createCoachingFakes, createFakeAudioDucker } from '../fakes/coaching';
 import {
   createFakeFilePicker,
   createFakeFileSharer,
@@ -50,6 +51,7 @@ export function createTestServices({
     );
   return {
     apiUrl: TEST_API_URL,
+    audioDucker: createFakeAudioDucker(),
     authorizationBrowser: { returnUrl: TEST_API_URL, requestAuthorization: async () => null },
     clock,
     entitlementSource: createFakeEntitlementSource(),
@@ -64,6 +66,7 @@ export function createTestServices({
     reminderScheduler: createFakeReminderScheduler(clock),
     secrets: createMemoryKeyValueStore(),
     spotify: null,
+    ...createCoachingFakes(),
     ...overrides,
   };
 }

@@ -3,7 +3,9 @@ import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import type { Services } from '../services/services';
 import { authorizationBrowser } from './authorizationBrowser';
+import { audioDucker } from './audioDucker';
 import { systemClock } from './clock';
+import { haptics, speech } from './coaching';
 import { openDatabase } from './database';
 import { createEntitlementSource } from './entitlementSource';
 import { filePicker, fileSharer } from './files';
@@ -18,11 +20,13 @@ export function createDeviceServices(apiUrl: string): Services {
   return {
     apiUrl: apiUrl.replace(/\/$/, ''),
     authorizationBrowser,
+    audioDucker,
     clock: systemClock,
     entitlementSource: createEntitlementSource(),
     filePicker,
     fileSharer,
     generateId: randomUUID,
+    haptics,
     lifecycle,
     openDatabase,
     preferences: AsyncStorage,
@@ -30,6 +34,7 @@ export function createDeviceServices(apiUrl: string): Services {
     regionCode: getLocales()[0].regionCode,
     reminderScheduler: createReminderScheduler(),
     secrets,
+    speech,
     spotify: createSpotifyGateway(),
   };
 }

@@ -3,6 +3,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Plug from 'lucide-react-native/icons/plug';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Star from 'lucide-react-native/icons/star';
+import Volume from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
 import { useRider } from '../context/useRider';
 import { useRiderMutation } from '../context/useRiderMutation';
@@ -39,6 +40,7 @@ export function SettingsScreen(): ReactNode {
           subtitle="Uploads, route privacy, music and nutrition"
           onPress={() => navigate('Platforms')}
         />
+        <ListRow icon={Volume} title="Voice and alerts" onPress={() => navigate('Coaching')} />
         <ListRow icon={ShieldCheck} title="Permissions" onPress={() => navigate('Permissions')} />
       </Section>
       <AccountSection />

@@ -1,5 +1,6 @@
 import type { AuthorizationBrowser } from './authorization';
 import type { Clock } from './clock';
+import type { AudioDucker, HapticOutput, SpeechOutput } from './coaching';
 import type { SqlConnection } from './database';
 import type { EntitlementSource } from './entitlement';
 import type { FilePicker, FileSharer } from './files';
@@ -13,11 +14,13 @@ import type { SpotifyGateway } from './spotify';
 export interface Services {
   readonly apiUrl: string;
   readonly authorizationBrowser: AuthorizationBrowser;
+  readonly audioDucker: AudioDucker | null;
   readonly clock: Clock;
   readonly entitlementSource: EntitlementSource | null;
   readonly filePicker: FilePicker;
   readonly fileSharer: FileSharer;
   readonly generateId: () => string;
+  readonly haptics: HapticOutput;
   readonly lifecycle: AppLifecycle;
   readonly openDatabase: () => Promise<SqlConnection>;
   readonly preferences: KeyValueStore;
@@ -26,5 +29,6 @@ export interface Services {
   readonly regionCode: string | null;
   readonly reminderScheduler: ReminderScheduler | null;
   readonly secrets: KeyValueStore;
+  readonly speech: SpeechOutput;
   readonly spotify: SpotifyGateway | null;
 }

@@ -7,6 +7,7 @@ import { useColors } from '../ui/theme';
 import { ACCOUNT_ROUTES } from './routes/accountRoutes';
 import { INTEGRATION_ROUTES } from './routes/integrationRoutes';
 import { TRANSFER_ROUTES } from './routes/transferRoutes';
+import { WORKOUT_ROUTES } from './routes/workoutRoutes';
 import { renderScreenLayout } from './ScreenLayout';
 import { Tabs } from './Tabs';
 
@@ -29,6 +30,7 @@ const RootStack = createNativeStackNavigator({
         ...ACCOUNT_ROUTES,
         ...INTEGRATION_ROUTES,
         ...TRANSFER_ROUTES,
+        ...WORKOUT_ROUTES,
       },
     },
   },

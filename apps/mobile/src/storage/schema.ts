@@ -5,6 +5,7 @@ import { RIDE_SCHEMA_V1, type RideTables } from './rides/schema';
 import { STRENGTH_SCHEMA_V1, type StrengthTables } from './strength/schema';
 import { UPLOAD_SCHEMA_V1, type UploadTables } from './uploads/schema';
 import { WEIGHT_SCHEMA_V1, type WeightTables } from './weight/schema';
+import { WORKOUT_SCHEMA_V1, type WorkoutTables } from './workouts/schema';
 
 export type DeviceDatabase = AccountTables &
   MedicationTables &
@@ -12,7 +13,8 @@ export type DeviceDatabase = AccountTables &
   RideTables &
   StrengthTables &
   WeightTables &
-  UploadTables;
+  UploadTables &
+  WorkoutTables;
 
 /** The scripts at index N take the database from `user_version` N to N + 1. Never edit a released one. */
 export const MIGRATIONS: readonly (readonly string[])[] = [
@@ -23,6 +25,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     RIDE_SCHEMA_V1,
     STRENGTH_SCHEMA_V1,
     WEIGHT_SCHEMA_V1,
+    WORKOUT_SCHEMA_V1,
     UPLOAD_SCHEMA_V1,
   ],
 ];

@@ -58,8 +58,13 @@ export function FormScreen<Input extends FieldValues, Output>({
   title,
   submitLabel,
   actions,
+  summary,
   children,
-}: FormProps<Input, Output> & { readonly actions?: ReactNode }): ReactNode {
+}: FormProps<Input, Output> & {
+  readonly actions?: ReactNode;
+  /** A live result of the input, which stays visible above the submit button. */
+  readonly summary?: ReactNode;
+}): ReactNode {
   const navigation = useNavigation();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -68,7 +73,12 @@ export function FormScreen<Input extends FieldValues, Output>({
     <Screen
       title={title}
       actions={actions}
-      footer={<SubmitButton form={form} label={submitLabel} />}
+      footer={
+        <>
+          {summary}
+          <SubmitButton form={form} label={submitLabel} />
+        </>
+      }
     >
       {children}
       {blockedAction && (
