@@ -3,11 +3,12 @@ import { once } from 'node:events';
 import { exitWithError, startDevServer } from './server/startDevServer';
 
 async function runDevEntries(): Promise<void> {
-  const { APP_PORT = '8081', PORT } = process.env;
+  const appPort = process.env.APP_PORT ?? '8081';
+  const serverPort = process.env.PORT;
   const server = await startDevServer();
   const expo = spawn(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'start', '--web', '--port', APP_PORT],
+    [require.resolve('expo/bin/cli'), 'start', '--web', '--port', appPort],
     {
       cwd: __dirname,
       stdio: 'inherit',
@@ -16,12 +17,12 @@ async function runDevEntries(): Promise<void> {
         EXPO_NO_TELEMETRY: '1',
         EXPO_OFFLINE: '1',
         EXPO_UNSTABLE_HEADLESS: '1',
-        ...(PORT ? { EXPO_PUBLIC_API_URL: `http://localhost:${PORT}` } : {}),
+        ...(serverPort ? { EXPO_PUBLIC_API_URL: `http://localhost:${serverPort}` } : {}),
         ...process.env,
       },
     },
   );
-  console.log(`App:    http://localhost:${APP_PORT}`);
+  console.log(`App:    http://localhost:${appPort}`);
   for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill(signal));
   const [exitCode] = await once(expo, 'exit');
   await server.close();

@@ -14,15 +14,15 @@ export interface TemporaryDatabase {
 
 /** `DATABASE_URL`, or else the database `cycling_dev` on the server that psql would reach. */
 export function resolveDatabaseUrl(): string {
-  const { DATABASE_URL, PGHOST, PGPORT = '5432', PGUSER } = process.env;
-  if (DATABASE_URL) return DATABASE_URL;
+  if (process.env.DATABASE_URL) return process.env.DATABASE_URL;
+  const port = process.env.PGPORT ?? '5432';
   const socketDirectory = SOCKET_DIRECTORIES.find((directory) =>
-    existsSync(`${directory}/.s.PGSQL.${PGPORT}`),
+    existsSync(`${directory}/.s.PGSQL.${port}`),
   );
   const parameters = new URLSearchParams({
-    host: PGHOST ?? socketDirectory ?? 'localhost',
-    port: PGPORT,
-    user: PGUSER ?? userInfo().username,
+    host: process.env.PGHOST ?? socketDirectory ?? 'localhost',
+    port,
+    user: process.env.PGUSER ?? userInfo().username,
   });
   return `postgresql:///cycling_dev?${parameters}`;
 }

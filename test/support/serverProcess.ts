@@ -23,7 +23,6 @@ export async function startServerProcess(
   serverDirectory: string,
   variables: Record<string, string>,
 ): Promise<ServerProcess> {
-  const { PGPASSWORD, USER } = process.env;
   const child = spawn(process.execPath, [join(serverDirectory, 'main.mjs')], {
     cwd: serverDirectory,
     env: {
@@ -31,8 +30,8 @@ export async function startServerProcess(
       NODE_ENV: 'production',
       HOST: '127.0.0.1',
       PORT: '0',
-      PGPASSWORD,
-      USER,
+      PGPASSWORD: process.env.PGPASSWORD,
+      USER: process.env.USER,
       ...variables,
     },
   });
