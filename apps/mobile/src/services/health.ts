@@ -5,6 +5,9 @@ import type { PermissionSource } from './permission';
 /** Starts the client id of every record that the app writes, by which reads recognize and omit it. */
 export const OWN_RECORD_PREFIX = 'cycling-tracker:';
 
+/** How far back the store is read. */
+export const SYNC_DAY_COUNT = 366;
+
 /** Records per page. */
 export const HEALTH_PAGE_SIZE = 1000;
 

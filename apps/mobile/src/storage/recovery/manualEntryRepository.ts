@@ -10,6 +10,7 @@ export function listManualSleep({ db, userId }: Store, range: DateRange): Promis
     .select(['localDate', 'startAtMs', 'endAtMs', 'utcOffsetMin', 'sleepMin'])
     .where('userId', '=', userId)
     .where((column) => column.between('localDate', range.fromDate, range.toDate))
+    .orderBy('localDate')
     .execute();
 }
 

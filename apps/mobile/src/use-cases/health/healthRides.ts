@@ -1,0 +1,138 @@
+import { groupBy } from '@cycling/core/collections';
+import { MAX_RIDE_SAMPLE_COUNT } from '@cycling/core/limits';
+import { type HealthSample, WORKOUT_ACTIVITIES } from '@cycling/core/recovery/healthSample';
+import { isInInterval, subtractIntervals } from '@cycling/core/recovery/intervals';
+import { estimateRideEnergyKcal } from '@cycling/core/recovery/rideEnergy';
+import { buildWorkoutStreams } from '@cycling/core/rides/buildStreams';
+import { isSameRide } from '@cycling/core/rides/duplicates';
+import type { RideRecord } from '@cycling/core/rides/samples';
+import type { TimeInterval } from '@cycling/core/rides/segments';
+import { getTrailingRange, MS_PER_DAY } from '@cycling/core/time/localDate';
+import { listOutstandingRides, markRideSynced } from '../../storage/recovery/syncStateRepository';
+import { listOverlappingRides } from '../../storage/rides/rideRepository';
+import { findWeightKg } from '../../storage/weight/weightRepository';
+import { getToday } from '../riderContext';
+import { addRideChannels, saveRide } from '../rides/saveRide';
+import { listSamples, type SyncContext } from './readSamples';
+
+const MIN_RIDE_DURATION_MS = 60_000;
+const MAX_RIDE_DURATION_MS = MAX_RIDE_SAMPLE_COUNT * 1000;
+const WRITE_BACK_DAY_COUNT = 30;
+
+interface Workout extends TimeInterval {
+  /** The intervals between its pauses, ascending. */
+  readonly parts: readonly HealthSample[];
+}
+
+function hasRideDuration({ startAtMs, endAtMs }: TimeInterval): boolean {
+  return endAtMs - startAtMs >= MIN_RIDE_DURATION_MS && endAtMs - startAtMs <= MAX_RIDE_DURATION_MS;
+}
+
+/** The cycling workouts that overlap `interval`. */
+async function listWorkouts(context: SyncContext, interval: TimeInterval): Promise<Workout[]> {
+  const samples = await listSamples(context, 'workout', {
+    startAtMs: interval.startAtMs - MS_PER_DAY,
+    endAtMs: interval.endAtMs + MS_PER_DAY,
+  });
+  const rideSamples = samples.filter(({ value }) => value !== WORKOUT_ACTIVITIES.other);
+  return [...groupBy(rideSamples, ({ id }) => id).values()]
+    .map((parts) => ({ parts, startAtMs: parts[0]!.startAtMs, endAtMs: parts.at(-1)!.endAtMs }))
+    .filter(
+      ({ startAtMs, endAtMs }) => startAtMs < interval.endAtMs && endAtMs > interval.startAtMs,
+    );
+}
+
+/** The samples of `preferredSource`, else of the source that has most: two meters never agree. */
+async function readOneSource(
+  context: SyncContext,
+  type: 'power' | 'heartRate' | 'distance',
+  interval: TimeInterval,
+  preferredSource = '',
+): Promise<HealthSample[]> {
+  const groups = groupBy(await listSamples(context, type, interval), ({ source }) => source);
+  // Another source's distance during a ride is a step counter's.
+  const alternatives = type === 'distance' ? [] : [...groups.values()];
+  return (
+    groups.get(preferredSource) ??
+    alternatives.sort((first, second) => second.length - first.length)[0] ??
+    []
+  );
+}
+
+/** A sample with a duration gives one record for each of its seconds. */
+function createRecords(channel: 'hr' | 'powerW', samples: readonly HealthSample[]): RideRecord[] {
+  return samples.flatMap(({ startAtMs, endAtMs, value }) =>
+    Array.from(
+      { length: Math.max(1, Math.floor((endAtMs - startAtMs) / 1000)) },
+      (_, offsetSec) => ({
+        atMs: startAtMs + offsetSec * 1000,
+        [channel]: value,
+      }),
+    ),
+  );
+}
+
+async function importWorkout(context: SyncContext, workout: Workout): Promise<void> {
+  const { id, value, source, utcOffsetMin } = workout.parts[0]!;
+  const records = [
+    ...createRecords('powerW', await readOneSource(context, 'power', workout, source)),
+    ...createRecords('hr', await readOneSource(context, 'heartRate', workout, source)),
+  ];
+  const distances = await readOneSource(context, 'distance', workout, source);
+  const { rideId } = await saveRide(context, {
+    source: 'health',
+    type: value === WORKOUT_ACTIVITIES.indoorRide ? 'indoor' : 'outdoor',
+    streams: buildWorkoutStreams(workout, {
+      records,
+      pauses: subtractIntervals(workout, workout.parts),
+    }),
+    externalId: id,
+    utcOffsetMin,
+    reportedDistanceM: distances.reduce((sumM, sample) => sumM + sample.value, 0) || null,
+  });
+  if (rideId) await markRideSynced(context.store, rideId, 0);
+}
+
+export async function importWorkouts(context: SyncContext, interval: TimeInterval): Promise<void> {
+  for (const workout of await listWorkouts(context, interval))
+    if (hasRideDuration(workout)) await importWorkout(context, workout);
+}
+
+/** Gives the rides that overlap `interval` and lack power the power that another device recorded. */
+export async function joinPower(context: SyncContext, interval: TimeInterval): Promise<void> {
+  for (const { id, atMs, endAtMs, avgPowerW } of await listOverlappingRides(
+    context.store,
+    interval,
+  )) {
+    const span = { startAtMs: atMs, endAtMs };
+    const needsPower = avgPowerW === null && hasRideDuration(span);
+    const records = needsPower
+      ? createRecords('powerW', await readOneSource(context, 'power', span))
+      : [];
+    if (records.length > 0) await addRideChannels(context, buildWorkoutStreams(span, { records }));
+    if (isInInterval(atMs, interval)) await markRideSynced(context.store, id, 0);
+  }
+}
+
+/** Skips a ride that another device has put in the store, where its energy would count twice. */
+export async function writeRides(context: SyncContext): Promise<void> {
+  const { store, source } = context;
+  const range = getTrailingRange(getToday(context), WRITE_BACK_DAY_COUNT);
+  for (const ride of await listOutstandingRides(store, range, 'unwritten')) {
+    const { id, title, type, distanceM } = ride;
+    const span = { startAtMs: ride.atMs, endAtMs: ride.endAtMs };
+    const energyKcal = estimateRideEnergyKcal(ride, await findWeightKg(store, ride.localDate));
+    const isInStore =
+      (await listWorkouts(context, span)).some(({ parts }) => isSameRide(parts, [span])) ||
+      (await source.writeRide({
+        ...span,
+        id,
+        title,
+        isIndoor: type !== 'outdoor',
+        distanceM,
+        energyKcal,
+      }));
+    if (!isInStore) return;
+    await markRideSynced(store, id, 1);
+  }
+}

@@ -1,0 +1,159 @@
+import { groupBy } from '@cycling/core/collections';
+import type { HealthSample, HealthSampleType } from '@cycling/core/recovery/healthSample';
+import { summarizeDays } from '@cycling/core/recovery/summarizeDays';
+import type { TimeInterval } from '@cycling/core/rides/segments';
+import { createInstant } from '@cycling/core/time/instant';
+import { fromEpochDay, MS_PER_DAY } from '@cycling/core/time/localDate';
+import {
+  deleteHealthDays,
+  type HealthDay,
+  listMeasurements,
+  saveHealthDays,
+} from '../../storage/recovery/healthDayRepository';
+import { replaceDaySummaries } from '../../storage/recovery/dailyMetricsRepository';
+import { PENDING_CAUSES, type PendingHealthDay } from '../../storage/recovery/schema';
+import {
+  addPendingDays,
+  deletePendingDaysFrom,
+  listExerciseIntervals,
+  listOutstandingRides,
+  listPendingDays,
+  pruneDaysBefore,
+} from '../../storage/recovery/syncStateRepository';
+import { runTransaction, type Store } from '../../storage/store';
+import { getToday } from '../riderContext';
+import { mergeHealthWeights } from '../weight/healthWeights';
+import { collectChanges, getFirstSyncedDay, RIDE_ONLY_TYPES } from './collectChanges';
+import { createDayCollector } from './dayCollector';
+import { importWorkouts, joinPower, writeRides } from './healthRides';
+import { forEachSample, getUtcDay, type SyncContext } from './readSamples';
+
+/** The most days in memory at once. Shorter batches would run into Health Connect's request quota. */
+const BATCH_DAY_COUNT = 14;
+const WORKOUT_TYPES: readonly HealthSampleType[] = ['workout', 'power', 'heartRate'];
+
+interface SyncOptions {
+  /** False handles only the rides that changed on this device, and days that are still pending. */
+  readonly readsChanges: boolean;
+  readonly signal: AbortSignal;
+  /** Not called for a sync of a few days. */
+  readonly onProgress: (fraction: number) => void;
+}
+
+/** `days` are newest first. */
+function getSpan(days: readonly PendingHealthDay[]): TimeInterval {
+  return {
+    startAtMs: days.at(-1)!.epochDay * MS_PER_DAY,
+    endAtMs: (days[0]!.epochDay + 1) * MS_PER_DAY,
+  };
+}
+
+/**
+ * An empty read can also mean a revoked permission, a history limit or a new phone. So a day is emptied
+ * only on a reported deletion, or after an expired token if the store shows that it covers the day.
+ */
+function isConfirmedEmpty(
+  { epochDay, cause }: PendingHealthDay,
+  readDays: readonly HealthDay[],
+): boolean {
+  if (readDays.some((day) => day.epochDay === epochDay)) return false;
+  return (
+    cause === PENDING_CAUSES.deletion ||
+    (cause === PENDING_CAUSES.expiredToken && readDays.some((day) => day.epochDay < epochDay))
+  );
+}
+
+async function copyDays(
+  context: SyncContext,
+  type: HealthSampleType,
+  days: readonly PendingHealthDay[],
+): Promise<void> {
+  const { clock } = context.services;
+  const collector = createDayCollector(type, clock);
+  const weights: HealthSample[] = [];
+  await forEachSample(context, type, getSpan(days), (sample) => {
+    collector.addSample(sample);
+    if (type === 'weight') weights.push(sample);
+  });
+  const readDays = collector.listDays();
+  const emptyDays = days
+    .filter((day) => isConfirmedEmpty(day, readDays))
+    .map(({ epochDay }) => epochDay);
+  if (readDays.length + emptyDays.length === 0) return;
+  await runTransaction(context.store, async (transaction) => {
+    await deleteHealthDays(transaction, type, emptyDays);
+    await saveHealthDays(transaction, readDays);
+    if (type !== 'weight') return;
+    await mergeHealthWeights(
+      transaction,
+      weights.map(({ id, startAtMs, utcOffsetMin, value }) => ({
+        ...createInstant(startAtMs, utcOffsetMin ?? clock.getUtcOffsetMin(startAtMs)),
+        id,
+        weightKg: value,
+      })),
+    );
+  });
+}
+
+/** A sample affects the local dates from the day before its UTC day to the wake date two days after. */
+async function updateSummaries(store: Store, firstDay: number, lastDay: number): Promise<void> {
+  const range = { fromDate: fromEpochDay(firstDay - 1), toDate: fromEpochDay(lastDay + 2) };
+  const measurements = await listMeasurements(store, firstDay - 3, lastDay + 4);
+  const exercise = await listExerciseIntervals(store, {
+    ...range,
+    fromDate: fromEpochDay(firstDay - 2),
+  });
+  await replaceDaySummaries(store, range, summarizeDays(range, measurements, exercise));
+}
+
+/** Days stay pending until the last step, and every step is idempotent, so an interruption loses nothing. */
+async function syncBatch(context: SyncContext, days: readonly PendingHealthDay[]): Promise<void> {
+  const daysByType = groupBy(days, ({ type }) => type);
+  for (const [type, typeDays] of daysByType)
+    if (!RIDE_ONLY_TYPES.includes(type)) await copyDays(context, type, typeDays);
+  const powerDays = daysByType.get('power');
+  if (powerDays) await joinPower(context, getSpan(powerDays));
+  const workoutDays = days.filter(({ type }) => WORKOUT_TYPES.includes(type));
+  if (workoutDays[0]) await importWorkouts(context, getSpan(workoutDays));
+  await runTransaction(context.store, async (transaction) => {
+    await updateSummaries(transaction, days.at(-1)!.epochDay, days[0]!.epochDay);
+    await deletePendingDaysFrom(transaction, days.at(-1)!.epochDay);
+  });
+}
+
+async function readPendingDays(
+  context: SyncContext,
+  { signal, onProgress }: SyncOptions,
+): Promise<void> {
+  const { store } = context;
+  const firstDay = getFirstSyncedDay(context);
+  const range = { fromDate: fromEpochDay(firstDay + 1), toDate: getToday(context) };
+  await addPendingDays(
+    store,
+    (await listOutstandingRides(store, range, 'unseen')).map(({ atMs }) => ({
+      type: 'power',
+      epochDay: getUtcDay(atMs),
+      cause: PENDING_CAUSES.addition,
+    })),
+  );
+  await pruneDaysBefore(store, firstDay);
+  const days = await listPendingDays(store);
+  // Newest first, so that Today is complete long before the year is.
+  const batches = groupBy(days, ({ epochDay }) =>
+    Math.floor((days[0]!.epochDay - epochDay) / BATCH_DAY_COUNT),
+  );
+  for (const [batchIndex, batch] of [...batches.values()].entries()) {
+    if (signal.aborted) return;
+    if (batches.size > 2) onProgress(batchIndex / batches.size);
+    await syncBatch(context, batch);
+  }
+}
+
+export async function syncHealthData(context: SyncContext, options: SyncOptions): Promise<void> {
+  try {
+    if (options.readsChanges) await collectChanges(context);
+    await readPendingDays(context, options);
+  } finally {
+    if (!options.signal.aborted) await writeRides(context);
+  }
+}
