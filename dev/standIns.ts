@@ -9,6 +9,11 @@ import {
   INITIAL_STORE_STATE,
 } from '@cycling/test/fakes/entitlementSource';
 import {
+  createFakeHealthSource,
+  type FakeHealthSource,
+  INITIAL_HEALTH_STATE,
+} from '@cycling/test/fakes/healthSource';
+import {
   createFakeReminderScheduler,
   type FakeReminderScheduler,
 } from '@cycling/test/fakes/reminderScheduler';
@@ -23,6 +28,7 @@ import { createPersistentState } from './persistentState';
 export interface StandIns extends CoachingFakes {
   readonly clock: FakeClock;
   readonly entitlementSource: FakeEntitlementSource;
+  readonly healthSource: FakeHealthSource;
   readonly reminderScheduler: FakeReminderScheduler;
   readonly spotify: FakeSpotify;
 }
@@ -37,6 +43,7 @@ export function createStandIns(): StandIns {
     entitlementSource: createFakeEntitlementSource(
       createPersistentState('store', INITIAL_STORE_STATE),
     ),
+    healthSource: createFakeHealthSource(createPersistentState('health', INITIAL_HEALTH_STATE)),
     reminderScheduler: createFakeReminderScheduler(
       clock,
       createPersistentState<PermissionStatus>('notificationPermission', 'undetermined'),

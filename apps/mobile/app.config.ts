@@ -9,6 +9,30 @@ const LOCATION_TEXT =
 const BLUETOOTH_TEXT =
   'Bluetooth connects your heart rate strap, power meter and trainer, and broadcasts your heart rate.';
 
+const HEALTH_READ_TEXT =
+  'Your sleep, vitals, weight, meals and workouts give your recovery scores and complete your rides. They stay on this device.';
+const HEALTH_WRITE_TEXT =
+  'Finished rides are saved with their distance and energy, so that your other apps can count them.';
+
+const HEALTH_CONNECT_PERMISSIONS = [
+  'READ_DISTANCE',
+  'READ_EXERCISE',
+  'READ_HEALTH_DATA_HISTORY',
+  'READ_HEART_RATE',
+  'READ_HEART_RATE_VARIABILITY',
+  'READ_NUTRITION',
+  'READ_OXYGEN_SATURATION',
+  'READ_POWER',
+  'READ_RESPIRATORY_RATE',
+  'READ_RESTING_HEART_RATE',
+  'READ_SKIN_TEMPERATURE',
+  'READ_SLEEP',
+  'READ_WEIGHT',
+  'WRITE_ACTIVE_CALORIES_BURNED',
+  'WRITE_DISTANCE',
+  'WRITE_EXERCISE',
+].map((name) => `android.permission.health.${name}`);
+
 const config: ExpoConfig = {
   name: 'Cycling Training Tracker',
   slug: 'cycling-training-tracker',
@@ -25,7 +49,7 @@ const config: ExpoConfig = {
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
-    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM', ...HEALTH_CONNECT_PERMISSIONS],
     adaptiveIcon: {
       foregroundImage: './assets/icon-foreground.png',
       backgroundColor: ACCENT_COLOR,
@@ -63,6 +87,17 @@ const config: ExpoConfig = {
       'react-native-ble-manager',
       { neverForLocation: true, bluetoothAlwaysPermission: BLUETOOTH_TEXT },
     ],
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        NSHealthShareUsageDescription: HEALTH_READ_TEXT,
+        NSHealthUpdateUsageDescription: HEALTH_WRITE_TEXT,
+        background: false,
+      },
+    ],
+    'react-native-health-connect',
+    // Health Connect's client needs Android 8.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
     ['react-native-share', {}],
   ],

@@ -12,6 +12,7 @@ import {
   type FakeLifecycle,
 } from '../fakes/deviceServices';
 import { createFakeEntitlementSource } from '../fakes/entitlementSource';
+import { createFakeHealthSource } from '../fakes/healthSource';
 import {
   createFakeReminderScheduler,
   type FakeReminderScheduler,
@@ -58,6 +59,7 @@ export function createTestServices({
     filePicker: createFakeFilePicker(),
     fileSharer: createFakeFileSharer(),
     generateId: () => crypto.randomUUID(),
+    healthSource: createFakeHealthSource(),
     lifecycle: createFakeLifecycle(),
     openDatabase: async () => connection,
     preferences: createMemoryKeyValueStore(),

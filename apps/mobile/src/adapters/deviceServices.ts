@@ -9,6 +9,7 @@ import { haptics, speech } from './coaching';
 import { openDatabase } from './database';
 import { createEntitlementSource } from './entitlementSource';
 import { filePicker, fileSharer } from './files';
+import { createHealthSource } from './healthSource';
 import { lifecycle } from './lifecycle';
 import { createReminderScheduler } from './reminderScheduler';
 import { printer } from './printer';
@@ -27,6 +28,7 @@ export function createDeviceServices(apiUrl: string): Services {
     fileSharer,
     generateId: randomUUID,
     haptics,
+    healthSource: createHealthSource(),
     lifecycle,
     openDatabase,
     preferences: AsyncStorage,

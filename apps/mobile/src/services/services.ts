@@ -4,6 +4,7 @@ import type { AudioDucker, HapticOutput, SpeechOutput } from './coaching';
 import type { SqlConnection } from './database';
 import type { EntitlementSource } from './entitlement';
 import type { FilePicker, FileSharer } from './files';
+import type { HealthSource } from './health';
 import type { KeyValueStore } from './keyValueStore';
 import type { AppLifecycle } from './lifecycle';
 import type { ReminderScheduler } from './reminders';
@@ -21,6 +22,7 @@ export interface Services {
   readonly fileSharer: FileSharer;
   readonly generateId: () => string;
   readonly haptics: HapticOutput;
+  readonly healthSource: HealthSource | null;
   readonly lifecycle: AppLifecycle;
   readonly openDatabase: () => Promise<SqlConnection>;
   readonly preferences: KeyValueStore;

@@ -1,4 +1,5 @@
 import { createMusicPlayer } from '../use-cases/music/musicPlayer';
+import { startHealthSync } from '../use-cases/health/healthSync';
 import { createRideImporter } from '../use-cases/import/rideImporter';
 import type { RiderContext } from '../use-cases/riderContext';
 import type { RiderSession } from '../use-cases/riderSession';
@@ -11,6 +12,7 @@ export async function createRiderSession(context: RiderContext): Promise<RiderSe
   const entitlement = await startEntitlementMonitor(context);
   const strengthLog = await startStrengthLog(context);
   const music = createMusicPlayer(context.services);
+  const healthSync = startHealthSync(context);
   const uploads = startUploadQueue(context);
   const rideImporter = createRideImporter(context);
 
@@ -20,6 +22,7 @@ export async function createRiderSession(context: RiderContext): Promise<RiderSe
     strengthLog,
     startRideRecalculation(context),
     uploads,
+    healthSync,
     ...(music ? [music] : []),
     rideImporter,
   ];
@@ -29,6 +32,7 @@ export async function createRiderSession(context: RiderContext): Promise<RiderSe
     entitlement,
     strengthLog,
     music,
+    healthSync,
     uploads,
     rideImporter,
     async stop() {

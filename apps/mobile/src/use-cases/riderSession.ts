@@ -1,4 +1,5 @@
 import type { MusicPlayer } from './music/musicPlayer';
+import type { HealthSync } from './health/healthSync';
 import type { RideImporter } from './import/rideImporter';
 import type { RiderContext } from './riderContext';
 import type { StrengthLog } from './strength/strengthLog';
@@ -10,6 +11,7 @@ export interface RiderSession extends RiderContext {
   readonly entitlement: EntitlementMonitor;
   readonly strengthLog: StrengthLog;
   readonly music: MusicPlayer | null;
+  readonly healthSync: HealthSync;
   readonly uploads: UploadQueue;
   readonly rideImporter: RideImporter;
   /** Ends all background work. Runs at sign-out and before the rider's records are deleted. */

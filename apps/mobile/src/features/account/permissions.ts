@@ -1,7 +1,9 @@
 import Bell from 'lucide-react-native/icons/bell';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import type { PermissionSource } from '../../services/permission';
 import type { Services } from '../../services/services';
 import type { IconSource } from '../../ui/Icon';
+import { connectHealthStore } from '../../use-cases/health/healthConnection';
 import type { RiderSession } from '../../use-cases/riderSession';
 
 export interface Permission {
@@ -14,6 +16,13 @@ export interface Permission {
 }
 
 export const PERMISSIONS: readonly Permission[] = [
+  {
+    name: 'Health data',
+    purpose: 'Sleep, vitals, weight and workouts from your watch, ring or other apps.',
+    icon: HeartPulse,
+    getSource: (services) => services.healthSource,
+    request: connectHealthStore,
+  },
   {
     name: 'Notifications',
     purpose: 'Dose reminders, and the end of a rest between gym sets.',
