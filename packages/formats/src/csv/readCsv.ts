@@ -1,6 +1,8 @@
 import { UserFacingError } from '@cycling/core/errors';
 import Papa from 'papaparse';
 
+import { countOccurrences } from '../text';
+
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 100;
 const HEADER_SEARCH_CHARACTER_COUNT = 100_000;
@@ -39,14 +41,11 @@ export function normalizeHeader(header: string): string {
 }
 
 function assertSeparatorCount(text: string, separator: string, maxCount: number): void {
-  let count = 0;
-  for (let at = text.indexOf(separator); at >= 0; at = text.indexOf(separator, at + 1)) {
-    if (++count > maxCount) {
-      throw new UserFacingError(
-        `text must contain ${JSON.stringify(separator)} at most ${maxCount} times`,
-        'The table is too large to import. Split it into smaller files.',
-      );
-    }
+  if (countOccurrences(text, separator, maxCount) > maxCount) {
+    throw new UserFacingError(
+      `text must contain ${JSON.stringify(separator)} at most ${maxCount} times`,
+      'The table is too large to import. Split it into smaller files.',
+    );
   }
 }
 

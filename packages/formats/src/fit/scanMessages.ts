@@ -1,4 +1,5 @@
 import { UserFacingError } from '@cycling/core/errors';
+import { MAX_RIDE_SAMPLE_COUNT } from '@cycling/core/limits';
 
 import { calculateCrc16 } from '../archive/crc';
 import { createDataView } from '../bytes';
@@ -11,7 +12,8 @@ const SIGNATURE = 0x2e464954;
 const COMPRESSED_TIMESTAMP_FLAG = 0x80;
 const DEFINITION_FLAG = 0x40;
 const DEVELOPER_DATA_FLAG = 0x20;
-const MAX_DEFINITION_COUNT = 1_000_000;
+/** Devices write a few other messages beside each record. */
+const MAX_MESSAGE_COUNT = 10 * MAX_RIDE_SAMPLE_COUNT;
 
 interface IntegerType {
   readonly sizeBytes: number;
@@ -119,14 +121,19 @@ function scanData(
   const view = createDataView(data);
   const definitions: (Definition | undefined)[] = [];
   const values = new Float64Array(256);
-  let definitionCount = 0;
+  let messageCount = 0;
   let timestamp = NaN;
   let offset = 0;
   while (offset < data.length) {
+    if (++messageCount > MAX_MESSAGE_COUNT) {
+      throw new UserFacingError(
+        `messageCount must be at most ${MAX_MESSAGE_COUNT}`,
+        'The FIT file holds more data than any ride can.',
+      );
+    }
     const header = data[offset]!;
     const isCompressed = header >= COMPRESSED_TIMESTAMP_FLAG;
     if (!isCompressed && header & DEFINITION_FLAG) {
-      if (++definitionCount > MAX_DEFINITION_COUNT) return 'malformed';
       const definition = readDefinition(data, offset, handlers);
       definitions[header & 0x0f] = definition;
       offset = definition.endOffset;

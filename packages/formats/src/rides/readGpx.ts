@@ -3,7 +3,7 @@ import type { RideChannel } from '@cycling/core/rides/streams';
 import { parseAttributes, scanXml } from '../xml/scanXml';
 import { parseSport } from './sport';
 import type { Track } from './track';
-import { TrackCollector } from './trackCollector';
+import { assertPointCount, TrackCollector } from './trackCollector';
 
 /** The elements of GPX itself and of the Garmin, Cluetrust and Strava extensions. */
 const CHANNELS_BY_ELEMENT = new Map<string, RideChannel>([
@@ -35,6 +35,7 @@ const STRAVA_SPORT_NAMES = new Map([
 ]);
 
 export function readGpxTracks(xml: string): Track[] {
+  assertPointCount(xml, '<trkpt');
   const collector = new TrackCollector();
   let documentTitle: string | null = null;
   let isFromStrava = false;

@@ -3,7 +3,7 @@ import type { RideChannel } from '@cycling/core/rides/streams';
 import { parseAttributes, scanXml } from '../xml/scanXml';
 import { parseSport } from './sport';
 import type { Track } from './track';
-import { TrackCollector } from './trackCollector';
+import { assertPointCount, TrackCollector } from './trackCollector';
 
 const CHANNELS_BY_ELEMENT = new Map<string, RideChannel>([
   ['latitudedegrees', 'latitudeDeg'],
@@ -17,6 +17,7 @@ const CHANNELS_BY_ELEMENT = new Map<string, RideChannel>([
 ]);
 
 export function readTcxTracks(xml: string): Track[] {
+  assertPointCount(xml, '<Trackpoint');
   const collector = new TrackCollector();
   let isInActivity = false;
   let hasCourse = false;

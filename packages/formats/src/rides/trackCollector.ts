@@ -1,6 +1,8 @@
+import { MAX_RIDE_SAMPLE_COUNT } from '@cycling/core/limits';
 import { assertSampleCount, type RideRecord } from '@cycling/core/rides/samples';
 import type { RideChannel } from '@cycling/core/rides/streams';
 
+import { countOccurrences } from '../text';
 import type { Sport } from './sport';
 import { appendTrack, appendWithinLimit, createRouteError, createTrack, type Track } from './track';
 
@@ -32,6 +34,11 @@ function parseTime(text: string): ParsedTime {
     atMs: atMs >= MIN_TIME_MS && atMs < MAX_TIME_MS ? atMs : NaN,
     utcOffsetMin: utcOffsetMin || null,
   };
+}
+
+/** Refuses an oversized document without scanning it. `startPoint` catches other spellings of the tag. */
+export function assertPointCount(xml: string, pointTag: string): void {
+  assertSampleCount(countOccurrences(xml, pointTag, MAX_RIDE_SAMPLE_COUNT));
 }
 
 /** Assembles tracks from the elements of a GPX or TCX document, in document order. */

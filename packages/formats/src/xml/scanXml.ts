@@ -3,6 +3,8 @@ import { UserFacingError } from '@cycling/core/errors';
 import { unescapeXml } from './escapeXml';
 
 const MAX_DEPTH = 64;
+/** More than a ride file within the size limit holds. */
+const MAX_TAG_COUNT = 10_000_000;
 const MAX_TAG_LENGTH = 20_000;
 const MAX_TEXT_LENGTH = 100_000;
 
@@ -61,11 +63,14 @@ export function scanXml(xml: string, handler: XmlHandler): boolean {
   let currentName = '';
   let cdataText = '';
   let textOffset = 0;
+  let tagCount = 0;
   const readText = (endOffset: number): string =>
     cdataText +
     unescapeXml(xml.slice(textOffset, Math.min(endOffset, textOffset + MAX_TEXT_LENGTH)));
 
   for (let offset = xml.indexOf('<'); offset >= 0; offset = xml.indexOf('<', textOffset)) {
+    if (++tagCount > MAX_TAG_COUNT)
+      throw createXmlError(`tagCount must be at most ${MAX_TAG_COUNT}`);
     const marker = xml.charCodeAt(offset + 1);
     if (marker === EXCLAMATION_MARK || marker === QUESTION_MARK) {
       const endOffset = findMarkupEnd(xml, offset);
