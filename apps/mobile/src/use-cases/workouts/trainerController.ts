@@ -59,13 +59,15 @@ export function startTrainerController(
       await releaseResistance(activeChannel);
     const isConfirmed = resultCode === CONTROL_RESULTS.success;
     pendingUpdate = null;
-    confirmedW = isConfirmed && activeChannel === channel ? powerW : undefined;
+    // Repeating a refused release would take control from another app after the ride.
+    const isFinal = isConfirmed || (powerW === null && resultCode !== null);
+    confirmedW = isFinal && activeChannel === channel ? powerW : undefined;
     if (activeChannel === channel) {
       const message = FAILURE_MESSAGES.get(resultCode) ?? 'The trainer refused the command.';
       failureMessage.setValue(isConfirmed ? null : message);
     }
     if (activeChannel !== channel || powerW !== requestedW) updateTrainer();
-    else if (!isConfirmed) cancelRetry = clock.startTimer(updateTrainer, RETRY_DELAY_MS);
+    else if (!isFinal) cancelRetry = clock.startTimer(updateTrainer, RETRY_DELAY_MS);
   }
 
   function updateTrainer(): void {
