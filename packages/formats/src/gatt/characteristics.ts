@@ -11,11 +11,12 @@ export const INDOOR_BIKE_DATA: GattCharacteristic = { serviceUuid: 0x1826, uuid:
 export const FTMS_CONTROL_POINT: GattCharacteristic = { serviceUuid: 0x1826, uuid: 0x2ad9 };
 export const BATTERY_LEVEL: GattCharacteristic = { serviceUuid: 0x180f, uuid: 0x2a19 };
 
+/** In order of preference, where one sensor reports a metric through several. */
 export const MEASUREMENT_CHARACTERISTICS = [
   HEART_RATE_MEASUREMENT,
+  INDOOR_BIKE_DATA,
   CYCLING_POWER_MEASUREMENT,
   CSC_MEASUREMENT,
-  INDOOR_BIKE_DATA,
 ];
 
 export const SENSOR_SERVICE_UUIDS = MEASUREMENT_CHARACTERISTICS.map(
