@@ -1,0 +1,20 @@
+import type { LocationFix } from '@cycling/core/recording/gpsFilter';
+
+const METERS_PER_DEGREE = 111_195.08;
+
+/** An accurate fix `northM` north of a fixed origin. */
+export function createFix(
+  atMs: number,
+  northM: number,
+  overrides: Partial<LocationFix> = {},
+): LocationFix {
+  return {
+    atMs,
+    latitudeDeg: 48 + northM / METERS_PER_DEGREE,
+    longitudeDeg: 11,
+    altitudeM: 500,
+    accuracyM: 5,
+    speedMs: 8,
+    ...overrides,
+  };
+}
