@@ -25,18 +25,15 @@ export interface LiveRoute {
 export const EMPTY_LIVE_ROUTE: LiveRoute = { history: [], tail: [], lastPointAtMs: -Infinity };
 
 function simplifyLine(line: RouteLine, toleranceDeg: number): RouteLine {
-  return simplify(
-    line.map((point) => ({ x: point[1], y: point[0], point })),
-    toleranceDeg,
-    true,
-  ).map(({ point }) => point);
+  const points = line.map(([y, x]) => ({ x, y }));
+  return simplify(points, toleranceDeg, true).map(({ x, y }) => [y, x]);
 }
 
 function moveTailToHistory({ history, tail }: LiveRoute): readonly RouteLine[] {
   const line = simplifyLine(tail, MIN_TOLERANCE_DEG);
   const lastLine = history.at(-1);
   let lines =
-    lastLine && lastLine.at(-1) === line[0]
+    lastLine && calculateHaversineM(...lastLine.at(-1)!, ...line[0]!) === 0
       ? [...history.slice(0, -1), lastLine.concat(line.slice(1))]
       : [...history, line].slice(-MAX_HISTORY_LINE_COUNT);
   const countPoints = (): number => lines.reduce((count, { length }) => count + length, 0);
