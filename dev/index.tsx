@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 import { createDeviceServices } from '@cycling/mobile/src/adapters/deviceServices';
 import { App } from '@cycling/mobile/src/shell/App';
 import { createRuntime } from '@cycling/mobile/src/shell/createRuntime';
+import { registerBackgroundTasks } from '@cycling/mobile/src/shell/registerBackgroundTasks';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { SimulatorLayout } from './panel/SimulatorLayout';
@@ -15,6 +16,7 @@ const apiUrl =
 
 const standIns = createStandIns();
 const runtime = createRuntime({ ...createDeviceServices(apiUrl), ...standIns });
+registerBackgroundTasks(runtime);
 exposeSimulatorApi(runtime, standIns);
 
 registerRootComponent(() => (

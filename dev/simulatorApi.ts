@@ -1,12 +1,14 @@
 import { completeOnboarding } from '@cycling/mobile/src/use-cases/account/profile';
 import type { Runtime } from '@cycling/mobile/src/use-cases/runtime';
 import { loadDemoRider } from './demo/loadDemoRider';
+import { pairSimulatedSensors } from './simulator/simulatedSensors';
 import type { StandIns } from './standIns';
 
 /** Use cases that browser tests call by name to set up a rider. */
 const USE_CASES = {
   completeOnboarding,
   loadDemoRider,
+  pairSimulatedSensors,
 };
 
 /** Publishes `globalThis.simulator`, through which Playwright drives the same stand-ins as the panel. */

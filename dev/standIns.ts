@@ -9,6 +9,11 @@ import {
   INITIAL_STORE_STATE,
 } from '@cycling/test/fakes/entitlementSource';
 import {
+  createFakeLocationSource,
+  type FakeLocationSource,
+} from '@cycling/test/fakes/locationSource';
+import { createFakeSensorSource, type FakeSensorSource } from '@cycling/test/fakes/sensorSource';
+import {
   createFakeHealthSource,
   type FakeHealthSource,
   INITIAL_HEALTH_STATE,
@@ -23,10 +28,15 @@ import {
   INITIAL_SPOTIFY_STATE,
 } from '@cycling/test/fakes/spotify';
 import { createPersistentState } from './persistentState';
+import { createRideSimulator, type RideSimulator } from './simulator/rideSimulator';
 
 /** Each replaces the service of the same name. */
 export interface StandIns extends CoachingFakes {
   readonly clock: FakeClock;
+  readonly locationSource: FakeLocationSource;
+  readonly sensorSource: FakeSensorSource;
+  /** Not a service: it feeds `locationSource` and `sensorSource`. */
+  readonly rideSimulator: RideSimulator;
   readonly entitlementSource: FakeEntitlementSource;
   readonly healthSource: FakeHealthSource;
   readonly reminderScheduler: FakeReminderScheduler;
@@ -37,8 +47,21 @@ export function createStandIns(): StandIns {
   const clock = createFakeClock(
     createPersistentState('clock', { realMs: 0, simulatedMs: 0, speed: 1 }),
   );
+  const locationSource = createFakeLocationSource(
+    createPersistentState<PermissionStatus>('locationPermission', 'undetermined'),
+  );
+  const sensorSource = createFakeSensorSource(
+    createPersistentState<PermissionStatus>('bluetoothPermission', 'undetermined'),
+  );
+  const rideSimulator = createRideSimulator(
+    { clock, locationSource, sensorSource },
+    createPersistentState,
+  );
   return {
     clock,
+    locationSource,
+    sensorSource,
+    rideSimulator,
     ...createCoachingFakes({ speech, haptics }),
     entitlementSource: createFakeEntitlementSource(
       createPersistentState('store', INITIAL_STORE_STATE),

@@ -12,6 +12,8 @@ import {
   type FakeLifecycle,
 } from '../fakes/deviceServices';
 import { createFakeEntitlementSource } from '../fakes/entitlementSource';
+import { createFakeLocationSource, type FakeLocationSource } from '../fakes/locationSource';
+import { createFakeSensorSource, type FakeSensorSource } from '../fakes/sensorSource';
 import { createFakeHealthSource } from '../fakes/healthSource';
 import {
   createFakeReminderScheduler,
@@ -29,6 +31,8 @@ export interface TestServices extends Services {
   readonly filePicker: FakeFilePicker;
   readonly fileSharer: FakeFileSharer;
   readonly lifecycle: FakeLifecycle;
+  readonly locationSource: FakeLocationSource;
+  readonly sensorSource: FakeSensorSource;
   readonly reminderScheduler: FakeReminderScheduler;
   readonly printer: FakePrinter;
 }
@@ -60,13 +64,16 @@ export function createTestServices({
     fileSharer: createFakeFileSharer(),
     generateId: () => crypto.randomUUID(),
     healthSource: createFakeHealthSource(),
+    keepScreenAwake: () => () => {},
     lifecycle: createFakeLifecycle(),
+    locationSource: createFakeLocationSource(),
     openDatabase: async () => connection,
     preferences: createMemoryKeyValueStore(),
     printer: createFakePrinter(),
     regionCode: 'DE',
     reminderScheduler: createFakeReminderScheduler(clock),
     secrets: createMemoryKeyValueStore(),
+    sensorSource: createFakeSensorSource(),
     spotify: null,
     ...createCoachingFakes(),
     ...overrides,

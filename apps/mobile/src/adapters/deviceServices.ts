@@ -10,10 +10,13 @@ import { openDatabase } from './database';
 import { createEntitlementSource } from './entitlementSource';
 import { filePicker, fileSharer } from './files';
 import { createHealthSource } from './healthSource';
+import { keepScreenAwake } from './keepAwake';
 import { lifecycle } from './lifecycle';
+import { createLocationSource } from './locationSource';
 import { createReminderScheduler } from './reminderScheduler';
 import { printer } from './printer';
 import { secrets } from './secrets';
+import { createSensorSource } from './sensorSource';
 import { createSpotifyGateway } from './spotifyGateway';
 
 /** The real implementation of every service on this platform. None starts work until it is called. */
@@ -29,13 +32,16 @@ export function createDeviceServices(apiUrl: string): Services {
     generateId: randomUUID,
     haptics,
     healthSource: createHealthSource(),
+    keepScreenAwake,
     lifecycle,
+    locationSource: createLocationSource(),
     openDatabase,
     preferences: AsyncStorage,
     printer,
     regionCode: getLocales()[0].regionCode,
     reminderScheduler: createReminderScheduler(),
     secrets,
+    sensorSource: createSensorSource(AsyncStorage),
     speech,
     spotify: createSpotifyGateway(),
   };

@@ -1,3 +1,4 @@
+import type { Unsubscribe } from '@cycling/core/observable';
 import type { AuthorizationBrowser } from './authorization';
 import type { Clock } from './clock';
 import type { AudioDucker, HapticOutput, SpeechOutput } from './coaching';
@@ -7,8 +8,10 @@ import type { FilePicker, FileSharer } from './files';
 import type { HealthSource } from './health';
 import type { KeyValueStore } from './keyValueStore';
 import type { AppLifecycle } from './lifecycle';
+import type { LocationSource } from './location';
 import type { ReminderScheduler } from './reminders';
 import type { Printer } from './printer';
+import type { SensorSource } from './sensors';
 import type { SpotifyGateway } from './spotify';
 
 /** Everything that an entry hands to `createRuntime`. Null: the platform lacks the capability. */
@@ -23,7 +26,10 @@ export interface Services {
   readonly generateId: () => string;
   readonly haptics: HapticOutput;
   readonly healthSource: HealthSource | null;
+  /** Keeps the screen on until the returned function is called. */
+  readonly keepScreenAwake: () => Unsubscribe;
   readonly lifecycle: AppLifecycle;
+  readonly locationSource: LocationSource;
   readonly openDatabase: () => Promise<SqlConnection>;
   readonly preferences: KeyValueStore;
   readonly printer: Printer;
@@ -31,6 +37,7 @@ export interface Services {
   readonly regionCode: string | null;
   readonly reminderScheduler: ReminderScheduler | null;
   readonly secrets: KeyValueStore;
+  readonly sensorSource: SensorSource | null;
   readonly speech: SpeechOutput;
   readonly spotify: SpotifyGateway | null;
 }

@@ -1,15 +1,19 @@
 import { createMusicPlayer } from '../use-cases/music/musicPlayer';
 import { startHealthSync } from '../use-cases/health/healthSync';
 import { createRideImporter } from '../use-cases/import/rideImporter';
+import { startRecorder } from '../use-cases/recording/recorder';
 import type { RiderContext } from '../use-cases/riderContext';
 import type { RiderSession } from '../use-cases/riderSession';
 import { startRideRecalculation } from '../use-cases/rides/rideRecalculation';
+import { startSensorManager } from '../use-cases/sensors/sensorManager';
 import { startStrengthLog } from '../use-cases/strength/strengthLog';
 import { startEntitlementMonitor } from '../use-cases/subscription/entitlementMonitor';
 import { startUploadQueue } from '../use-cases/uploads/uploadQueue';
 
 export async function createRiderSession(context: RiderContext): Promise<RiderSession> {
   const entitlement = await startEntitlementMonitor(context);
+  const sensors = startSensorManager(context);
+  const recorder = await startRecorder({ ...context, sensors });
   const strengthLog = await startStrengthLog(context);
   const music = createMusicPlayer(context.services);
   const healthSync = startHealthSync(context);
@@ -19,6 +23,8 @@ export async function createRiderSession(context: RiderContext): Promise<RiderSe
   /** In start order; they stop in reverse. */
   const workers: { stop(): unknown }[] = [
     entitlement,
+    sensors,
+    recorder,
     strengthLog,
     startRideRecalculation(context),
     uploads,
@@ -30,6 +36,8 @@ export async function createRiderSession(context: RiderContext): Promise<RiderSe
   return {
     ...context,
     entitlement,
+    sensors,
+    recorder,
     strengthLog,
     music,
     healthSync,

@@ -1,7 +1,9 @@
 import type { MusicPlayer } from './music/musicPlayer';
 import type { HealthSync } from './health/healthSync';
 import type { RideImporter } from './import/rideImporter';
+import type { Recorder } from './recording/recorder';
 import type { RiderContext } from './riderContext';
+import type { SensorManager } from './sensors/sensorManager';
 import type { StrengthLog } from './strength/strengthLog';
 import type { EntitlementMonitor } from './subscription/entitlementMonitor';
 import type { UploadQueue } from './uploads/uploadQueue';
@@ -9,6 +11,8 @@ import type { UploadQueue } from './uploads/uploadQueue';
 /** The long-lived objects of a signed-in rider. They exist without any mounted component. */
 export interface RiderSession extends RiderContext {
   readonly entitlement: EntitlementMonitor;
+  readonly sensors: SensorManager;
+  readonly recorder: Recorder;
   readonly strengthLog: StrengthLog;
   readonly music: MusicPlayer | null;
   readonly healthSync: HealthSync;

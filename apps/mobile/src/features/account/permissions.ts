@@ -1,5 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type { PermissionSource } from '../../services/permission';
 import type { Services } from '../../services/services';
 import type { IconSource } from '../../ui/Icon';
@@ -16,6 +18,18 @@ export interface Permission {
 }
 
 export const PERMISSIONS: readonly Permission[] = [
+  {
+    name: 'Location',
+    purpose: 'The route, speed and distance of outdoor rides.',
+    icon: MapPin,
+    getSource: (services) => services.locationSource,
+  },
+  {
+    name: 'Bluetooth',
+    purpose: 'Heart rate straps, power meters and trainers.',
+    icon: Bluetooth,
+    getSource: (services) => services.sensorSource,
+  },
   {
     name: 'Health data',
     purpose: 'Sleep, vitals, weight and workouts from your watch, ring or other apps.',
