@@ -1,6 +1,8 @@
 import type { TimeInterval } from '@cycling/core/rides/segments';
+import type { RideType } from '@cycling/core/rides/streams';
 import type { DateRange, LocalDate } from '@cycling/core/time/localDate';
 import type { SelectQueryBuilder } from 'kysely';
+import { type PageCursor, selectPage } from '../paging';
 import type { DeviceDatabase } from '../schema';
 import type { Store } from '../store';
 import type { RideSummary } from './schema';
@@ -22,6 +24,20 @@ export async function findRide(store: Store, rideId: string): Promise<RideSummar
 /** The rides that start on a date of `range`, oldest first. */
 export function listRides(store: Store, range: DateRange): Promise<RideSummary[]> {
   return selectRides(store, range).selectAll().orderBy('localDate').orderBy('atMs').execute();
+}
+
+export function listRidePage(
+  store: Store,
+  type: RideType | null,
+  cursor: PageCursor | null,
+): Promise<RideSummary[]> {
+  const query = selectRides(store).selectAll();
+  return selectPage(type ? query.where('type', '=', type) : query, cursor).execute();
+}
+
+export async function findLatestRide(store: Store): Promise<RideSummary | null> {
+  const query = selectPage(selectRides(store).selectAll(), null).limit(1);
+  return (await query.executeTakeFirst()) ?? null;
 }
 
 /** The rides whose span, pauses included, intersects `interval`. */

@@ -1,6 +1,7 @@
 import type { DailyLoad } from '@cycling/core/load/trainingDays';
+import { ZONE_COUNTS, type ZoneKind } from '@cycling/core/rider/zones';
 import type { DateRange, LocalDate } from '@cycling/core/time/localDate';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 import type { Store } from '../store';
 import { selectRides } from './rideRepository';
 
@@ -34,4 +35,28 @@ export function listDailyLoads(store: Store, range: DateRange): Promise<DailyLoa
     .groupBy('localDate')
     .orderBy('localDate')
     .execute();
+}
+
+export type ZoneSeconds = Record<ZoneKind, number[]>;
+
+function sumZoneColumn(kind: ZoneKind): RawBuilder<string> {
+  const column = sql.ref(`${kind}ZoneSecondsJson`);
+  const sums = Array.from(
+    { length: ZONE_COUNTS[kind] },
+    (_, zoneIndex) => sql`total(${column} ->> ${sql.lit(zoneIndex)})`,
+  );
+  return sql`json_array(${sql.join(sums)})`;
+}
+
+/** Over the rides of `range` that start before `beforeAtMs`. */
+export async function sumZoneSeconds(
+  store: Store,
+  range: DateRange,
+  beforeAtMs = Number.MAX_SAFE_INTEGER,
+): Promise<ZoneSeconds> {
+  const { power, hr } = await selectRides(store, range)
+    .select([sumZoneColumn('power').as('power'), sumZoneColumn('hr').as('hr')])
+    .where('atMs', '<', beforeAtMs)
+    .executeTakeFirstOrThrow();
+  return { power: JSON.parse(power) as number[], hr: JSON.parse(hr) as number[] };
 }

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useUnits } from '../../context/useRider';
+import type { RideSource, RideSummary } from '../../storage/rides/schema';
+import { formatDate, formatTime } from '../../ui/format/dates';
+import { formatDuration } from '../../ui/format/numbers';
+import { Grid, Stack } from '../../ui/layout';
+import { Stat } from '../../ui/Stat';
+import { Text } from '../../ui/Text';
+
+const SOURCE_LABELS: Record<RideSource, string> = {
+  recorded: 'Recorded',
+  import: 'Imported',
+  health: 'From health data',
+  manual: 'Added by hand',
+};
+
+export function RideOverview({ ride }: { readonly ride: RideSummary }): ReactNode {
+  const units = useUnits();
+  return (
+    <Stack>
+      <Stack gap="xs">
+        <Text role="heading" aria-level={2} variant="numeral">
+          {ride.title}
+        </Text>
+        <Text variant="caption" color="muted">
+          {`${formatDate(ride.localDate, 'full')} at ${formatTime(ride)} · ${SOURCE_LABELS[ride.source]}`}
+        </Text>
+      </Stack>
+      <Grid columnCount={2}>
+        {ride.distanceM !== null && (
+          <Stat size="large" label="Distance" {...units.distance.getQuantity(ride.distanceM)} />
+        )}
+        <Stat size="large" label="Moving time" value={formatDuration(ride.movingSec)} />
+      </Grid>
+    </Stack>
+  );
+}

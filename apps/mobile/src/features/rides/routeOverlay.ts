@@ -1,0 +1,38 @@
+import type { Position, RouteSection } from '@cycling/core/rides/timeline';
+import type { RouteSegment } from '../../ui/map/routeMapProps';
+import { ZONE_STYLES } from '../../ui/zones';
+
+export type RouteOverlay = 'speedMs' | 'hr';
+
+/** From the lowest class to the highest, for speed as for heart rate. */
+export const OVERLAY_COLORS = ZONE_STYLES.hr.map(({ color }) => color);
+const NO_VALUE_COLOR = '#FFFFFF';
+
+/** The speeds that divide the sections into five classes of equal size. */
+export function getSpeedBoundsMs(sections: readonly RouteSection[]): number[] {
+  const speedsMs = sections
+    .map(({ speedMs }) => speedMs ?? 0)
+    .sort((first, second) => first - second);
+  return OVERLAY_COLORS.slice(1).map(
+    (_, index) => speedsMs[Math.floor(((index + 1) * speedsMs.length) / OVERLAY_COLORS.length)]!,
+  );
+}
+
+/** Joins neighbouring sections of one class. `lowerBounds` start the second class to the fifth. */
+export function colorRoute(
+  sections: readonly RouteSection[],
+  overlay: RouteOverlay,
+  lowerBounds: readonly number[],
+): RouteSegment[] {
+  const segments: { color: string; points: Position[] }[] = [];
+  for (const { positions, continuesPrevious, [overlay]: value } of sections) {
+    const color =
+      value === null
+        ? NO_VALUE_COLOR
+        : OVERLAY_COLORS[lowerBounds.filter((bound) => value >= bound).length]!;
+    const previous = segments.at(-1);
+    if (continuesPrevious && previous?.color === color) previous.points.push(...positions.slice(1));
+    else segments.push({ color, points: [...positions] });
+  }
+  return segments;
+}

@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { RideForm } from '../../features/rides/RideForm';
+
+export function AddRideScreen(): ReactNode {
+  return <RideForm />;
+}

@@ -1,0 +1,30 @@
+import type { RideType } from '@cycling/core/rides/streams';
+import { compareNewestFirst, PAGE_SIZE, type PageCursor } from '../../storage/paging';
+import { findLatestRide, listRidePage } from '../../storage/rides/rideRepository';
+import type { RideSummary } from '../../storage/rides/schema';
+import type { RiderContext } from '../riderContext';
+
+export type HistoryFilter = 'all' | RideType;
+export type HistoryEntry = RideSummary;
+
+export interface HistoryPage {
+  readonly entries: readonly HistoryEntry[];
+  /** Null on the last page. */
+  readonly nextCursor: PageCursor | null;
+}
+
+export async function loadHistoryPage(
+  { store }: RiderContext,
+  filter: HistoryFilter,
+  cursor: PageCursor | null,
+): Promise<HistoryPage> {
+  const rides = await listRidePage(store, filter === 'all' ? null : filter, cursor);
+  const entries = [...rides].sort(compareNewestFirst).slice(0, PAGE_SIZE);
+  const last = entries[PAGE_SIZE - 1];
+  const nextCursor = last ? { localDate: last.localDate, atMs: last.atMs, id: last.id } : null;
+  return { entries, nextCursor };
+}
+
+export function loadLatestRide({ store }: RiderContext): Promise<RideSummary | null> {
+  return findLatestRide(store);
+}
