@@ -1,6 +1,7 @@
 import type { RideFile } from '@cycling/formats/rides/encodeRideFile';
 import type { RideExportFormat } from '@cycling/formats/rides/exportFormats';
 import type { RiderContext } from '../riderContext';
+import { applyRoutePrivacy } from '../uploads/routePrivacy';
 import { getStoredRide } from './storedRide';
 
 export async function createRideFile(
@@ -10,7 +11,7 @@ export async function createRideFile(
 ): Promise<RideFile> {
   const { encodeRideFile } = await import('@cycling/formats/rides/encodeRideFile');
   const { ride, streams } = await getStoredRide(store, rideId);
-  return encodeRideFile({ ...ride, streams }, format);
+  return encodeRideFile({ ...ride, streams: await applyRoutePrivacy(store, streams) }, format);
 }
 
 /** Resolves to false when the rider cancels the share sheet. */

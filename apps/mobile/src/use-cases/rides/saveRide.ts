@@ -5,6 +5,7 @@ import type { RideAttributes, RideSource } from '../../storage/rides/schema';
 import { hasExternalId, saveExternalId } from '../../storage/rides/tombstoneRepository';
 import { runTransaction, type Store } from '../../storage/store';
 import type { RiderContext } from '../riderContext';
+import { enqueueAutomaticUploads } from '../uploads/uploads';
 import { createDefaultTitle } from './defaultTitle';
 import { listDuplicates, matchesDeletedRide, mergeIntoDuplicates } from './mergeRides';
 import { createStoredRide, replaceStoredRide } from './storedRide';
@@ -80,6 +81,9 @@ export function saveRide(context: RiderContext, input: RideInput): Promise<SaveR
   return runTransaction(context.store, async (transaction) => {
     const result = await createOrMergeRide(transaction, createAttributes(context, input), input);
     if (input.externalId) await saveExternalId(transaction, input.externalId);
+    if (input.source === 'recorded' && result.rideId) {
+      await enqueueAutomaticUploads(transaction, result.rideId);
+    }
     return result;
   });
 }
