@@ -15,6 +15,7 @@ async function runDevEntries(): Promise<void> {
       env: {
         BROWSER: 'none',
         EXPO_NO_TELEMETRY: '1',
+        EXPO_NO_TYPESCRIPT_SETUP: '1',
         EXPO_OFFLINE: '1',
         EXPO_UNSTABLE_HEADLESS: '1',
         ...(serverPort ? { EXPO_PUBLIC_API_URL: `http://localhost:${serverPort}` } : {}),
