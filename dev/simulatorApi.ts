@@ -1,4 +1,5 @@
 import { completeOnboarding } from '@cycling/mobile/src/use-cases/account/profile';
+import { addManualRide } from '@cycling/mobile/src/use-cases/rides/manualRide';
 import type { Runtime } from '@cycling/mobile/src/use-cases/runtime';
 import { loadDemoRider } from './demo/loadDemoRider';
 import { pairSimulatedSensors } from './simulator/simulatedSensors';
@@ -6,6 +7,7 @@ import type { StandIns } from './standIns';
 
 /** Use cases that browser tests call by name to set up a rider. */
 const USE_CASES = {
+  addManualRide,
   completeOnboarding,
   loadDemoRider,
   pairSimulatedSensors,

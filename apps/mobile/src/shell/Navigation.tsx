@@ -6,6 +6,7 @@ import { OnboardingScreen } from '../screens/account/OnboardingScreen';
 import { useColors } from '../ui/theme';
 import { ACCOUNT_ROUTES } from './routes/accountRoutes';
 import { INTEGRATION_ROUTES } from './routes/integrationRoutes';
+import { RIDE_ROUTES } from './routes/rideRoutes';
 import { TRANSFER_ROUTES } from './routes/transferRoutes';
 import { WORKOUT_ROUTES } from './routes/workoutRoutes';
 import { renderScreenLayout } from './ScreenLayout';
@@ -29,6 +30,7 @@ const RootStack = createNativeStackNavigator({
         Tabs,
         ...ACCOUNT_ROUTES,
         ...INTEGRATION_ROUTES,
+        ...RIDE_ROUTES,
         ...TRANSFER_ROUTES,
         ...WORKOUT_ROUTES,
       },

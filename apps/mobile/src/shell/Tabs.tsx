@@ -1,19 +1,25 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import ChartColumns from 'lucide-react-native/icons/chart-no-axes-column';
+import Route from 'lucide-react-native/icons/route';
 import Sun from 'lucide-react-native/icons/sun';
+import { HistoryScreen } from '../screens/HistoryScreen';
 import { TodayScreen } from '../screens/TodayScreen';
+import { TrendsScreen } from '../screens/TrendsScreen';
 import { WorkoutsScreen } from '../screens/WorkoutsScreen';
 import { useIsWideLayout } from '../ui/layout';
 import { renderScreenLayout } from './ScreenLayout';
 import { TabBar } from './TabBar';
 
-const TAB_ICONS = { Today: Sun, Workouts: ChartColumns };
+const TAB_ICONS = { Today: Sun, History: Route, Trends: ChartLine, Workouts: ChartColumns };
 
 export const Tabs = createBottomTabNavigator({
   screenLayout: renderScreenLayout,
   tabBar: (props) => <TabBar {...props} icons={TAB_ICONS} />,
   screens: {
     Today: { screen: TodayScreen, linking: '' },
+    History: HistoryScreen,
+    Trends: TrendsScreen,
     Workouts: WorkoutsScreen,
   },
 }).with(function TabNavigator({ Navigator }) {
