@@ -4,7 +4,7 @@ import type { LocalDate } from '../time/localDate';
 export const SYMPTOM_NAMES = {
   nausea: 'Nausea',
   fatigue: 'Fatigue',
-  lowAppetite: 'Low appetite',
+  lowAppetite: 'Appetite loss',
   heartburn: 'Heartburn',
   constipation: 'Constipation',
   diarrhoea: 'Diarrhoea',

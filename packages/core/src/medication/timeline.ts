@@ -64,6 +64,16 @@ export function formatDose(doseMg: number): string {
   return `${doseMg} mg`;
 }
 
+export const INTERRUPTION_NAMES = { paused: 'Paused', stopped: 'Stopped' } as const;
+
 export function formatSegment({ kind, doseMg }: TimelineSegment): string {
-  return { dose: formatDose(doseMg), paused: 'Paused', stopped: 'Stopped' }[kind];
+  return kind === 'dose' ? formatDose(doseMg) : INTERRUPTION_NAMES[kind];
+}
+
+export function formatFrequency({
+  form,
+  intervalDays,
+}: Pick<Medication, 'form' | 'intervalDays'>): string {
+  const frequency = { 1: 'daily', 7: 'weekly' }[intervalDays] ?? `every ${intervalDays} days`;
+  return `${form === 'oral' ? 'Tablet' : 'Injection'} ${frequency}`;
 }

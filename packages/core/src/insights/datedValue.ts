@@ -1,0 +1,4 @@
+export interface DatedValue {
+  readonly epochDay: number;
+  readonly value: number;
+}
