@@ -1,0 +1,111 @@
+import { SYMPTOM_NAMES } from '@cycling/core/medication/symptoms';
+import { formatDose, formatFrequency } from '@cycling/core/medication/timeline';
+import type { TrendChange } from '@cycling/core/weight/trend';
+import { formatDate } from '../../ui/format/dates';
+import {
+  formatCount,
+  formatNumber,
+  formatQuantity,
+  formatSigned,
+  MISSING_VALUE,
+} from '../../ui/format/numbers';
+import type { UnitFormatter } from '../../ui/format/units';
+import type { Report, ReportStep } from '../../use-cases/medication/report';
+
+export const REPORT_COLUMNS = [
+  'Doses',
+  'Side effects',
+  'Weight trend',
+  'Resting HR',
+  'Training',
+] as const;
+
+export const REPORT_NOTE =
+  'Recorded by the patient, and not verified. Side effects give the days on which each was reported and its worst rating, from 0 (none) to 3 (severe). Weight is a smoothed trend that trails the scale by about ten days. Resting heart rate is a mean from consumer devices. Training is riding and gym time.';
+
+export interface ReportCell {
+  readonly figure: string;
+  readonly detail: string;
+}
+
+/** The report's words and figures, shared by the screen and the printed page. */
+export interface ReportContent {
+  readonly summary: string;
+  readonly rows: readonly { readonly step: ReportCell; readonly cells: readonly ReportCell[] }[];
+}
+
+function describeDoses({
+  takenCount,
+  skippedCount,
+  unloggedCount,
+  otherDosesMg,
+}: ReportStep): ReportCell {
+  const otherRangeMg = [...new Set([Math.min(...otherDosesMg), Math.max(...otherDosesMg)])].join(
+    ' to ',
+  );
+  return {
+    figure: `${takenCount} taken`,
+    detail: [
+      skippedCount > 0 && `${skippedCount} skipped`,
+      unloggedCount > 0 && `${unloggedCount} not logged`,
+      otherDosesMg.length > 0 && `includes ${otherRangeMg} mg`,
+    ]
+      .filter(Boolean)
+      .join(', '),
+  };
+}
+
+function describeSymptoms({ checkInCount, symptoms }: ReportStep): ReportCell {
+  const detail = symptoms
+    .map(
+      ({ symptom, dayCount, maxSeverity }) =>
+        `${SYMPTOM_NAMES[symptom]} ${dayCount}\u00A0d (${maxSeverity})`,
+    )
+    .join(', ');
+  return {
+    figure: formatCount(checkInCount, 'check-in'),
+    detail: detail || (checkInCount > 0 ? 'None reported' : ''),
+  };
+}
+
+function describeWeight(change: TrendChange | null, weight: UnitFormatter): ReportCell {
+  if (!change) return { figure: MISSING_VALUE, detail: '' };
+  return {
+    figure: `${formatSigned(weight.fromSi(change.changeKg), 1)} ${weight.unit}`,
+    detail: `${weight.getQuantity(change.startKg).value} to ${weight.format(change.endKg)}`,
+  };
+}
+
+/** `report` has at least one step. */
+export function createReportContent(
+  { steps, total, today, omittedStepCount }: Report,
+  weight: UnitFormatter,
+): ReportContent {
+  const totalCell = describeWeight(total, weight);
+  return {
+    summary: [
+      `${formatDate(steps[0]!.fromDate)} to ${formatDate(today)}.`,
+      total &&
+        `Weight trend ${totalCell.detail} (${totalCell.figure}, ${formatSigned((100 * total.changeKg) / total.startKg, 1)}%).`,
+      omittedStepCount > 0 && `${formatCount(omittedStepCount, 'earlier step')} not shown.`,
+    ]
+      .filter(Boolean)
+      .join(' '),
+    rows: steps.map((step) => ({
+      step: {
+        figure: `${step.medication.name} ${formatDose(step.doseMg)}`,
+        detail: `${formatFrequency(step.medication)}, ${formatDate(step.fromDate)} to ${formatDate(step.toDate)}`,
+      },
+      cells: [
+        describeDoses(step),
+        describeSymptoms(step),
+        describeWeight(step.weight, weight),
+        {
+          figure: formatQuantity({ value: formatNumber(step.meanRestingHr), unit: 'bpm' }),
+          detail: formatCount(step.restingHrDayCount, 'day'),
+        },
+        { figure: `${formatNumber(step.weeklyTrainingH, 1)} h`, detail: 'a week' },
+      ],
+    })),
+  };
+}

@@ -1,0 +1,45 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useSession } from '../../context/runtimeContext';
+import { useRiderQuery } from '../../context/useRiderQuery';
+import { DoseLog, LogDoseButton } from '../../features/medication/DoseLog';
+import { LevelSection } from '../../features/medication/LevelSection';
+import { OpenDoseCards } from '../../features/medication/OpenDoseCards';
+import { ScheduleSection } from '../../features/medication/ScheduleSection';
+import { WeightByStepSection } from '../../features/weight/WeightByStepSection';
+import { DeleteButton } from '../../ui/DeleteButton';
+import { QueryView } from '../../ui/QueryView';
+import { Screen } from '../../ui/Screen';
+import { deleteMedication, loadMedication } from '../../use-cases/medication/medications';
+
+export function MedicationScreen({
+  route,
+}: StaticScreenProps<{ medicationId: string }>): ReactNode {
+  const { medicationId } = route.params;
+  const { goBack } = useNavigation();
+  const session = useSession();
+  const query = useRiderQuery(loadMedication, [medicationId]);
+  return (
+    <Screen
+      title={query.data?.name ?? 'Medication'}
+      footer={query.isSuccess && <LogDoseButton medication={query.data} />}
+    >
+      <QueryView query={query} skeletonHeight={400}>
+        {(medication) => (
+          <>
+            <OpenDoseCards medicationId={medicationId} />
+            <LevelSection medicationId={medicationId} />
+            <ScheduleSection medication={medication} />
+            <DoseLog medication={medication} />
+            <WeightByStepSection medicationId={medicationId} />
+            <DeleteButton
+              label="Delete this medication"
+              message="Its schedule and all its doses are deleted for good. To keep the history, stop it instead."
+              onConfirm={() => deleteMedication(session, medicationId).then(goBack)}
+            />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
