@@ -4,11 +4,10 @@ import { sliceRideStreams } from '../rides/slice';
 import type { RideStreams } from '../rides/streams';
 import { RAMP_TEST_ID } from './builtInWorkouts';
 import type { StepResult } from './results';
-import type { WorkoutRun } from './run';
+import { findRunPosition, getRunTarget, type WorkoutRun } from './run';
 
-/** The ramp ends after this many seconds in a row below this fraction of the target. */
-export const RAMP_FAILURE = { durationSec: 15, targetFraction: 0.8 };
-
+const FAILURE_DURATION_SEC = 15;
+const FAILURE_FRACTION_OF_TARGET = 0.8;
 const FTP_FRACTION_OF_BEST_MINUTE = 0.75;
 /** A shorter ramp was abandoned, not ridden to exhaustion. */
 const MIN_RAMP_SEC = 300;
@@ -16,6 +15,19 @@ const MIN_RAMP_SEC = 300;
 /** True between the warm-up and the cool-down of the ramp test. */
 export function isRampStep({ workoutId, steps }: WorkoutRun, stepIndex: number): boolean {
   return workoutId === RAMP_TEST_ID && stepIndex > 0 && stepIndex < steps.length - 1;
+}
+
+/** A sensor dropout is no failure. */
+export function hasFailedRamp(
+  run: WorkoutRun,
+  samples: readonly { readonly powerW: number | null }[],
+): boolean {
+  if (!isRampStep(run, findRunPosition(run, samples.length).stepIndex)) return false;
+  if (samples.length < run.steps[0]!.adjustedSec + MIN_RAMP_SEC) return false;
+  const minPowerW = FAILURE_FRACTION_OF_TARGET * getRunTarget(run, samples.length)!.value;
+  return samples
+    .slice(-FAILURE_DURATION_SEC)
+    .every(({ powerW }) => powerW !== null && powerW < minPowerW);
 }
 
 export function calculateRampTestFtp(

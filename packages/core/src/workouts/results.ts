@@ -2,7 +2,7 @@ import { getSampleTimeMs, type SampleRange } from '../rides/segments';
 import { sliceRideStreams } from '../rides/slice';
 import type { RideStreams } from '../rides/streams';
 import { calculateRideTotals } from '../rides/totals';
-import { getRunTarget, type RunStep, type WorkoutRun } from './run';
+import { getRunTarget, type RunStep, type FinishedRun } from './run';
 import { type Compliance, getCompliance, type ResolvedTarget } from './targets';
 
 /** The range is empty for a step that was not ridden. */
@@ -16,20 +16,22 @@ export interface StepResult extends SampleRange {
   readonly compliance: Compliance | null;
 }
 
-/** The index of the first sample of each step, and of the first one after the workout. */
-function findStepBoundaries({ steps, stepStartsAtMs }: WorkoutRun, streams: RideStreams): number[] {
+function findStepBoundaries(
+  { steps, boundariesAtMs }: FinishedRun,
+  streams: RideStreams,
+): number[] {
   const boundaries: number[] = [];
   let sampleIndex = streams.offsetsSec.length;
   for (let stepIndex = steps.length; stepIndex >= 0; stepIndex--) {
     // Stored sample times are rounded to whole seconds from the start of the ride.
-    const earliestMs = (stepStartsAtMs[stepIndex] ?? Infinity) - 500;
+    const earliestMs = (boundariesAtMs[stepIndex] ?? Infinity) - 500;
     while (sampleIndex > 0 && getSampleTimeMs(streams, sampleIndex - 1) > earliestMs) sampleIndex--;
     boundaries.push(sampleIndex);
   }
   return boundaries.reverse();
 }
 
-export function calculateStepResults(run: WorkoutRun, streams: RideStreams): StepResult[] {
+export function calculateStepResults(run: FinishedRun, streams: RideStreams): StepResult[] {
   const boundaries = findStepBoundaries(run, streams);
   const { hr, powerW } = streams.channels;
   const effortStreams = { ...streams, channels: { hr, powerW }, lapStartIndexes: [0] };

@@ -17,12 +17,12 @@ export interface WorkoutRun {
   readonly thresholds: RiderThresholds;
   readonly steps: readonly RunStep[];
   readonly intensityChanges: readonly { readonly sampleIndex: number; readonly percent: number }[];
-  /**
-   * The time of each step's first sample, by step index; `steps.length` marks the end. Unlike sample
-   * indexes, times stay valid when the ride is trimmed or merged.
-   */
-  readonly stepStartsAtMs: Readonly<Record<number, number>>;
   readonly isErgEnabled: boolean;
+}
+
+export interface FinishedRun extends WorkoutRun {
+  /** The step boundaries that were reached. Times survive trimming and merging; indexes do not. */
+  readonly boundariesAtMs: readonly number[];
 }
 
 export interface RunPosition {
@@ -43,7 +43,6 @@ export function createWorkoutRun(
     thresholds,
     steps,
     intensityChanges: [],
-    stepStartsAtMs: {},
     isErgEnabled,
   };
 }
@@ -109,12 +108,15 @@ export function skipToStep(
   return { ...run, steps };
 }
 
-/** Returns `run` itself unless the sample is the first one seen of its step. */
-export function recordStepStart(run: WorkoutRun, sampleIndex: number, atMs: number): WorkoutRun {
-  const { stepIndex, stepElapsedSec } = findRunPosition(run, sampleIndex);
-  if (stepElapsedSec > 0 && stepIndex in run.stepStartsAtMs) return run;
+/** The index of each step's first sample, then that of the first sample after the workout. */
+export function listStepBoundaries({ steps }: WorkoutRun): number[] {
+  let sampleIndex = 0;
+  return [0, ...steps.map(({ adjustedSec }) => (sampleIndex += adjustedSec))];
+}
+
+export function finishRun(run: WorkoutRun, sampleTimesMs: readonly number[]): FinishedRun {
   return {
     ...run,
-    stepStartsAtMs: { ...run.stepStartsAtMs, [stepIndex]: atMs - stepElapsedSec * 1000 },
+    boundariesAtMs: listStepBoundaries(run).flatMap((index) => sampleTimesMs[index] ?? []),
   };
 }

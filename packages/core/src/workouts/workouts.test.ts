@@ -11,7 +11,7 @@ import {
   extendStep,
   findRunPosition,
   getRunTarget,
-  recordStepStart,
+  finishRun,
   skipToStep,
 } from './run';
 import { resolveTarget } from './targets';
@@ -131,15 +131,18 @@ test('no adjustment changes the position or target of an earlier sample', () => 
 });
 
 test('calculateStepResults follows a skipped step, a pause and a trim', () => {
-  let run = skipToStep(createRun(2, createPowerStep(1, 100), createPowerStep(1, 50)), 60, 2);
+  const run = skipToStep(createRun(2, createPowerStep(1, 100), createPowerStep(1, 50)), 60, 2);
   const samples = Array.from({ length: 200 }, (_, index) => ({
     atMs: 1e12 + 1000 * (index < 90 ? index : index + 500),
     powerW: [200, 170, 130, 400][Math.floor(index / 60)],
   }));
-  samples.forEach(({ atMs }, index) => (run = recordStepStart(run, index, atMs)));
+  const finishedRun = finishRun(
+    run,
+    samples.map(({ atMs }) => atMs),
+  );
   const streams = sliceRideStreams(createRideStreams(samples), { startIndex: 20, endIndex: 200 });
   expect(
-    calculateStepResults(run, streams).map((result) => [
+    calculateStepResults(finishedRun, streams).map((result) => [
       result.endIndex - result.startIndex,
       result.actualValue,
       result.compliance,

@@ -6,7 +6,7 @@ import { Choice } from '../../ui/Choice';
 import { FieldFrame } from '../../ui/forms/Field';
 import { Section } from '../../ui/Section';
 import { formatZone } from '../../ui/zones';
-import { HR_ALERT_DELAY_SEC } from '../../use-cases/coaching/coach';
+import { HR_ALERT_DELAY_SEC } from '../../use-cases/coaching/hrAlert';
 import { COACHING_SETTING } from '../../use-cases/coaching/coachingSetting';
 
 const LABEL = 'Alert me above';

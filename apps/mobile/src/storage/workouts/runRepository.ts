@@ -1,4 +1,4 @@
-import type { WorkoutRun } from '@cycling/core/workouts/run';
+import type { FinishedRun, WorkoutRun } from '@cycling/core/workouts/run';
 import type { Store } from '../store';
 
 export interface RideRun {
@@ -37,12 +37,12 @@ export async function deleteRecordingRun({ db, userId }: Store, rideId: string):
 export async function findRideRun(
   { db, userId }: Store,
   rideId: string,
-): Promise<WorkoutRun | null> {
+): Promise<FinishedRun | null> {
   const row = await db
     .selectFrom('rideWorkout')
     .select('runJson')
     .where('userId', '=', userId)
     .where('rideId', '=', rideId)
     .executeTakeFirst();
-  return row ? (JSON.parse(row.runJson) as WorkoutRun) : null;
+  return row ? (JSON.parse(row.runJson) as FinishedRun) : null;
 }

@@ -1,4 +1,5 @@
 import { createObservable, type Observable } from '@cycling/core/observable';
+import type { RecordedSample } from '@cycling/core/recording/sample';
 import { resolveThresholds } from '@cycling/core/rider/thresholds';
 import { getHrZoneLowerBounds } from '@cycling/core/rider/zones';
 import { type DistanceUnit, METERS_PER_DISTANCE_UNIT } from '@cycling/core/units';
@@ -8,13 +9,12 @@ import { readSetting } from '../../storage/account/settingRepository';
 import { startBackgroundJob } from '../backgroundJob';
 import type { Recorder } from '../recording/recorder';
 import { getToday, type RiderContext } from '../riderContext';
-import { isRecentSample, type LiveWorkout } from '../workouts/liveWorkout';
+import type { LiveWorkout } from '../workouts/liveWorkout';
 import type { WorkoutRunner } from '../workouts/workoutRunner';
 import { COACHING_SETTING } from './coachingSetting';
 import { createDistanceCue, createHrAlertCue, createIntervalCue } from './cueText';
+import { HR_ALERT_DELAY_SEC, listRecentHeartRates } from './hrAlert';
 import { createSpeechQueue, type CueKind } from './speechQueue';
-
-export const HR_ALERT_DELAY_SEC = 30;
 
 export interface Coach {
   /** The zone that the heart rate is above, from the alert until it is back. */
@@ -35,7 +35,6 @@ export function startCoach(
   let hrLowerBounds: readonly number[] = [];
   let announcedWorkout: LiveWorkout | null = null;
   let announcedDistanceM = recorder.getState().progress.distanceM ?? 0;
-  let aboveZoneSec = 0;
   const speechQueue = createSpeechQueue(services, () => preferences.ducksMusic);
 
   function playCue(kind: CueKind, text: string, isSpoken: boolean, pattern?: HapticPattern): void {
@@ -65,19 +64,25 @@ export function startCoach(
     );
   }
 
-  function checkHr(hr: number, isRecent: boolean): void {
+  function checkHr(samples: readonly RecordedSample[]): void {
     const zoneIndex = preferences.hrAlertZoneIndex;
-    if (zoneIndex === null || hr < (hrLowerBounds[zoneIndex] ?? Infinity)) {
-      aboveZoneSec = 0;
-      exceededZoneIndex.setValue(null);
-    } else if (
-      ++aboveZoneSec >= HR_ALERT_DELAY_SEC &&
-      isRecent &&
-      exceededZoneIndex.getSnapshot() === null
-    ) {
-      exceededZoneIndex.setValue(zoneIndex);
-      playCue('hr', createHrAlertCue(hr, zoneIndex), true, 'warning');
-    }
+    if (zoneIndex === null) return exceededZoneIndex.setValue(null);
+    const isAboveZone = (hr: number): boolean => hr >= hrLowerBounds[zoneIndex]!;
+    const heartRates = listRecentHeartRates(samples);
+    const [latestHr] = heartRates;
+    if (latestHr === undefined) return;
+    if (!isAboveZone(latestHr)) return exceededZoneIndex.setValue(null);
+    const isDue = heartRates.length === HR_ALERT_DELAY_SEC && heartRates.every(isAboveZone);
+    if (!isDue || exceededZoneIndex.getSnapshot() !== null) return;
+    exceededZoneIndex.setValue(zoneIndex);
+    playCue('hr', createHrAlertCue(latestHr, zoneIndex), true, 'warning');
+  }
+
+  function resetCues(): void {
+    speechQueue.clearCues();
+    exceededZoneIndex.setValue(null);
+    announcedWorkout = null;
+    announcedDistanceM = 0;
   }
 
   const preferenceJob = startBackgroundJob(
@@ -93,21 +98,11 @@ export function startCoach(
   );
   const subscriptions = [
     workoutRunner.liveWorkout.subscribe(announceWorkout),
-    recorder.onEvent((event) => {
-      if (event.type === 'sample') {
-        const { atMs, distanceM, hr } = event.sample;
-        const isRecent = isRecentSample(atMs, services.clock);
-        if (isRecent && distanceM !== null) announceDistance(distanceM, event.sampleIndex + 1);
-        if (hr !== null) checkHr(hr, isRecent);
-        return;
-      }
-      aboveZoneSec = 0;
-      if (event.type !== 'finished' && event.type !== 'discarded') return;
-      speechQueue.clearCues();
-      exceededZoneIndex.setValue(null);
-      announcedWorkout = null;
-      announcedDistanceM = 0;
-    }),
+    recorder.actor.subscribe(({ context: { recording, progress } }) => {
+      if (!recording) return resetCues();
+      announceDistance(progress.distanceM ?? 0, progress.movingSec);
+      checkHr(recording.log.samples);
+    }).unsubscribe,
   ];
 
   return {

@@ -8,10 +8,8 @@ import {
 } from '@cycling/core/workouts/run';
 import type { ResolvedTarget } from '@cycling/core/workouts/targets';
 import type { StepMessage } from '@cycling/core/workouts/workout';
-import type { Clock } from '../../services/clock';
 
 const MESSAGE_VISIBLE_SEC = 10;
-const MAX_RECENT_SAMPLE_AGE_MS = 10_000;
 
 /** A run at the second that is being ridden. */
 export interface LiveWorkout extends RunPosition {
@@ -46,9 +44,4 @@ export function createLiveWorkout(
     message:
       message && position.stepElapsedSec < message.offsetSec + MESSAGE_VISIBLE_SEC ? message : null,
   };
-}
-
-/** False for the backlog that follows a suspension, whose cues and targets are out of date. */
-export function isRecentSample(atMs: number, clock: Clock): boolean {
-  return clock.getNowMs() - atMs <= MAX_RECENT_SAMPLE_AGE_MS;
 }

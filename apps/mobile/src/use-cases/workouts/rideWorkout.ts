@@ -1,8 +1,8 @@
+import { getSampleTimeMs } from '@cycling/core/rides/segments';
 import type { LocalDate } from '@cycling/core/time/localDate';
 import { calculateRampTestFtp } from '@cycling/core/workouts/rampTest';
 import { calculateStepResults, type StepResult } from '@cycling/core/workouts/results';
-import type { WorkoutRun } from '@cycling/core/workouts/run';
-import { findRide } from '../../storage/rides/rideRepository';
+import { finishRun, type WorkoutRun } from '@cycling/core/workouts/run';
 import { runTransaction, type Store } from '../../storage/store';
 import {
   deleteRecordingRun,
@@ -21,16 +21,27 @@ interface RideWorkout {
   readonly proposedFtpW: number | null;
 }
 
-/** Moves the run of an ended recording to the ride `savedRideId`, or drops it if there is none. */
+/**
+ * Moves the run of an ended recording to its ride, or drops it if there is none. Without `saved`,
+ * as after a crash, the stored ride's samples are taken to be the recording's.
+ */
 export function archiveRun(
   store: Store,
   { rideId, run }: RideRun,
-  savedRideId = rideId,
+  saved?: { readonly rideId: string; readonly sampleTimesMs: readonly number[] },
 ): Promise<void> {
   return runTransaction(store, async (transaction) => {
-    if (await findRide(transaction, savedRideId))
-      await upsertRun(transaction, 'rideWorkout', { rideId: savedRideId, run });
     await deleteRecordingRun(transaction, rideId);
+    const storedRide = await findStoredRide(transaction, saved?.rideId ?? rideId);
+    if (!storedRide) return;
+    const { ride, streams } = storedRide;
+    const sampleTimesMs =
+      saved?.sampleTimesMs ??
+      Array.from(streams.offsetsSec, (_, index) => getSampleTimeMs(streams, index));
+    await upsertRun(transaction, 'rideWorkout', {
+      rideId: ride.id,
+      run: finishRun(run, sampleTimesMs),
+    });
   });
 }
 
