@@ -10,6 +10,8 @@ import { useRiderMutation } from '../context/useRiderMutation';
 import { AccountSection } from '../features/account/AccountSection';
 import { PersonalRow } from '../features/account/PersonalRow';
 import { UnitChoices } from '../features/account/UnitChoices';
+import { MedicationSwitch } from '../features/medication/MedicationSwitch';
+import { CurrentWeightRow } from '../features/weight/AddWeight';
 import { ListRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
@@ -22,6 +24,7 @@ export function SettingsScreen(): ReactNode {
     <Screen title="Settings">
       <Section title="Profile" gap="none">
         <PersonalRow />
+        <CurrentWeightRow />
         <ListRow
           icon={Gauge}
           title="Thresholds and zones"
@@ -29,6 +32,7 @@ export function SettingsScreen(): ReactNode {
           onPress={() => navigate('Zones')}
         />
         <ListRow icon={Star} title="Subscription" onPress={() => navigate('Subscription')} />
+        <MedicationSwitch />
       </Section>
       <Section title="Units">
         <UnitChoices units={useRider()} onChange={profileChange.run} />

@@ -6,6 +6,7 @@ import { useToday } from '../context/useRider';
 import { FormSection } from '../features/load/FormSummary';
 import { FtpSuggestionCard } from '../features/load/FtpSuggestionCard';
 import { ThisWeekSection } from '../features/load/ThisWeekSection';
+import { OpenDoseCards } from '../features/medication/OpenDoseCards';
 import { LastRideSection } from '../features/rides/LastRideSection';
 import { IconButton } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -20,6 +21,7 @@ export function TodayScreen(): ReactNode {
       subtitle={formatDate(useToday(), 'full')}
       actions={<IconButton icon={Settings} label="Settings" onPress={() => navigate('Settings')} />}
     >
+      <OpenDoseCards />
       <EmptyState
         icon={Bike}
         title="Record your first ride"

@@ -5,6 +5,7 @@ import { useHasProfile } from '../context/useRider';
 import { OnboardingScreen } from '../screens/account/OnboardingScreen';
 import { useColors } from '../ui/theme';
 import { ACCOUNT_ROUTES } from './routes/accountRoutes';
+import { BODY_ROUTES } from './routes/bodyRoutes';
 import { INTEGRATION_ROUTES } from './routes/integrationRoutes';
 import { RIDE_ROUTES } from './routes/rideRoutes';
 import { TRANSFER_ROUTES } from './routes/transferRoutes';
@@ -29,6 +30,7 @@ const RootStack = createNativeStackNavigator({
       screens: {
         Tabs,
         ...ACCOUNT_ROUTES,
+        ...BODY_ROUTES,
         ...INTEGRATION_ROUTES,
         ...RIDE_ROUTES,
         ...TRANSFER_ROUTES,

@@ -2,7 +2,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import ChartColumns from 'lucide-react-native/icons/chart-no-axes-column';
 import Route from 'lucide-react-native/icons/route';
+import Scale from 'lucide-react-native/icons/scale';
 import Sun from 'lucide-react-native/icons/sun';
+import { BodyScreen } from '../screens/BodyScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { TodayScreen } from '../screens/TodayScreen';
 import { TrendsScreen } from '../screens/TrendsScreen';
@@ -11,7 +13,13 @@ import { useIsWideLayout } from '../ui/layout';
 import { renderScreenLayout } from './ScreenLayout';
 import { TabBar } from './TabBar';
 
-const TAB_ICONS = { Today: Sun, History: Route, Trends: ChartLine, Workouts: ChartColumns };
+const TAB_ICONS = {
+  Today: Sun,
+  History: Route,
+  Trends: ChartLine,
+  Workouts: ChartColumns,
+  Body: Scale,
+};
 
 export const Tabs = createBottomTabNavigator({
   screenLayout: renderScreenLayout,
@@ -21,6 +29,7 @@ export const Tabs = createBottomTabNavigator({
     History: HistoryScreen,
     Trends: TrendsScreen,
     Workouts: WorkoutsScreen,
+    Body: BodyScreen,
   },
 }).with(function TabNavigator({ Navigator }) {
   return (

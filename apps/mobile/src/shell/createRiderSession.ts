@@ -1,3 +1,4 @@
+import { startDoseReminders } from '../use-cases/medication/doseReminders';
 import { createMusicPlayer } from '../use-cases/music/musicPlayer';
 import { startHealthSync } from '../use-cases/health/healthSync';
 import { createRideImporter } from '../use-cases/import/rideImporter';
@@ -17,6 +18,7 @@ export async function createRiderSession(context: RiderContext): Promise<RiderSe
   const strengthLog = await startStrengthLog(context);
   const music = createMusicPlayer(context.services);
   const healthSync = startHealthSync(context);
+  const doseReminders = startDoseReminders(context);
   const uploads = startUploadQueue(context);
   const rideImporter = createRideImporter(context);
 
@@ -27,6 +29,7 @@ export async function createRiderSession(context: RiderContext): Promise<RiderSe
     recorder,
     strengthLog,
     startRideRecalculation(context),
+    doseReminders,
     uploads,
     healthSync,
     ...(music ? [music] : []),
@@ -40,6 +43,7 @@ export async function createRiderSession(context: RiderContext): Promise<RiderSe
     recorder,
     strengthLog,
     music,
+    doseReminders,
     healthSync,
     uploads,
     rideImporter,

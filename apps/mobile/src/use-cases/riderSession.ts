@@ -1,3 +1,4 @@
+import type { BackgroundJob } from './backgroundJob';
 import type { MusicPlayer } from './music/musicPlayer';
 import type { HealthSync } from './health/healthSync';
 import type { RideImporter } from './import/rideImporter';
@@ -16,6 +17,7 @@ export interface RiderSession extends RiderContext {
   readonly strengthLog: StrengthLog;
   readonly music: MusicPlayer | null;
   readonly healthSync: HealthSync;
+  readonly doseReminders: BackgroundJob;
   readonly uploads: UploadQueue;
   readonly rideImporter: RideImporter;
   /** Ends all background work. Runs at sign-out and before the rider's records are deleted. */

@@ -6,6 +6,7 @@ import type { PermissionSource } from '../../services/permission';
 import type { Services } from '../../services/services';
 import type { IconSource } from '../../ui/Icon';
 import { connectHealthStore } from '../../use-cases/health/healthConnection';
+import { requestReminderPermission } from '../../use-cases/medication/reminderSettings';
 import type { RiderSession } from '../../use-cases/riderSession';
 
 export interface Permission {
@@ -42,5 +43,6 @@ export const PERMISSIONS: readonly Permission[] = [
     purpose: 'Dose reminders, and the end of a rest between gym sets.',
     icon: Bell,
     getSource: (services) => services.reminderScheduler,
+    request: requestReminderPermission,
   },
 ];
