@@ -5,6 +5,7 @@ import { ClockControls } from './ClockControls';
 import { DemoRiderControls } from './DemoRiderControls';
 import { SpotifyControls } from './SpotifyControls';
 import { StoreControls } from './StoreControls';
+import { TrainerControls } from './TrainerControls';
 
 export interface SimulatorProps {
   readonly runtime: Runtime;
@@ -16,6 +17,7 @@ export function SimulatorControls({ runtime, standIns }: SimulatorProps): ReactN
     <>
       <DemoRiderControls runtime={runtime} />
       <ClockControls clock={standIns.clock} />
+      <TrainerControls controlPoint={standIns.rideSimulator.trainerControlPoint} />
       <StoreControls store={standIns.entitlementSource} />
       <SpotifyControls spotify={standIns.spotify} />
     </>

@@ -1,4 +1,5 @@
 import { startDoseReminders } from '../use-cases/medication/doseReminders';
+import { startCoach } from '../use-cases/coaching/coach';
 import { createMusicPlayer } from '../use-cases/music/musicPlayer';
 import { startHealthSync } from '../use-cases/health/healthSync';
 import { createRideImporter } from '../use-cases/import/rideImporter';
@@ -10,11 +11,14 @@ import { startSensorManager } from '../use-cases/sensors/sensorManager';
 import { startStrengthLog } from '../use-cases/strength/strengthLog';
 import { startEntitlementMonitor } from '../use-cases/subscription/entitlementMonitor';
 import { startUploadQueue } from '../use-cases/uploads/uploadQueue';
+import { startWorkoutRunner } from '../use-cases/workouts/workoutRunner';
 
 export async function createRiderSession(context: RiderContext): Promise<RiderSession> {
   const entitlement = await startEntitlementMonitor(context);
   const sensors = startSensorManager(context);
   const recorder = await startRecorder({ ...context, sensors });
+  const workoutRunner = await startWorkoutRunner({ ...context, sensors }, recorder);
+  const coach = startCoach(context, recorder, workoutRunner);
   const strengthLog = await startStrengthLog(context);
   const music = createMusicPlayer(context.services);
   const healthSync = startHealthSync(context);
@@ -27,6 +31,8 @@ export async function createRiderSession(context: RiderContext): Promise<RiderSe
     entitlement,
     sensors,
     recorder,
+    workoutRunner,
+    coach,
     strengthLog,
     startRideRecalculation(context),
     doseReminders,
@@ -41,6 +47,8 @@ export async function createRiderSession(context: RiderContext): Promise<RiderSe
     entitlement,
     sensors,
     recorder,
+    workoutRunner,
+    coach,
     strengthLog,
     music,
     doseReminders,

@@ -1,4 +1,5 @@
 import type { BackgroundJob } from './backgroundJob';
+import type { Coach } from './coaching/coach';
 import type { MusicPlayer } from './music/musicPlayer';
 import type { HealthSync } from './health/healthSync';
 import type { RideImporter } from './import/rideImporter';
@@ -8,12 +9,15 @@ import type { SensorManager } from './sensors/sensorManager';
 import type { StrengthLog } from './strength/strengthLog';
 import type { EntitlementMonitor } from './subscription/entitlementMonitor';
 import type { UploadQueue } from './uploads/uploadQueue';
+import type { WorkoutRunner } from './workouts/workoutRunner';
 
 /** The long-lived objects of a signed-in rider. They exist without any mounted component. */
 export interface RiderSession extends RiderContext {
   readonly entitlement: EntitlementMonitor;
   readonly sensors: SensorManager;
   readonly recorder: Recorder;
+  readonly workoutRunner: WorkoutRunner;
+  readonly coach: Coach;
   readonly strengthLog: StrengthLog;
   readonly music: MusicPlayer | null;
   readonly healthSync: HealthSync;
