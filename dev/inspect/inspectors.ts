@@ -1,6 +1,7 @@
 import type { Inspector } from './inspector';
 import { inspectRide } from './inspectRide';
 import { inspectStrength } from './inspectStrength';
+import { inspectWeight } from './inspectWeight';
 
 /** In the order in which they are offered a file. */
-export const INSPECTORS: readonly Inspector[] = [inspectRide, inspectStrength];
+export const INSPECTORS: readonly Inspector[] = [inspectRide, inspectStrength, inspectWeight];
