@@ -8,12 +8,15 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
+import { useSession } from '../../context/runtimeContext';
+import { useObservable } from '../../context/useObservable';
 import { useRiderMutation } from '../../context/useRiderMutation';
 import type { RideUpload } from '../../storage/uploads/uploadRepository';
 import { Button, IconButton } from '../../ui/Button';
 import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { useShowToast } from '../../ui/Toast';
+import { ApiError } from '../../use-cases/apiClient';
 import { cancelUpload, enqueueUpload } from '../../use-cases/uploads/uploads';
 
 const STATUS_ICONS = {
@@ -29,14 +32,15 @@ interface UploadRowProps {
   readonly connection: Connection | undefined;
 }
 
-function describeUpload({ upload, connection }: UploadRowProps): string {
+function describeUpload({ upload, connection }: UploadRowProps, syncError: unknown): string {
   const name = PLATFORM_NAMES[upload.platform];
   if (upload.status === 'delivered') return 'Uploaded';
   if (upload.status === 'failed') return `Not uploaded to ${name}. ${upload.failureReason ?? ''}`;
   if (connection?.status === 'revoked') return `Waiting for you to reconnect ${name}`;
-  return upload.status === 'queued'
-    ? `Goes to ${name} when you are online`
-    : `On its way to ${name}`;
+  if (upload.status === 'pending' || !(syncError instanceof ApiError))
+    return `On its way to ${name}`;
+  if (syncError.status === 401) return syncError.userMessage;
+  return `Goes to ${name} when ${syncError.status === null ? 'you are online' : 'the server is ready'}`;
 }
 
 function UploadActions({ upload }: { readonly upload: RideUpload }): ReactNode {
@@ -81,12 +85,13 @@ function UploadActions({ upload }: { readonly upload: RideUpload }): ReactNode {
 
 export function UploadRow(props: UploadRowProps): ReactNode {
   const { title, upload } = props;
+  const lastSync = useObservable(useSession().uploads.lastSync);
   return (
     <ListRow
       icon={STATUS_ICONS[upload.status]}
       isDestructive={upload.status === 'failed'}
       title={title}
-      subtitle={describeUpload(props)}
+      subtitle={describeUpload(props, lastSync?.error)}
       trailing={<UploadActions upload={upload} />}
     />
   );

@@ -1,4 +1,5 @@
 import { MAX_UPLOAD_BYTES, MAX_UPLOAD_TITLE_LENGTH, uploadSchema } from '@cycling/api/uploads';
+import { UserFacingError } from '@cycling/core/errors';
 import { concatBytes } from '@cycling/formats/bytes';
 import type { UploadKey } from '../../storage/uploads/schema';
 import {
@@ -44,8 +45,7 @@ async function createUploadBody(context: RiderContext, rideId: string): Promise<
   return concatBytes(chunks);
 }
 
-/** Hands a queued ride to the server, which ignores a repeat. Rejects if it should be tried again. */
-export async function sendUpload(
+async function putUpload(
   context: RiderContext,
   upload: RideUpload,
   signal: AbortSignal,
@@ -63,13 +63,25 @@ export async function sendUpload(
     title: upload.title.slice(0, MAX_UPLOAD_TITLE_LENGTH),
     isIndoor: String(upload.type !== 'outdoor'),
   });
-  try {
-    const options = { body, signal, timeoutMs: UPLOAD_TIMEOUT_MS };
-    const response = await api.sendRequest('PUT', `${getUploadPath(upload)}?${query}`, options);
-    await updateUpload(store, uploadSchema.parse(response));
-  } catch (error) {
-    const failureReason = error instanceof ApiError && FAILURE_REASONS[error.status ?? 0];
+  const options = { body, signal, timeoutMs: UPLOAD_TIMEOUT_MS };
+  const response = await api.sendRequest('PUT', `${getUploadPath(upload)}?${query}`, options);
+  await updateUpload(store, uploadSchema.parse(response));
+}
+
+function findFailureReason(error: unknown): string | undefined {
+  if (error instanceof ApiError) return FAILURE_REASONS[error.status ?? 0];
+  return error instanceof UserFacingError ? error.userMessage : undefined;
+}
+
+/** Hands a queued ride to the server, which ignores a repeat. Rejects if it should be tried again. */
+export function sendUpload(
+  context: RiderContext,
+  upload: RideUpload,
+  signal: AbortSignal,
+): Promise<void> {
+  return putUpload(context, upload, signal).catch((error: unknown) => {
+    const failureReason = findFailureReason(error);
     if (!failureReason) throw error;
-    await failUpload(context, upload, failureReason);
-  }
+    return failUpload(context, upload, failureReason);
+  });
 }

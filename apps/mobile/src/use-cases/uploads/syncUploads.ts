@@ -79,7 +79,11 @@ async function sendQueuedUploads(
     if (upload.isAutomatic && connection?.autoUpload === false) {
       await deleteUploadRow(context.store, 'upload', upload);
     } else {
-      await sendUpload(context, upload, signal);
+      await sendUpload(context, upload, signal).catch((error: unknown) => {
+        // A server failure concerns every upload; any other must not hold up the rest.
+        if (error instanceof ApiError) throw error;
+        console.error(error);
+      });
     }
   }
 }
