@@ -3,6 +3,7 @@ import { getToday } from '@cycling/mobile/src/use-cases/riderContext';
 import type { RiderSession } from '@cycling/mobile/src/use-cases/riderSession';
 import type { DemoPlan } from './demoPlan';
 import { loadDemoRides } from './loadDemoRides';
+import { loadDemoTreatment } from './loadDemoTreatment';
 
 interface DemoOptions {
   readonly seed?: number;
@@ -23,5 +24,6 @@ export async function loadDemoRider(
   }: DemoOptions = {},
 ): Promise<void> {
   const plan: DemoPlan = { seed, dayCount, range: getTrailingRange(getToday(session), dayCount) };
+  await loadDemoTreatment(session, plan);
   await loadDemoRides(session, plan, rideCount, onProgress);
 }
