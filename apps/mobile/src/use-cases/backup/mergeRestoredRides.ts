@@ -1,0 +1,51 @@
+import type { TableDescription } from '../../storage/backup/tableCatalog';
+import { reassignRows } from '../../storage/backup/tableRows';
+import type { TableName } from '../../storage/database';
+import {
+  deleteRideRow,
+  listOverlappingRides,
+  selectRides,
+} from '../../storage/rides/rideRepository';
+import type { Store } from '../../storage/store';
+import { listDuplicates, mergeIntoDuplicates } from '../rides/mergeRides';
+import { getStoredRide } from '../rides/storedRide';
+
+/** A merge recalculates these from the surviving samples. */
+const DERIVED_TABLE: TableName = 'rideBestEffort';
+
+export function listRideSpans(
+  store: Store,
+): Promise<{ id: string; startAtMs: number; endAtMs: number }[]> {
+  return selectRides(store).select(['id', 'atMs as startAtMs', 'endAtMs']).execute();
+}
+
+/** Merges each restored ride into the device's ride that it duplicates, and returns how many there were. */
+export async function mergeRestoredRides(
+  store: Store,
+  tables: readonly TableDescription[],
+  deviceRideIds: ReadonlySet<string>,
+): Promise<number> {
+  if (deviceRideIds.size === 0) return 0;
+  let mergedCount = 0;
+  for (const span of await listRideSpans(store)) {
+    if (deviceRideIds.has(span.id)) continue;
+    if (!(await listOverlappingRides(store, span)).some(({ id }) => deviceRideIds.has(id)))
+      continue;
+    const restored = await getStoredRide(store, span.id);
+    const duplicates = (await listDuplicates(store, restored.streams)).filter(({ ride }) =>
+      deviceRideIds.has(ride.id),
+    );
+    if (!duplicates[0]) continue;
+
+    const ids = { fromId: span.id, toId: duplicates[0].ride.id };
+    for (const table of tables) {
+      const reference = table.parents.find(({ parentName }) => parentName === 'ride');
+      if (reference && table.name !== DERIVED_TABLE)
+        await reassignRows(store, table, reference.column, ids);
+    }
+    await deleteRideRow(store, span.id);
+    await mergeIntoDuplicates(store, restored, duplicates);
+    mergedCount++;
+  }
+  return mergedCount;
+}
