@@ -10,6 +10,7 @@ import { useRiderMutation } from '../context/useRiderMutation';
 import { AccountSection } from '../features/account/AccountSection';
 import { PersonalRow } from '../features/account/PersonalRow';
 import { UnitChoices } from '../features/account/UnitChoices';
+import { RecordsSection } from '../features/backup/RecordsSection';
 import { MedicationSwitch } from '../features/medication/MedicationSwitch';
 import { CurrentWeightRow } from '../features/weight/AddWeight';
 import { ListRow } from '../ui/ListRow';
@@ -47,6 +48,7 @@ export function SettingsScreen(): ReactNode {
         <ListRow icon={Volume} title="Voice and alerts" onPress={() => navigate('Coaching')} />
         <ListRow icon={ShieldCheck} title="Permissions" onPress={() => navigate('Permissions')} />
       </Section>
+      <RecordsSection />
       <AccountSection />
     </Screen>
   );

@@ -2,6 +2,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { useRuntime, useSession } from '../../context/runtimeContext';
 import { Onboarding } from '../../features/account/Onboarding';
+import { RestoreRow } from '../../features/backup/RestoreRow';
 import { Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 
@@ -9,6 +10,7 @@ export function OnboardingScreen(): ReactNode {
   return (
     <Onboarding>
       <Stack gap="none">
+        <RestoreRow subtitle="Bring your profile and records from another device" />
         <ListRow
           icon={LogOut}
           title="Use another account"
