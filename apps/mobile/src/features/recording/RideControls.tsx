@@ -1,0 +1,102 @@
+import { isShortRide } from '@cycling/core/recording/shortRide';
+import { useMutation } from '@tanstack/react-query';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useSession } from '../../context/runtimeContext';
+import { useRecorderState } from '../../context/useRecorderState';
+import { useUnits } from '../../context/useRider';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { formatDurationWords } from '../../ui/format/numbers';
+import { Row } from '../../ui/layout';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { HoldButton } from './HoldButton';
+
+type EndMethod = 'finishRide' | 'discardRide';
+
+function ShortRideSheet({
+  onChoose,
+  onClose,
+}: {
+  readonly onChoose: (method: EndMethod) => void;
+  readonly onClose: () => void;
+}): ReactNode {
+  const { distance } = useUnits();
+  const { movingSec, distanceM } = useRecorderState(({ progress }) => progress);
+  const distanceText = distanceM === null ? '' : ` and covered ${distance.format(distanceM, 2)}`;
+  const footer = (
+    <>
+      <Button variant="danger" label="Discard" onPress={() => onChoose('discardRide')} />
+      <Button label="Keep" isDisabled={movingSec === 0} onPress={() => onChoose('finishRide')} />
+    </>
+  );
+  return (
+    <Sheet title="Keep this short ride?" footer={footer} onClose={onClose}>
+      <Text>
+        {movingSec === 0
+          ? 'Nothing has been recorded yet.'
+          : `It lasted ${formatDurationWords(movingSec)}${distanceText}.`}
+      </Text>
+    </Sheet>
+  );
+}
+
+export function RideControls(): ReactNode {
+  const { recorder } = useSession();
+  const status = useRecorderState((state) => state.status);
+  const [isAsking, setIsAsking] = useState(false);
+  const ending = useMutation({ mutationFn: async (method: EndMethod) => recorder[method]() });
+  const isDisabled = status === 'finishing';
+  const isInterrupted = status === 'interrupted';
+
+  function endRide(method: EndMethod): void {
+    setIsAsking(false);
+    ending.mutate(method);
+  }
+
+  function requestFinish(): void {
+    recorder.pauseRide();
+    const { ride, progress } = recorder.getState();
+    if (ride && isShortRide(ride.type, progress)) setIsAsking(true);
+    else endRide('finishRide');
+  }
+
+  const mainAction =
+    status === 'recording' || status === 'autoPaused'
+      ? { label: 'Pause', icon: Pause, onPress: recorder.pauseRide }
+      : { label: isInterrupted ? 'Continue' : 'Resume', icon: Play, onPress: recorder.resumeRide };
+  return (
+    <>
+      {ending.isError && (
+        <Banner
+          tone="danger"
+          message="The ride could not be stored, and is still here. Free up some space, then try again."
+        />
+      )}
+      <Row gap="xs" align="stretch">
+        {!isInterrupted && (
+          <Button
+            fill
+            size="large"
+            variant="secondary"
+            label="Lap"
+            isDisabled={isDisabled}
+            onPress={recorder.startLap}
+          />
+        )}
+        <View style={{ flex: isInterrupted ? 1.3 : 2 }}>
+          <Button size="large" isDisabled={isDisabled} {...mainAction} />
+        </View>
+        {isInterrupted ? (
+          <Button fill size="large" variant="secondary" label="Save ride" onPress={requestFinish} />
+        ) : (
+          <HoldButton label="Hold to finish" isDisabled={isDisabled} onHold={requestFinish} />
+        )}
+      </Row>
+      {isAsking && <ShortRideSheet onChoose={endRide} onClose={() => setIsAsking(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { SensorsSection } from '../../features/sensors/SensorsSection';
+import { WheelSizeSection } from '../../features/sensors/WheelSizeSection';
+import { Screen } from '../../ui/Screen';
+
+export function SensorsScreen(): ReactNode {
+  return (
+    <Screen title="Sensors">
+      <SensorsSection title="Saved sensors" canForget />
+      <WheelSizeSection />
+    </Screen>
+  );
+}
