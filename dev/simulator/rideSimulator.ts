@@ -9,6 +9,10 @@ import type { Clock } from '@cycling/mobile/src/services/clock';
 import { startTicker } from '@cycling/mobile/src/use-cases/recording/rideInputs';
 import type { FakeLocationSource } from '@cycling/test/fakes/locationSource';
 import type { FakePeripheral, FakeSensorSource } from '@cycling/test/fakes/sensorSource';
+import {
+  attachTrainerControlPoint,
+  type FakeTrainerControlPoint,
+} from '@cycling/test/fakes/trainerControlPoint';
 import { advanceRider, type RideFrame, type RiderControls, type RiderState } from './riderModel';
 import {
   getAdvertisement,
@@ -35,10 +39,9 @@ const INITIAL_CONTROLS: RideControls = {
 export interface RideSimulator {
   readonly controls: Observable<RideControls>;
   readonly peripherals: Record<SimulatedSensorId, FakePeripheral>;
+  readonly trainerControlPoint: FakeTrainerControlPoint;
   readonly isReplaying: Observable<boolean>;
   updateControls(changes: Partial<RideControls>): void;
-  /** Holds the rider at `powerW`, as a trainer in ERG mode does. Null releases the resistance. */
-  setErgTarget(powerW: number | null): void;
   /** Plays one sample a second in place of the generated ride, then stops the rider. Null cancels. */
   replayRide(streams: RideStreams | null): void;
 }
@@ -141,7 +144,10 @@ export function createRideSimulator(
     ) as RideSimulator['peripherals'],
     isReplaying,
     updateControls,
-    setErgTarget: (powerW) => void (ergTargetW = powerW),
+    trainerControlPoint: attachTrainerControlPoint(
+      sensors.find(({ id }) => id === 'trainer')!.peripheral,
+      (powerW) => void (ergTargetW = powerW),
+    ),
     replayRide,
   };
 }
