@@ -1,8 +1,14 @@
 import { UserFacingError } from '@cycling/core/errors';
 import { FTP_RANGE_W, isInRange } from '@cycling/core/limits';
+import type { HealthSampleType } from '@cycling/core/recovery/healthSample';
+import { createInstant } from '@cycling/core/time/instant';
+import type { LocalDate } from '@cycling/core/time/localDate';
 import { readSetting, writeSetting } from '../../storage/account/settingRepository';
-import { hasHealthDays, listLatestHealthDays } from '../../storage/recovery/healthDayRepository';
-import type { HealthDayKey } from '../../storage/recovery/schema';
+import {
+  hasHealthDays,
+  listLatestHealthDays,
+  listMeasurements,
+} from '../../storage/recovery/healthDayRepository';
 import { deleteChangeTokens } from '../../storage/recovery/syncStateRepository';
 import type { RiderContext } from '../riderContext';
 import type { RiderSession } from '../riderSession';
@@ -23,8 +29,17 @@ export async function loadHealthConnection({
   return (await hasHealthDays(store)) ? 'connected' : 'empty';
 }
 
-export function loadLatestHealthDays({ store }: RiderContext): Promise<HealthDayKey[]> {
-  return listLatestHealthDays(store);
+export async function loadLatestSampleDates({
+  store,
+}: RiderContext): Promise<Partial<Record<HealthSampleType, LocalDate>>> {
+  const datesByType: Partial<Record<HealthSampleType, LocalDate>> = {};
+  for (const { type, epochDay } of await listLatestHealthDays(store)) {
+    datesByType[type] = (await listMeasurements(store, epochDay, epochDay, type))[type]
+      ?.map(({ endAtMs, utcOffsetMin }) => createInstant(endAtMs, utcOffsetMin).localDate)
+      .sort()
+      .at(-1);
+  }
+  return datesByType;
 }
 
 /** Asks for access and starts a sync, without waiting for it. Requires a health source. */

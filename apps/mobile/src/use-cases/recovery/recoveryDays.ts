@@ -15,7 +15,7 @@ import { listDailyWorkingSetCounts } from '../../storage/strength/summaryReposit
 import { loadTrainingDays } from '../load/trainingLoad';
 import type { RiderContext } from '../riderContext';
 
-export interface MeasuredDay extends DailyMetrics {
+interface MeasuredDay extends DailyMetrics {
   /** The 30 days before this one, ascending. */
   readonly previousDays: readonly DailyMetrics[];
 }

@@ -11,7 +11,6 @@ import {
 } from '../../storage/recovery/manualEntryRepository';
 import type { ManualSleep } from '../../storage/recovery/schema';
 import type { RiderContext } from '../riderContext';
-import { loadMeasuredDays, type MeasuredDay } from './recoveryDays';
 
 const SLEEP_RANGE_MIN = { min: 30, max: 16 * 60 };
 const PREFILL_DAY_COUNT = 14;
@@ -23,19 +22,18 @@ export interface SleepInput {
   readonly awakeMin: number;
 }
 
-export interface NightDetail {
-  readonly day: MeasuredDay;
-  readonly night: Night | null;
+export interface ShownNight extends Night {
   readonly isManual: boolean;
 }
 
-export async function loadNight(context: RiderContext, wakeDate: LocalDate): Promise<NightDetail> {
-  const [day] = await loadMeasuredDays(context, wakeDate, 1);
-  const [manualSleep] = await listManualSleep(context.store, getTrailingRange(wakeDate, 1));
-  const night = manualSleep
-    ? { ...manualSleep, source: 'Entered by hand', stages: [] }
-    : await findTrackedNight(context.store, wakeDate);
-  return { day: day!, night, isManual: manualSleep !== undefined };
+export async function loadNight(
+  { store }: RiderContext,
+  wakeDate: LocalDate,
+): Promise<ShownNight | null> {
+  const [manualSleep] = await listManualSleep(store, getTrailingRange(wakeDate, 1));
+  if (manualSleep) return { ...manualSleep, source: 'Entered by hand', stages: [], isManual: true };
+  const night = await findTrackedNight(store, wakeDate);
+  return night && { ...night, isManual: false };
 }
 
 /** The night to prefill the form with: that of `wakeDate`, else the last one entered by hand. */
@@ -47,7 +45,7 @@ export async function loadLikelySleep(
     context.store,
     getTrailingRange(wakeDate, PREFILL_DAY_COUNT),
   );
-  return (await loadNight(context, wakeDate)).night ?? entries.at(-1) ?? null;
+  return (await loadNight(context, wakeDate)) ?? entries.at(-1) ?? null;
 }
 
 /** Takes the place of a tracked night on the same date. */

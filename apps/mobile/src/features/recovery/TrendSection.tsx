@@ -1,0 +1,52 @@
+import { toEpochDay } from '@cycling/core/time/localDate';
+import { type ReactNode, useState } from 'react';
+import type { ChartMarker, ChartPoint } from '../../ui/chart/chartSpec';
+import { Choice } from '../../ui/Choice';
+import { QueryView } from '../../ui/QueryView';
+import { Section } from '../../ui/Section';
+import type { RecoveryDay } from '../../use-cases/recovery/recoveryDays';
+import { useRecentDays } from './useRecentDays';
+
+const RANGE_OPTIONS = [7, 30, 90].map((value) => ({ value, label: `${value} days` }));
+
+export interface TrendProps {
+  /** Ascending, and possibly more than `dayCount`. */
+  readonly days: readonly RecoveryDay[];
+  readonly dayCount: number;
+  readonly markers?: readonly ChartMarker[];
+}
+
+export function createPoints(
+  { days, dayCount }: TrendProps,
+  getValue: (day: RecoveryDay) => number | null,
+): ChartPoint[] {
+  return days.slice(-dayCount).map((day) => [toEpochDay(day.localDate), getValue(day)]);
+}
+
+export function listVisibleMarkers({ days, dayCount, markers = [] }: TrendProps): ChartMarker[] {
+  return markers.filter(({ value }) => value > toEpochDay(days.at(-1)!.localDate) - dayCount);
+}
+
+/** A chart of the last 7, 30 or 90 days. */
+export function TrendSection({
+  title,
+  children,
+}: {
+  readonly title: string;
+  readonly children: (trend: TrendProps) => ReactNode;
+}): ReactNode {
+  const [dayCount, setDayCount] = useState(30);
+  return (
+    <Section title={title}>
+      <Choice
+        label={`Range of ${title}`}
+        options={RANGE_OPTIONS}
+        value={dayCount}
+        onChange={setDayCount}
+      />
+      <QueryView query={useRecentDays(dayCount)} skeletonHeight={290}>
+        {(days) => children({ days, dayCount })}
+      </QueryView>
+    </Section>
+  );
+}

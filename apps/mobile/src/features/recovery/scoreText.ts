@@ -1,0 +1,83 @@
+import {
+  calculateFormPenalty,
+  type Recovery,
+  type RecoveryComponent,
+  REQUIRED_NIGHT_COUNT,
+} from '@cycling/core/recovery/scores';
+import { type Effort, getFormEffort, type Suggestion } from '@cycling/core/recovery/suggestion';
+import { formatDurationWords, formatNumber, formatSigned } from '../../ui/format/numbers';
+import type { RecoveryDay } from '../../use-cases/recovery/recoveryDays';
+
+/** HRV and resting heart rate score 75 at the baseline; these lie half a standard deviation from it. */
+const LOW_VITAL_SCORE = 62.5;
+const HIGH_VITAL_SCORE = 87.5;
+/** Seven hours. */
+const LOW_SLEEP_SCORE = 87.5;
+
+const FORM_MEANINGS: Record<Effort, string> = {
+  rest: 'fatigue is far ahead of your fitness',
+  easy: 'you are carrying a lot of fatigue',
+  moderate: 'you are carrying some fatigue',
+  hard: 'your legs are fresh enough for intervals',
+};
+
+function joinPhrases(phrases: readonly string[]): string {
+  return [phrases.slice(0, -1).join(', '), phrases.at(-1)].filter(Boolean).join(' and ');
+}
+
+export function getEffect({ input, score }: RecoveryComponent): 'lowers' | 'lifts' | 'neutral' {
+  if (score === null) return 'neutral';
+  if (score < (input === 'sleepMin' ? LOW_SLEEP_SCORE : LOW_VITAL_SCORE)) return 'lowers';
+  return score >= (input === 'sleepMin' ? 100 : HIGH_VITAL_SCORE) ? 'lifts' : 'neutral';
+}
+
+function describeCause(component: RecoveryComponent): string {
+  const { input, value } = component;
+  const isGood = getEffect(component) === 'lifts';
+  if (input === 'hrvMs') return `${isGood ? 'higher' : 'lower'} HRV than usual`;
+  if (input === 'restingHr') return `a ${isGood ? 'low' : 'raised'} resting heart rate`;
+  return isGood ? "a full night's sleep" : `only ${formatDurationWords(value! * 60)} of sleep`;
+}
+
+/** What moved the score, or why there is none. */
+export function describeRecovery({ score, components, nightCount }: Recovery): string {
+  if (nightCount < REQUIRED_NIGHT_COUNT)
+    return `The score needs ${REQUIRED_NIGHT_COUNT} nights of data from the last month. You have ${nightCount} so far.`;
+  if (score === null)
+    return "Today's score needs two of HRV, resting heart rate and sleep. Sync your wearable, or take a morning reading.";
+  const [lowering, lifting] = ['lowers', 'lifts'].map((effect) =>
+    joinPhrases(
+      components.filter((component) => getEffect(component) === effect).map(describeCause),
+    ),
+  );
+  if (lowering) return `Recovery is held back by ${lowering}.`;
+  return lifting ? `Recovery is helped by ${lifting}.` : 'Your night was close to your normal.';
+}
+
+export function describeFormPenalty(tsb: number | null): string {
+  if (tsb === null) return 'No earlier rides, so nothing is taken off.';
+  const consequence =
+    calculateFormPenalty(tsb) > 0
+      ? 'Each point below −20 costs one, up to 20.'
+      : 'Only form below −20 costs points.';
+  return `Yesterday's form was ${formatSigned(tsb)}. ${consequence}`;
+}
+
+export function describeSuggestion(
+  { cause }: Suggestion,
+  day: RecoveryDay,
+  usesReadiness: boolean,
+): string {
+  if (cause === 'completed')
+    return `You have ridden a load of ${formatNumber(day.training.load)} today. Eat, drink and let it sink in.`;
+  const tsb = day.previousTraining?.tsb;
+  const form = `Form was ${formatSigned(tsb)} after yesterday`;
+  if (!usesReadiness)
+    return tsb === undefined
+      ? 'You carry no fatigue from earlier rides.'
+      : `${form}: ${FORM_MEANINGS[getFormEffort(tsb)]}.`;
+  const recovery = describeRecovery(day.recovery);
+  if (tsb === undefined) return recovery;
+  const formEffort = getFormEffort(tsb);
+  return `${recovery} ${form}: ${formEffort === 'hard' ? 'recent training has left little fatigue' : FORM_MEANINGS[formEffort]}.`;
+}
