@@ -1,3 +1,4 @@
+import { groupBy } from '@cycling/core/collections';
 import { createObservable, type Observable } from '@cycling/core/observable';
 import {
   HEALTH_UNITS,
@@ -29,6 +30,7 @@ export interface FakeHealthSource extends HealthSource {
   readonly state: Observable<HealthStoreState>;
   readonly writtenRides: Observable<readonly HealthRide[]>;
   updateState(changes: Partial<HealthStoreState>): void;
+  /** Replaces the records that have the same ids. */
   addSamples(samples: readonly HealthSample[]): void;
   deleteRecord(type: HealthSampleType, id: string): void;
   expireChangeTokens(): void;
@@ -59,19 +61,24 @@ export function createFakeHealthSource(
     return isReadDenied ? logs.get(type)!.map(() => null) : logs.get(type)!;
   }
 
+  function replaceRecords(type: HealthSampleType, ids: Set<string>, entries: LogEntry[]): void {
+    const log = logs
+      .get(type)!
+      .map((entry) => (isSample(entry) && ids.has(entry.id) ? null : entry));
+    logs.set(type, log.concat(entries));
+  }
+
   return {
     name: 'Apple Health',
     hasFtp: true,
     state,
     writtenRides,
     updateState,
-    addSamples: (samples) => samples.forEach((sample) => logs.get(sample.type)!.push(sample)),
-    deleteRecord(type, id) {
-      const log = logs
-        .get(type)!
-        .map((entry) => (isSample(entry) && entry.id === id ? null : entry));
-      logs.set(type, [...log, id]);
+    addSamples(samples) {
+      for (const [type, typeSamples] of groupBy(samples, (sample) => sample.type))
+        replaceRecords(type, new Set(typeSamples.map(({ id }) => id)), typeSamples);
     },
+    deleteRecord: (type, id) => replaceRecords(type, new Set([id]), [id]),
     expireChangeTokens: () => void tokenEpoch++,
     getPermission: async () => (state.getSnapshot().wasRequested ? 'granted' : 'undetermined'),
     async requestPermission() {

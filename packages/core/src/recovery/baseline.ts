@@ -62,3 +62,12 @@ export function calculateBaseline(
     zScore: value === null ? null : (transform(value) - center) / deviation,
   };
 }
+
+/** The mean ± one standard deviation of a score's previous 30 days. Null with under six values. */
+export function calculateScoreRange(previousScores: readonly (number | null)[]): ValueRange | null {
+  const scores = previousScores.filter((score) => score !== null);
+  if (scores.length < MIN_BASELINE_VALUE_COUNT) return null;
+  const center = mean(scores);
+  const deviation = sampleStandardDeviation(scores);
+  return { min: Math.max(0, center - deviation), max: Math.min(100, center + deviation) };
+}
