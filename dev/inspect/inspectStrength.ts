@@ -15,15 +15,15 @@ export const inspectStrength: Inspector = ({ bytes }, options) => {
     );
 
   const entries = result.workouts.flatMap((workout) => workout.entries);
+  const [skippedRow] = result.skippedRows;
   return {
     recordType: 'strength',
     sessionCount: result.workouts.length,
     setCount: entries.reduce((sum, { sets }) => sum + sets.length, 0),
     volumeKg: calculateTotals(entries, 0).volumeKg,
-    ...(result.skippedRows.length > 0 && {
-      skippedRows: result.skippedRows
-        .map(({ rowNumber, cause }) => `Row ${rowNumber}: ${cause}`)
-        .join(' '),
+    ...(skippedRow && {
+      skippedRowCount: result.skippedRows.length,
+      firstSkippedRow: `Row ${skippedRow.rowNumber}: ${skippedRow.cause}`,
     }),
   };
 };

@@ -1,4 +1,4 @@
-import { createObservable, type WritableObservable } from '@cycling/core/observable';
+import { createObservable } from '@cycling/core/observable';
 import type { Clock } from '@cycling/mobile/src/services/clock';
 import type { PermissionStatus } from '@cycling/mobile/src/services/permission';
 import {
@@ -7,10 +7,9 @@ import {
   type ReminderScheduler,
   selectPendingReminders,
 } from '@cycling/mobile/src/services/reminders';
+import { createFakePermissionSource, type FakePermissionSource } from './permission';
 
-export interface FakeReminderScheduler extends ReminderScheduler {
-  /** A request grants it unless it is `denied`. */
-  readonly permission: WritableObservable<PermissionStatus>;
+export interface FakeReminderScheduler extends ReminderScheduler, FakePermissionSource {
   getPendingReminders(group: ReminderGroup): Reminder[];
 }
 
@@ -20,14 +19,9 @@ export function createFakeReminderScheduler(
 ): FakeReminderScheduler {
   const remindersByGroup: Record<ReminderGroup, Reminder[]> = { dose: [], rest: [] };
   return {
-    permission,
+    ...createFakePermissionSource(permission),
     deliversWhenClosed: true,
     openExactAlarmSettings: null,
-    getPermission: async () => permission.getSnapshot(),
-    async requestPermission() {
-      if (permission.getSnapshot() === 'undetermined') permission.setValue('granted');
-      return permission.getSnapshot();
-    },
     async replaceReminders(group, reminders) {
       remindersByGroup[group] =
         permission.getSnapshot() === 'granted'

@@ -45,6 +45,8 @@ export interface WorkoutEntry<SetType = StrengthSet> extends TemplateItem {
   readonly sets: readonly SetType[];
 }
 
+export const DEFAULT_WORKOUT_TITLE = 'Gym workout';
+
 export interface StrengthWorkout extends Instant {
   readonly id: string;
   readonly title: string;

@@ -9,17 +9,13 @@ import {
 import { convertToKg, type WeightUnit } from '@cycling/core/units';
 
 import { parseNumberColumn, splitUnit } from '../csv/numberColumn';
+import { findWeightUnit } from '../csv/weightUnit';
 import type { StrengthColumn, StrengthTable } from './strengthTable';
 
 const ABSENT_VALUE_PATTERN = /^(|[-–—]|n\/?a|null|none|nan)$/i;
 const WARM_UP_PATTERN = /^(w|warm[ _-]?up)$/i;
 
 type ParsedSet = StrengthSet | { readonly cause: string };
-
-function parseWeightUnit(text: string): WeightUnit | undefined {
-  if (/\b(kgs?|kilo(gram)?s?)\b/i.test(text)) return 'kg';
-  return /\b(lbs?|pounds?)\b/i.test(text) ? 'lb' : undefined;
-}
 
 /** 0 for an absent value and NaN for an unreadable one. */
 function parseAmounts(texts: readonly string[], delimiter: string): number[] {
@@ -41,7 +37,7 @@ export function parseSets(
   const unitTexts = weightCells.map(
     ({ unit }, index) => unit || columns.weightUnit[index]!.replace(ABSENT_VALUE_PATTERN, ''),
   );
-  const columnUnit = parseWeightUnit(weightHeader) ?? defaultUnit;
+  const columnUnit = findWeightUnit(weightHeader) ?? defaultUnit;
   if (!columnUnit && weights.some((weight, index) => weight > 0 && !unitTexts[index])) return null;
 
   const repCounts = parseAmounts(columns.reps, delimiter);
@@ -51,7 +47,7 @@ export function parseSets(
     const rejectCell = (column: StrengthColumn, expectedText: string): ParsedSet => ({
       cause: `“${columns[column][index]}” is not ${expectedText}.`,
     });
-    const unit = unitTexts[index] ? parseWeightUnit(unitTexts[index]) : columnUnit;
+    const unit = unitTexts[index] ? findWeightUnit(unitTexts[index]) : columnUnit;
     if (weight > 0 && !unit) return { cause: `The unit “${unitTexts[index]}” is not kg or lb.` };
     const set = {
       isWarmUp: WARM_UP_PATTERN.test(columns.setType[index]!),

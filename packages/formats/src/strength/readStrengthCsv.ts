@@ -1,3 +1,4 @@
+import { groupBy } from '@cycling/core/collections';
 import { UserFacingError } from '@cycling/core/errors';
 import { clamp } from '@cycling/core/limits';
 import {
@@ -9,6 +10,7 @@ import {
 } from '@cycling/core/strength/exercise';
 import {
   DEFAULT_TARGET,
+  DEFAULT_WORKOUT_TITLE,
   DURATION_RANGE_SEC,
   type StrengthSet,
   type StrengthWorkout,
@@ -68,13 +70,7 @@ interface ParsedRow {
 }
 
 function groupRows(rows: readonly ParsedRow[], getKey: (row: ParsedRow) => string): ParsedRow[][] {
-  const groups = new Map<string, ParsedRow[]>();
-  for (const row of rows) {
-    const key = getKey(row);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key)!.push(row);
-  }
-  return [...groups.values()].filter((group) => group.some(({ set }) => set));
+  return [...groupBy(rows, getKey).values()].filter((group) => group.some(({ set }) => set));
 }
 
 function collectSets(rows: readonly ParsedRow[]): StrengthSet[] {
@@ -148,7 +144,7 @@ function createWorkouts(allRows: readonly ParsedRow[], timeZone: TimeZone): Impo
     return {
       ...instant,
       hasStartTime: start.secondOfDay !== null,
-      title: getText('title') || 'Gym workout',
+      title: getText('title') || DEFAULT_WORKOUT_TITLE,
       note: joinNotes(rows, 'workoutNote'),
       durationSec: clamp(Math.round(durationSec), 0, DURATION_RANGE_SEC.max),
       entries: groupByExercise(rows).map((entryRows) => ({

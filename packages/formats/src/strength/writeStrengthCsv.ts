@@ -1,6 +1,6 @@
 import type { StrengthWorkout } from '@cycling/core/strength/workout';
-import { MS_PER_MINUTE } from '@cycling/core/time/localDate';
 
+import { formatIsoTime } from '../csv/isoTime';
 import { writeCsv } from '../csv/writeCsv';
 
 const HEADERS = [
@@ -21,17 +21,11 @@ const HEADERS = [
   'equipment',
 ];
 
-function formatOffsetTime(atMs: number, utcOffsetMin: number): string {
-  const wallClockText = new Date(atMs + utcOffsetMin * MS_PER_MINUTE).toISOString().slice(0, 19);
-  const offsetText = new Date(Math.abs(utcOffsetMin) * MS_PER_MINUTE).toISOString().slice(11, 16);
-  return `${wallClockText}${utcOffsetMin < 0 ? '-' : '+'}${offsetText}`;
-}
-
 /** One row per set, under Hevy's column names where it has them. */
 export function writeStrengthCsv(workouts: readonly StrengthWorkout[]): string {
   const rows = workouts.flatMap(({ title, atMs, utcOffsetMin, durationSec, note, entries }) => {
     const times = [atMs, atMs + durationSec * 1000].map((timeMs) =>
-      formatOffsetTime(timeMs, utcOffsetMin),
+      formatIsoTime({ atMs: timeMs, utcOffsetMin }),
     );
     return entries.flatMap(({ exercise, note: exerciseNote, sets }) =>
       sets.map((set, setIndex) => [
