@@ -3,13 +3,14 @@ import type { WorkoutTotals } from '@cycling/core/strength/metrics';
 import type { StrengthWorkout } from '@cycling/core/strength/workout';
 import type { DateRange, LocalDate } from '@cycling/core/time/localDate';
 import type { SelectQueryBuilder } from 'kysely';
+import { type PageCursor, selectPage } from '../paging';
 import type { DeviceDatabase } from '../schema';
 import type { Store } from '../store';
 
-type EntryQuery<Row = object> = SelectQueryBuilder<
+type EntryQuery = SelectQueryBuilder<
   DeviceDatabase,
   'strengthWorkout' | 'strengthEntry' | 'strengthExercise',
-  Row
+  object
 >;
 
 /** SQLite keeps the order of a cross join, so the date index bounds the rows that are read. */
@@ -25,13 +26,6 @@ function selectEntriesInRange({ db, userId }: Store, { fromDate, toDate }: DateR
     .whereRef('workoutId', '=', 'id')
     .where('strengthExercise.userId', '=', userId)
     .whereRef('key', '=', 'exerciseKey');
-}
-
-function selectTotalsInRange(store: Store, range: DateRange): EntryQuery<WorkoutTotals> {
-  return selectEntriesInRange(store, range).select(({ fn }) => [
-    fn.sum<number>('workingSetCount').as('workingSetCount'),
-    fn.sum<number>('volumeKg').as('volumeKg'),
-  ]);
 }
 
 /** Ascending by date. Days without a strength workout are absent. */
@@ -76,26 +70,39 @@ export function listDailyMuscleGroupTotals(
   store: Store,
   range: DateRange,
 ): Promise<MuscleGroupTotals[]> {
-  return selectTotalsInRange(store, range)
-    .select(['localDate', 'muscleGroup'])
+  return selectEntriesInRange(store, range)
+    .select(({ fn }) => [
+      'localDate',
+      'muscleGroup',
+      fn.sum<number>('workingSetCount').as('workingSetCount'),
+      fn.sum<number>('volumeKg').as('volumeKg'),
+    ])
     .groupBy(['localDate', 'muscleGroup'])
     .execute();
 }
 
-export type StrengthWorkoutSummary = Omit<StrengthWorkout, 'entries' | 'note'> & WorkoutTotals;
+export interface StrengthWorkoutSummary extends Omit<StrengthWorkout, 'entries'>, WorkoutTotals {
+  readonly type: 'strength';
+}
 
-/** The newest `limit` workouts in `range`, newest first. SQLite reads a negative limit as none. */
-export function listStrengthSummaries(
-  store: Store,
-  range: DateRange,
-  limit = -1,
+export async function listStrengthPage(
+  { db, userId }: Store,
+  cursor: PageCursor | null,
 ): Promise<StrengthWorkoutSummary[]> {
-  return selectTotalsInRange(store, range)
-    .select(['id', 'title', 'strengthWorkout.atMs', 'utcOffsetMin', 'localDate', 'durationSec'])
-    .groupBy(['localDate', 'strengthWorkout.atMs', 'id'])
-    .orderBy('localDate', 'desc')
-    .orderBy('strengthWorkout.atMs', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit)
-    .execute();
+  const query = db
+    .selectFrom('strengthWorkout')
+    .selectAll()
+    .select(({ selectFrom }) =>
+      (['workingSetCount', 'volumeKg'] as const).map((column) =>
+        selectFrom('strengthEntry')
+          .select(({ fn }) => fn.sum<number>(column).as('total'))
+          .where('strengthEntry.userId', '=', userId)
+          .whereRef('workoutId', '=', 'id')
+          .$asScalar()
+          .$notNull()
+          .as(column),
+      ),
+    )
+    .where('userId', '=', userId);
+  return (await selectPage(query, cursor).execute()).map((row) => ({ ...row, type: 'strength' }));
 }

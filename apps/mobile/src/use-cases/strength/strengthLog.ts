@@ -41,10 +41,8 @@ export async function startStrengthLog(context: RiderContext): Promise<StrengthL
     draft: await findDraft(store),
     hasSaveFailed: false,
   });
-  const bodyWeightJob = startBackgroundJob(
-    context,
-    { tables: ['weightEntry', 'strengthWorkout'] },
-    () => recalculateOutdatedWorkouts(store),
+  const bodyWeightJob = startBackgroundJob(context, { tables: ['weightEntry'] }, () =>
+    recalculateOutdatedWorkouts(store),
   );
   const getDraft = (): WorkoutDraft | null => state.getSnapshot().draft;
   let wasInterrupted = getDraft() !== null;

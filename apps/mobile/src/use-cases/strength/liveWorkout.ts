@@ -1,0 +1,130 @@
+import { UserFacingError } from '@cycling/core/errors';
+import { clamp } from '@cycling/core/limits';
+import {
+  completeSet,
+  createDraftEntry,
+  type DraftEntry,
+  finalizeEntries,
+  updateEntry,
+  type WorkoutDraft,
+} from '@cycling/core/strength/draft';
+import { createExercise, type Exercise } from '@cycling/core/strength/exercise';
+import {
+  DEFAULT_WORKOUT_TITLE,
+  DURATION_RANGE_SEC,
+  type ExerciseTarget,
+  type StrengthTemplate,
+  type StrengthWorkout,
+} from '@cycling/core/strength/workout';
+import { MS_PER_HOUR } from '@cycling/core/time/localDate';
+import { findExerciseBaseline } from '../../storage/strength/entryRepository';
+import { saveStrengthWorkouts } from '../../storage/strength/workoutRepository';
+import { getCurrentInstant, type RiderContext } from '../riderContext';
+import type { RiderSession } from '../riderSession';
+
+/** A workout that is finished later than this after its last set ended with that set. */
+const IDLE_TIMEOUT_MS = MS_PER_HOUR;
+
+function getDraft({ strengthLog }: RiderSession): WorkoutDraft {
+  const { draft } = strengthLog.getSnapshot();
+  if (!draft) throw new UserFacingError('draft is null', 'This workout has already ended.');
+  return draft;
+}
+
+/** Entries with the sets of the last time before `workout`. */
+export function prefillEntries(
+  { store }: RiderContext,
+  workout: Pick<StrengthWorkout, 'id' | 'atMs'>,
+  items: readonly { exercise: Exercise; target?: ExerciseTarget }[],
+): Promise<DraftEntry[]> {
+  return Promise.all(
+    items.map(async ({ exercise, target }) => {
+      const { previousEntry } = await findExerciseBaseline(store, exercise.key, workout);
+      return createDraftEntry(createExercise(exercise), previousEntry, target);
+    }),
+  );
+}
+
+export async function startStrengthWorkout(
+  session: RiderSession,
+  template?: Omit<StrengthTemplate, 'id'>,
+): Promise<void> {
+  const workout = { ...getCurrentInstant(session), id: session.services.generateId() };
+  const entries = await prefillEntries(session, workout, template?.items ?? []);
+  if (session.strengthLog.getSnapshot().draft) {
+    throw new UserFacingError(
+      'draft must be null',
+      'Finish or discard your current workout first.',
+    );
+  }
+  await session.strengthLog.setDraft({
+    ...workout,
+    title: template?.name ?? DEFAULT_WORKOUT_TITLE,
+    entries,
+    lastSetAtMs: workout.atMs,
+    rest: null,
+  });
+}
+
+export async function changeDraftEntries(
+  session: RiderSession,
+  change: (entries: readonly DraftEntry[]) => readonly DraftEntry[],
+): Promise<void> {
+  const { draft } = session.strengthLog.getSnapshot();
+  if (draft) await session.strengthLog.setDraft({ ...draft, entries: change(draft.entries) });
+}
+
+/** Completes a set and starts its exercise's rest. */
+export async function logSet(
+  session: RiderSession,
+  { exercise, target }: DraftEntry,
+  setId: number,
+): Promise<void> {
+  const draft = getDraft(session);
+  const nowMs = session.services.clock.getNowMs();
+  await session.strengthLog.setDraft({
+    ...draft,
+    entries: updateEntry(draft.entries, exercise.key, (entry) => completeSet(entry, setId)),
+    lastSetAtMs: nowMs,
+    rest: target.restSec > 0 ? { startAtMs: nowMs, endAtMs: nowMs + target.restSec * 1000 } : null,
+  });
+}
+
+export async function extendRest(session: RiderSession, extensionSec: number): Promise<void> {
+  const { rest, ...draft } = getDraft(session);
+  await session.strengthLog.setDraft({
+    ...draft,
+    rest: rest && { ...rest, endAtMs: rest.endAtMs + extensionSec * 1000 },
+  });
+}
+
+export async function endRest(session: RiderSession): Promise<void> {
+  await session.strengthLog.setDraft({ ...getDraft(session), rest: null });
+}
+
+export async function canRequestRestReminders({ services }: RiderContext): Promise<boolean> {
+  return (await services.reminderScheduler?.getPermission()) === 'undetermined';
+}
+
+export async function requestRestReminders({ services, strengthLog }: RiderSession): Promise<void> {
+  await services.reminderScheduler?.requestPermission();
+  await strengthLog.scheduleRestReminder();
+}
+
+/** Stores the completed sets as a workout, and returns its id. */
+export async function finishStrengthWorkout(
+  session: RiderSession,
+  details: Pick<StrengthWorkout, 'title' | 'note'>,
+): Promise<string> {
+  const draft = getDraft(session);
+  const nowMs = session.services.clock.getNowMs();
+  const endAtMs = nowMs - draft.lastSetAtMs > IDLE_TIMEOUT_MS ? draft.lastSetAtMs : nowMs;
+  const workout = {
+    ...draft,
+    ...details,
+    durationSec: clamp(Math.round((endAtMs - draft.atMs) / 1000), 0, DURATION_RANGE_SEC.max),
+    entries: finalizeEntries(draft.entries),
+  };
+  await session.strengthLog.closeDraft((store) => saveStrengthWorkouts(store, [workout]));
+  return workout.id;
+}
