@@ -1,0 +1,19 @@
+import { EditStrengthWorkoutScreen } from '../../screens/strength/EditStrengthWorkoutScreen';
+import { ExerciseScreen } from '../../screens/strength/ExerciseScreen';
+import { ExercisesScreen } from '../../screens/strength/ExercisesScreen';
+import { GymBuilderScreen } from '../../screens/strength/GymBuilderScreen';
+import { PastStrengthWorkoutScreen } from '../../screens/strength/PastStrengthWorkoutScreen';
+import { StrengthImportScreen } from '../../screens/strength/StrengthImportScreen';
+import { StrengthLogScreen } from '../../screens/strength/StrengthLogScreen';
+import { StrengthWorkoutScreen } from '../../screens/strength/StrengthWorkoutScreen';
+
+export const STRENGTH_ROUTES = {
+  EditStrengthWorkout: EditStrengthWorkoutScreen,
+  Exercise: ExerciseScreen,
+  Exercises: ExercisesScreen,
+  GymBuilder: GymBuilderScreen,
+  PastStrengthWorkout: PastStrengthWorkoutScreen,
+  StrengthImport: StrengthImportScreen,
+  StrengthLog: StrengthLogScreen,
+  StrengthWorkout: StrengthWorkoutScreen,
+};
