@@ -1,6 +1,7 @@
 import { completeOnboarding } from '@cycling/mobile/src/use-cases/account/profile';
 import { addManualRide } from '@cycling/mobile/src/use-cases/rides/manualRide';
 import type { Runtime } from '@cycling/mobile/src/use-cases/runtime';
+import { addHealthNights, addHealthRide } from './demo/fillHealthStore';
 import { loadDemoRider } from './demo/loadDemoRider';
 import { pairSimulatedSensors } from './simulator/simulatedSensors';
 import type { StandIns } from './standIns';
@@ -8,6 +9,8 @@ import type { StandIns } from './standIns';
 /** Use cases that browser tests call by name to set up a rider. */
 const USE_CASES = {
   addManualRide,
+  addHealthNights,
+  addHealthRide,
   completeOnboarding,
   loadDemoRider,
   pairSimulatedSensors,

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Gauge from 'lucide-react-native/icons/gauge';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Plug from 'lucide-react-native/icons/plug';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Star from 'lucide-react-native/icons/star';
@@ -45,6 +46,7 @@ export function SettingsScreen(): ReactNode {
           subtitle="Uploads, route privacy, music and nutrition"
           onPress={() => navigate('Platforms')}
         />
+        <ListRow icon={HeartPulse} title="Health data" onPress={() => navigate('HealthData')} />
         <ListRow icon={Volume} title="Voice and alerts" onPress={() => navigate('Coaching')} />
         <ListRow icon={ShieldCheck} title="Permissions" onPress={() => navigate('Permissions')} />
       </Section>

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import Bike from 'lucide-react-native/icons/bike';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useToday } from '../context/useRider';
@@ -7,9 +6,10 @@ import { FormSection } from '../features/load/FormSummary';
 import { FtpSuggestionCard } from '../features/load/FtpSuggestionCard';
 import { ThisWeekSection } from '../features/load/ThisWeekSection';
 import { OpenDoseCards } from '../features/medication/OpenDoseCards';
+import { FuelCard } from '../features/nutrition/FuelCard';
+import { DailyGuidance, DailyVitals } from '../features/recovery/today/TodaySections';
 import { LastRideSection } from '../features/rides/LastRideSection';
 import { IconButton } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
 import { formatDate } from '../ui/format/dates';
 import { TabScreen } from '../ui/Screen';
 
@@ -21,12 +21,11 @@ export function TodayScreen(): ReactNode {
       subtitle={formatDate(useToday(), 'full')}
       actions={<IconButton icon={Settings} label="Settings" onPress={() => navigate('Settings')} />}
     >
+      <DailyGuidance />
       <OpenDoseCards />
-      <EmptyState
-        icon={Bike}
-        title="Record your first ride"
-        message="Ride outdoors, on a trainer or in a spin class, and your training starts to take shape here."
-      />
+      <DailyVitals>
+        <FuelCard />
+      </DailyVitals>
       <FtpSuggestionCard />
       <FormSection />
       <ThisWeekSection />

@@ -4,6 +4,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { RuntimeContext, useRuntime } from '../context/runtimeContext';
 import { useObservable } from '../context/useObservable';
+import { HealthRationaleSheet } from '../features/recovery/health/HealthRationaleSheet';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { useColors } from '../ui/theme';
 import { useAppFonts } from '../ui/useAppFonts';
@@ -48,6 +49,7 @@ export function App({ runtime }: { readonly runtime: Runtime }): ReactNode {
           <Suspense fallback={<LaunchView />}>
             <AppContent />
           </Suspense>
+          <HealthRationaleSheet />
         </ErrorBoundary>
       </SafeAreaProvider>
     </RuntimeContext>

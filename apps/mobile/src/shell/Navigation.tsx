@@ -7,6 +7,7 @@ import { useColors } from '../ui/theme';
 import { ACCOUNT_ROUTES } from './routes/accountRoutes';
 import { BODY_ROUTES } from './routes/bodyRoutes';
 import { INTEGRATION_ROUTES } from './routes/integrationRoutes';
+import { RECOVERY_ROUTES } from './routes/recoveryRoutes';
 import { RIDE_ROUTES } from './routes/rideRoutes';
 import { TRANSFER_ROUTES } from './routes/transferRoutes';
 import { WORKOUT_ROUTES } from './routes/workoutRoutes';
@@ -32,6 +33,7 @@ const RootStack = createNativeStackNavigator({
         ...ACCOUNT_ROUTES,
         ...BODY_ROUTES,
         ...INTEGRATION_ROUTES,
+        ...RECOVERY_ROUTES,
         ...RIDE_ROUTES,
         ...TRANSFER_ROUTES,
         ...WORKOUT_ROUTES,

@@ -3,6 +3,7 @@ import { useCurrentThresholds } from '../../context/useRider';
 import { useRiderMutation } from '../../context/useRiderMutation';
 import { ThresholdSection } from '../../features/account/ThresholdSection';
 import { HrZonesSection, PowerZonesSection } from '../../features/account/ZoneSections';
+import { renderFtpReader } from '../../features/recovery/health/FtpReader';
 import { Screen } from '../../ui/Screen';
 import { changeProfile } from '../../use-cases/account/profile';
 
@@ -11,7 +12,7 @@ export function ZonesScreen(): ReactNode {
   const profileChange = useRiderMutation(changeProfile);
   return (
     <Screen title="Thresholds and zones">
-      <ThresholdSection kind="ftpW" />
+      <ThresholdSection kind="ftpW" renderFtpReader={renderFtpReader} />
       <PowerZonesSection ftpW={thresholds.ftpW} />
       <ThresholdSection kind="maxHr" />
       <ThresholdSection kind="restingHr" />
