@@ -4,6 +4,7 @@ import type { StandIns } from '../standIns';
 import { ClockControls } from './ClockControls';
 import { DemoRiderControls } from './DemoRiderControls';
 import { HealthControls } from './HealthControls';
+import { RideControls } from './RideControls';
 import { SpotifyControls } from './SpotifyControls';
 import { StoreControls } from './StoreControls';
 import { TrainerControls } from './TrainerControls';
@@ -18,6 +19,7 @@ export function SimulatorControls({ runtime, standIns }: SimulatorProps): ReactN
     <>
       <DemoRiderControls runtime={runtime} />
       <ClockControls clock={standIns.clock} />
+      <RideControls runtime={runtime} standIns={standIns} />
       <TrainerControls controlPoint={standIns.rideSimulator.trainerControlPoint} />
       <HealthControls runtime={runtime} source={standIns.healthSource} />
       <StoreControls store={standIns.entitlementSource} />

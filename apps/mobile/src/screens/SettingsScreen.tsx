@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Gauge from 'lucide-react-native/icons/gauge';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Plug from 'lucide-react-native/icons/plug';
@@ -6,6 +7,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Star from 'lucide-react-native/icons/star';
 import Volume from 'lucide-react-native/icons/volume-2';
 import type { ReactNode } from 'react';
+import { useRecorderState } from '../context/useRecorderState';
 import { useRider } from '../context/useRider';
 import { useRiderMutation } from '../context/useRiderMutation';
 import { AccountSection } from '../features/account/AccountSection';
@@ -22,6 +24,7 @@ import { changeProfile } from '../use-cases/account/profile';
 export function SettingsScreen(): ReactNode {
   const { navigate } = useNavigation();
   const profileChange = useRiderMutation(changeProfile);
+  const isRiding = useRecorderState(({ status }) => status !== 'idle');
   return (
     <Screen title="Settings">
       <Section title="Profile" gap="none">
@@ -41,6 +44,12 @@ export function SettingsScreen(): ReactNode {
       </Section>
       <Section title="Devices and services" gap="none">
         <ListRow
+          icon={Bluetooth}
+          title="Sensors"
+          subtitle="Straps, power meters, trainers and wheel size"
+          onPress={() => navigate('Sensors')}
+        />
+        <ListRow
           icon={Plug}
           title="Connected platforms"
           subtitle="Uploads, route privacy, music and nutrition"
@@ -51,7 +60,11 @@ export function SettingsScreen(): ReactNode {
         <ListRow icon={ShieldCheck} title="Permissions" onPress={() => navigate('Permissions')} />
       </Section>
       <RecordsSection />
-      <AccountSection />
+      <AccountSection
+        blockedReason={
+          isRiding ? 'Finish your ride before you sign out or delete your data.' : undefined
+        }
+      />
     </Screen>
   );
 }

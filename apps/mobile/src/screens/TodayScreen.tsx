@@ -9,6 +9,7 @@ import { OpenDoseCards } from '../features/medication/OpenDoseCards';
 import { FuelCard } from '../features/nutrition/FuelCard';
 import { DailyGuidance, DailyVitals } from '../features/recovery/today/TodaySections';
 import { LastRideSection } from '../features/rides/LastRideSection';
+import { StartRideButton } from '../features/recording/StartRideButton';
 import { IconButton } from '../ui/Button';
 import { formatDate } from '../ui/format/dates';
 import { TabScreen } from '../ui/Screen';
@@ -19,6 +20,7 @@ export function TodayScreen(): ReactNode {
     <TabScreen
       title="Today"
       subtitle={formatDate(useToday(), 'full')}
+      footer={<StartRideButton />}
       actions={<IconButton icon={Settings} label="Settings" onPress={() => navigate('Settings')} />}
     >
       <DailyGuidance />

@@ -8,10 +8,12 @@ import { ACCOUNT_ROUTES } from './routes/accountRoutes';
 import { BODY_ROUTES } from './routes/bodyRoutes';
 import { INTEGRATION_ROUTES } from './routes/integrationRoutes';
 import { RECOVERY_ROUTES } from './routes/recoveryRoutes';
+import { RECORDING_ROUTES } from './routes/recordingRoutes';
 import { RIDE_ROUTES } from './routes/rideRoutes';
 import { TRANSFER_ROUTES } from './routes/transferRoutes';
 import { WORKOUT_ROUTES } from './routes/workoutRoutes';
 import { renderScreenLayout } from './ScreenLayout';
+import { renderStackLayout } from './StackLayout';
 import { Tabs } from './Tabs';
 
 function useNeedsProfile(): boolean {
@@ -20,6 +22,7 @@ function useNeedsProfile(): boolean {
 
 const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
+  layout: renderStackLayout,
   screenLayout: renderScreenLayout,
   groups: {
     onboarding: {
@@ -34,6 +37,7 @@ const RootStack = createNativeStackNavigator({
         ...BODY_ROUTES,
         ...INTEGRATION_ROUTES,
         ...RECOVERY_ROUTES,
+        ...RECORDING_ROUTES,
         ...RIDE_ROUTES,
         ...TRANSFER_ROUTES,
         ...WORKOUT_ROUTES,
