@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { Button } from '../../ui/Button';
+import type { ReactNode } from 'react';
+import { ExpandableList } from '../../ui/ExpandableList';
 import { formatNumber } from '../../ui/format/numbers';
 import { Divider, Row, Stack } from '../../ui/layout';
 import { Section } from '../../ui/Section';
@@ -8,31 +8,6 @@ import type { SkippedItem } from '../../use-cases/import/importRides';
 
 const NAMES_PER_CAUSE = 3;
 const CAUSE_COUNT = 20;
-const EXPANSION_STEP = 100;
-
-interface ExpandableListProps {
-  readonly initialCount: number;
-  readonly children: readonly ReactNode[];
-}
-
-function ExpandableList({ initialCount, children }: ExpandableListProps): ReactNode {
-  const [visibleCount, setVisibleCount] = useState(initialCount);
-  const nextCount = Math.min(EXPANSION_STEP, children.length - visibleCount);
-  return (
-    <>
-      {children.slice(0, visibleCount)}
-      {nextCount > 0 && (
-        <Row>
-          <Button
-            variant="quiet"
-            label={`Show ${nextCount} more`}
-            onPress={() => setVisibleCount(visibleCount + nextCount)}
-          />
-        </Row>
-      )}
-    </>
-  );
-}
 
 /** Rare causes come first: one damaged ride matters more than a thousand runs. */
 export function SkippedItems({ items }: { readonly items: readonly SkippedItem[] }): ReactNode {
