@@ -1,6 +1,7 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
+import { RideUploadsSection } from '../../features/integrations/RideUploadsSection';
 import { FtpSuggestionCard } from '../../features/load/FtpSuggestionCard';
 import { BestEffortsSection } from '../../features/rides/BestEffortsSection';
 import { ExportRideButton } from '../../features/rides/ExportRideButton';
@@ -39,6 +40,7 @@ export function RideDetailScreen({ route }: StaticScreenProps<{ rideId: string }
           </Stack>
           <FtpSuggestionCard rideId={rideId} />
           <RideTimeline ride={ride} />
+          {ride.source !== 'manual' && <RideUploadsSection rideId={rideId} />}
           <RideLoadSection ride={ride} />
           <RideTotalsSection ride={ride} />
           <RideZoneSections ride={ride} />
