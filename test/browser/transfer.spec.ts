@@ -13,6 +13,18 @@ async function chooseFiles({ app, page }, buttonName, contentsByName) {
   );
 }
 
+/** One query per ride, unlike the pages that a backup reads. */
+function readStoredStreams(page) {
+  return page.evaluate(async () => {
+    const { db } = (await simulator.runtime.getSession()).store;
+    const query = db.selectFrom('rideStreams').select('data').orderBy('rideId').limit(1);
+    const rows = await Promise.all(
+      [0, 1, 2].map((offset) => query.offset(offset).executeTakeFirstOrThrow()),
+    );
+    return rows.map(({ data }) => data.join());
+  });
+}
+
 async function openImportScreen(app) {
   await app.start();
   await app.press('Settings');
@@ -79,6 +91,7 @@ test('backs up, deletes all data, and restores from onboarding', async ({ app, p
     'export.zip': await createZipBytes(createStravaEntries()),
   });
   await expect(app.getText('Import finished')).toBeVisible();
+  const expectedStreams = await readStoredStreams(page);
   await app.press('Back');
   await expect(app.getText('Your records live only on this device.')).toBeVisible();
   await app.press(/No backup yet/);
@@ -104,6 +117,6 @@ test('backs up, deletes all data, and restores from onboarding', async ({ app, p
   await app.press('Restore');
   await expect(app.getText(/^Restored 3 rides/)).toBeVisible();
   await app.openTab('History');
-  await app.getText('Sweet spot').click();
-  await expect(app.getText('2:00').first()).toBeVisible();
+  await expect(app.getText('Sweet spot')).toBeVisible();
+  expect(await readStoredStreams(page)).toEqual(expectedStreams);
 });

@@ -22,7 +22,7 @@ function ImportProgress({ processedCount, itemCount }: ImportReport): ReactNode 
       />
       <ProgressBar label="Import progress" fraction={processedCount / Math.max(1, itemCount)} />
       <Text variant="caption" color="muted">
-        You can use other screens meanwhile. Keep the app open.
+        You can leave this screen, but keep the app open.
       </Text>
     </Card>
   );
