@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { HistoryList } from '../features/rides/HistoryList';
 import { RideEntryPoints } from '../features/rides/RideEntryPoints';
 import { RideRow } from '../features/rides/RideRow';
+import { StartStrengthButton } from '../features/strength/StartStrengthButton';
+import { StrengthWorkoutRow } from '../features/strength/StrengthWorkoutRow';
 import { Choice, type ChoiceOption } from '../ui/Choice';
 import { EmptyState } from '../ui/EmptyState';
 import { TabScreen } from '../ui/Screen';
@@ -16,10 +18,15 @@ const FILTERS: (ChoiceOption<HistoryFilter> & { emptyTitle: string })[] = [
   { value: 'outdoor', label: 'Outdoor', emptyTitle: 'No outdoor rides yet' },
   { value: 'indoor', label: 'Trainer', emptyTitle: 'No trainer rides yet' },
   { value: 'spin', label: 'Spin', emptyTitle: 'No spin classes yet' },
+  { value: 'strength', label: 'Gym', emptyTitle: 'No gym workouts yet' },
 ];
 
 function renderEntry(entry: HistoryEntry): ReactNode {
-  return <RideRow ride={entry} />;
+  return entry.type === 'strength' ? (
+    <StrengthWorkoutRow workout={entry} />
+  ) : (
+    <RideRow ride={entry} />
+  );
 }
 
 export function HistoryScreen(): ReactNode {
@@ -30,7 +37,7 @@ export function HistoryScreen(): ReactNode {
       title={FILTERS.find(({ value }) => value === filter)!.emptyTitle}
       message="Start from Today, and each session you finish is listed here, week by week."
     >
-      <RideEntryPoints layout="buttons" />
+      {filter === 'strength' ? <StartStrengthButton /> : <RideEntryPoints layout="buttons" />}
     </EmptyState>
   );
   return (

@@ -2,10 +2,14 @@ import type { RideType } from '@cycling/core/rides/streams';
 import { compareNewestFirst, PAGE_SIZE, type PageCursor } from '../../storage/paging';
 import { findLatestRide, listRidePage } from '../../storage/rides/rideRepository';
 import type { RideSummary } from '../../storage/rides/schema';
+import {
+  listStrengthPage,
+  type StrengthWorkoutSummary,
+} from '../../storage/strength/summaryRepository';
 import type { RiderContext } from '../riderContext';
 
-export type HistoryFilter = 'all' | RideType;
-export type HistoryEntry = RideSummary;
+export type HistoryFilter = 'all' | RideType | 'strength';
+export type HistoryEntry = RideSummary | StrengthWorkoutSummary;
 
 export interface HistoryPage {
   readonly entries: readonly HistoryEntry[];
@@ -18,8 +22,13 @@ export async function loadHistoryPage(
   filter: HistoryFilter,
   cursor: PageCursor | null,
 ): Promise<HistoryPage> {
-  const rides = await listRidePage(store, filter === 'all' ? null : filter, cursor);
-  const entries = [...rides].sort(compareNewestFirst).slice(0, PAGE_SIZE);
+  const rides =
+    filter === 'strength'
+      ? []
+      : await listRidePage(store, filter === 'all' ? null : filter, cursor);
+  const workouts =
+    filter === 'all' || filter === 'strength' ? await listStrengthPage(store, cursor) : [];
+  const entries = [...rides, ...workouts].sort(compareNewestFirst).slice(0, PAGE_SIZE);
   const last = entries[PAGE_SIZE - 1];
   const nextCursor = last ? { localDate: last.localDate, atMs: last.atMs, id: last.id } : null;
   return { entries, nextCursor };
