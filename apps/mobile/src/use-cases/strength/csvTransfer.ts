@@ -44,11 +44,10 @@ async function selectNewWorkouts(
   store: Store,
   workouts: readonly ImportedWorkout[],
 ): Promise<ImportedWorkout[]> {
+  const rows = await listWorkoutRows(store);
+  const storedTimes = new Set(rows.map(({ atMs }) => Math.floor(atMs / 1000) * 1000));
   const storedKeys = new Set(
-    (await listWorkoutRows(store)).flatMap((row) => [
-      createImportKey(row, true),
-      row.importKey ?? '',
-    ]),
+    rows.flatMap((row) => [createImportKey(row, true), row.importKey ?? '']),
   );
   const storedDateKeys = new Set(
     [...storedKeys].map((key) => key.slice(0, key.lastIndexOf(' ') + 1)),
@@ -56,7 +55,9 @@ async function selectNewWorkouts(
   return workouts.filter((workout) => {
     const dateKey = createImportKey(workout, false);
     return workout.hasStartTime
-      ? !storedKeys.has(createImportKey(workout, true)) && !storedKeys.has(dateKey)
+      ? !storedTimes.has(workout.atMs) &&
+          !storedKeys.has(createImportKey(workout, true)) &&
+          !storedKeys.has(dateKey)
       : !storedDateKeys.has(dateKey);
   });
 }
