@@ -1,6 +1,7 @@
 import { UserFacingError } from '@cycling/core/errors';
 import { openDatabaseAsync } from 'expo-sqlite';
 import type { SqlConnection } from '../services/database';
+import { readBlobsAsHex } from './hexBlobConnection';
 import { createSqlConnection, DATABASE_NAME } from './sqlConnection';
 
 /** Covers a reload, during which the previous page still holds the lock. */
@@ -38,5 +39,5 @@ export async function openDatabase(): Promise<SqlConnection> {
   }
   if (!isLockHeld) await acquireTabLock();
   void navigator.storage.persist();
-  return createSqlConnection(await openDatabaseAsync(DATABASE_NAME));
+  return readBlobsAsHex(createSqlConnection(await openDatabaseAsync(DATABASE_NAME)));
 }
