@@ -10,6 +10,7 @@ import { FuelCard } from '../features/nutrition/FuelCard';
 import { DailyGuidance, DailyVitals } from '../features/recovery/today/TodaySections';
 import { LastRideSection } from '../features/rides/LastRideSection';
 import { StartRideButton } from '../features/recording/StartRideButton';
+import { StartStrengthButton } from '../features/strength/StartStrengthButton';
 import { IconButton } from '../ui/Button';
 import { formatDate } from '../ui/format/dates';
 import { TabScreen } from '../ui/Screen';
@@ -19,6 +20,7 @@ export function TodayScreen(): ReactNode {
   return (
     <TabScreen
       title="Today"
+      footer={<StartStrengthButton isCompact />}
       subtitle={formatDate(useToday(), 'full')}
       footer={<StartRideButton />}
       actions={<IconButton icon={Settings} label="Settings" onPress={() => navigate('Settings')} />}

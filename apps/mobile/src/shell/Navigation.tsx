@@ -10,6 +10,7 @@ import { INTEGRATION_ROUTES } from './routes/integrationRoutes';
 import { RECOVERY_ROUTES } from './routes/recoveryRoutes';
 import { RECORDING_ROUTES } from './routes/recordingRoutes';
 import { RIDE_ROUTES } from './routes/rideRoutes';
+import { STRENGTH_ROUTES } from './routes/strengthRoutes';
 import { TRANSFER_ROUTES } from './routes/transferRoutes';
 import { WORKOUT_ROUTES } from './routes/workoutRoutes';
 import { renderScreenLayout } from './ScreenLayout';
@@ -39,6 +40,7 @@ const RootStack = createNativeStackNavigator({
         ...RECOVERY_ROUTES,
         ...RECORDING_ROUTES,
         ...RIDE_ROUTES,
+        ...STRENGTH_ROUTES,
         ...TRANSFER_ROUTES,
         ...WORKOUT_ROUTES,
       },
