@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { RideUploadsSection } from '../../features/integrations/RideUploadsSection';
 import { FtpSuggestionCard } from '../../features/load/FtpSuggestionCard';
+import { HrRecoveryNotice } from '../../features/recording/HrRecoveryNotice';
 import { BestEffortsSection } from '../../features/rides/BestEffortsSection';
 import { ExportRideButton } from '../../features/rides/ExportRideButton';
 import { LapsSection } from '../../features/rides/LapsSection';
@@ -34,6 +35,7 @@ export function RideDetailScreen({ route }: StaticScreenProps<{ rideId: string }
     <RideLoader rideId={rideId}>
       {(ride) => (
         <Screen key={rideId} title={RIDE_TYPE_STYLES[ride.type].name} actions={actions}>
+          <HrRecoveryNotice rideId={rideId} />
           <Stack gap="sm">
             <RideOverview ride={ride} />
             <RideAverages ride={ride} />
