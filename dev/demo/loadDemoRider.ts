@@ -2,6 +2,7 @@ import { getTrailingRange } from '@cycling/core/time/localDate';
 import { getToday } from '@cycling/mobile/src/use-cases/riderContext';
 import type { RiderSession } from '@cycling/mobile/src/use-cases/riderSession';
 import type { DemoPlan } from './demoPlan';
+import { loadDemoNights } from './loadDemoNights';
 import { loadDemoRides } from './loadDemoRides';
 import { loadDemoTreatment } from './loadDemoTreatment';
 
@@ -26,4 +27,5 @@ export async function loadDemoRider(
   const plan: DemoPlan = { seed, dayCount, range: getTrailingRange(getToday(session), dayCount) };
   await loadDemoTreatment(session, plan);
   await loadDemoRides(session, plan, rideCount, onProgress);
+  await loadDemoNights(session, plan);
 }
