@@ -4,6 +4,7 @@ import type { RiderSession } from '@cycling/mobile/src/use-cases/riderSession';
 import type { DemoPlan } from './demoPlan';
 import { loadDemoNights } from './loadDemoNights';
 import { loadDemoRides } from './loadDemoRides';
+import { loadDemoStrength } from './loadDemoStrength';
 import { loadDemoTreatment } from './loadDemoTreatment';
 
 interface DemoOptions {
@@ -28,4 +29,5 @@ export async function loadDemoRider(
   await loadDemoTreatment(session, plan);
   await loadDemoRides(session, plan, rideCount, onProgress);
   await loadDemoNights(session, plan);
+  await loadDemoStrength(session, plan);
 }
