@@ -13,6 +13,7 @@ import { StartRideButton } from '../features/recording/StartRideButton';
 import { StartStrengthButton } from '../features/strength/StartStrengthButton';
 import { IconButton } from '../ui/Button';
 import { formatDate } from '../ui/format/dates';
+import { Row } from '../ui/layout';
 import { TabScreen } from '../ui/Screen';
 
 export function TodayScreen(): ReactNode {
@@ -20,9 +21,13 @@ export function TodayScreen(): ReactNode {
   return (
     <TabScreen
       title="Today"
-      footer={<StartStrengthButton isCompact />}
       subtitle={formatDate(useToday(), 'full')}
-      footer={<StartRideButton />}
+      footer={
+        <Row gap="sm">
+          <StartRideButton fill />
+          <StartStrengthButton isCompact />
+        </Row>
+      }
       actions={<IconButton icon={Settings} label="Settings" onPress={() => navigate('Settings')} />}
     >
       <DailyGuidance />
