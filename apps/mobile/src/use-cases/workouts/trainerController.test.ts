@@ -3,10 +3,9 @@ import { FTMS_CONTROL_POINT } from '@cycling/formats/gatt/characteristics';
 import { createFakeSensorSource } from '@cycling/test/fakes/sensorSource';
 import { attachTrainerControlPoint } from '@cycling/test/fakes/trainerControlPoint';
 import { createTestServices } from '@cycling/test/support/testServices';
+import { FLAT_ROAD_HEX } from '@cycling/test/support/testWorkout';
 import { expect, test } from 'vitest';
 import { startTrainerController } from './trainerController';
-
-const FLAT_ROAD = '11000000002833';
 
 async function createFixture(behavior = 'normal') {
   const { clock } = createTestServices();
@@ -53,7 +52,7 @@ test('requests control only for the first target, and sends each target once', a
   expect(await sendTarget(300)).toEqual(['00', '07', '052c01']);
   expect(await sendTarget(300)).toEqual([]);
   expect(await sendTarget(100)).toEqual(['056400']);
-  expect(await sendTarget(null)).toEqual([FLAT_ROAD]);
+  expect(await sendTarget(null)).toEqual([FLAT_ROAD_HEX]);
 });
 
 test('waits for the matching indication or the timeout, then sends only the latest target', async () => {
@@ -75,7 +74,7 @@ test('waits for the matching indication or the timeout, then sends only the late
 
 test.each([
   [200, '05c800'],
-  [null, FLAT_ROAD],
+  [null, FLAT_ROAD_HEX],
 ])(
   'regains control after a reconnection and applies target %s',
   async (powerW, expectedCommand) => {
@@ -110,7 +109,7 @@ test('releases the previous target when the next one is out of range', async () 
 test('releases with 0 W where the trainer simulates no road', async () => {
   const { sendTarget } = await createFixture('ergOnly');
   await sendTarget(200);
-  expect(await sendTarget(null)).toEqual([FLAT_ROAD, '050000']);
+  expect(await sendTarget(null)).toEqual([FLAT_ROAD_HEX, '050000']);
 });
 
 test.each(['noErg', 'occupied'])(
