@@ -1,4 +1,6 @@
 import { type ReactNode, useState } from 'react';
+import { GymHome } from '../features/strength/GymHome';
+import { StartStrengthButton } from '../features/strength/StartStrengthButton';
 import { Choice, type ChoiceOption } from '../ui/Choice';
 import { TabScreen } from '../ui/Screen';
 import { BikeWorkouts } from './workouts/BikeWorkouts';
@@ -13,7 +15,7 @@ const DISCIPLINE_OPTIONS: ChoiceOption<Discipline>[] = [
 export function WorkoutsScreen(): ReactNode {
   const [discipline, setDiscipline] = useState<Discipline>('bike');
   return (
-    <TabScreen title="Workouts">
+    <TabScreen title="Workouts" footer={discipline === 'gym' && <StartStrengthButton />}>
       <Choice
         label="Kind of workout"
         options={DISCIPLINE_OPTIONS}
@@ -21,6 +23,7 @@ export function WorkoutsScreen(): ReactNode {
         onChange={setDiscipline}
       />
       {discipline === 'bike' && <BikeWorkouts />}
+      {discipline === 'gym' && <GymHome />}
     </TabScreen>
   );
 }
