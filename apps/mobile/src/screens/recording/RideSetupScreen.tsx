@@ -1,16 +1,57 @@
 import { RIDE_TYPES, type RideType } from '@cycling/core/rides/streams';
-import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { requiresFtp } from '@cycling/core/workouts/workout';
+import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useSession } from '../../context/runtimeContext';
+import { useObservable } from '../../context/useObservable';
+import { useCurrentThresholds } from '../../context/useRider';
+import { ThresholdSheet } from '../../features/account/ThresholdSheet';
 import { RideSetup } from '../../features/recording/RideSetup';
 import { SensorsSection } from '../../features/sensors/SensorsSection';
+import type { RideOptions } from '../../use-cases/recording/recording';
 import { RIDE_SENSOR_KINDS } from '../../use-cases/recording/rideInputs';
+import type { RiderSession } from '../../use-cases/riderSession';
+import { loadWorkout } from '../../use-cases/workouts/library';
+import { WorkoutSetupSection } from '../workouts/WorkoutSetupSection';
 
 type RideSetupScreenProps = StaticScreenProps<{ type?: RideType; workoutId?: string } | undefined>;
 
 export function RideSetupScreen({ route: { params } }: RideSetupScreenProps): ReactNode {
+  const navigation = useNavigation();
+  const { ftpW } = useCurrentThresholds();
+  const savedSensors = useObservable(useSession().sensors.savedSensors);
+  const [isEnteringFtp, setIsEnteringFtp] = useState(false);
+  const workoutId = params?.workoutId ?? null;
+  const isTrainerWorkout =
+    workoutId !== null && savedSensors.some(({ kind }) => kind === 'trainer');
+
+  async function startRide(session: RiderSession, options: RideOptions): Promise<string> {
+    const workout = await loadWorkout(session, workoutId);
+    if (!workout) return session.recorder.startRide(options);
+    setIsEnteringFtp(ftpW === null && requiresFtp(workout));
+    return session.workoutRunner.startWorkout(workout, options.type);
+  }
+
   return (
-    <RideSetup initialType={RIDE_TYPES.find((type) => type === params?.type)}>
-      {(rideType) => <SensorsSection title="Sensors" kinds={RIDE_SENSOR_KINDS[rideType]} />}
+    <RideSetup
+      initialType={
+        RIDE_TYPES.find((type) => type === params?.type) ??
+        (isTrainerWorkout ? 'indoor' : undefined)
+      }
+      startRide={startRide}
+    >
+      {(rideType) => (
+        <>
+          <WorkoutSetupSection
+            rideType={rideType}
+            workoutId={workoutId}
+            onSelect={(id) => navigation.dispatch(CommonActions.setParams({ workoutId: id }))}
+            onEnterFtp={() => setIsEnteringFtp(true)}
+          />
+          <SensorsSection title="Sensors" kinds={RIDE_SENSOR_KINDS[rideType]} />
+          {isEnteringFtp && <ThresholdSheet kind="ftpW" onClose={() => setIsEnteringFtp(false)} />}
+        </>
+      )}
     </RideSetup>
   );
 }
