@@ -70,7 +70,7 @@ function generateChannels(
   const [speedMs, distanceM, altitudeM] = [createColumn(), createColumn(), createColumn()];
   const isOutdoor = type === 'outdoor';
   const maxGrade = isOutdoor ? drawBetween(random, 0.015, 0.03) : 0;
-  const hillLengthM = drawBetween(random, 900, 2200);
+  const hillLengthM = drawBetween(random, 1800, 4200);
   const state = {
     surge: 0,
     hr: restingHr + 30,
@@ -79,12 +79,14 @@ function generateChannels(
     altitudeM: HOME.altitudeM,
   };
   for (let index = 0; index < ftpFractions.length; index++) {
+    const hillAngle = state.distanceM / hillLengthM;
     const grade =
-      maxGrade * (Math.sin(state.distanceM / hillLengthM) + Math.sin(state.distanceM / 370));
-    state.surge = 0.96 * state.surge + (isOutdoor ? 0.13 : 0.015) * (random() - 0.5);
+      maxGrade *
+      (Math.sin(hillAngle) + 0.6 * Math.sin(2.7 * hillAngle) + 0.3 * Math.sin(0.37 * hillAngle));
+    state.surge = 0.96 * state.surge + (isOutdoor ? 0.1 : 0.015) * (random() - 0.5);
     const isCoasting = grade < -0.04 && ftpFractions[index]! < 0.8;
     const effort = isCoasting ? 0 : Math.max(0, ftpFractions[index]! + state.surge + 3 * grade);
-    const targetHr = restingHr + hrRange * (0.27 + 0.72 * effort) + index / 1500;
+    const targetHr = restingHr + hrRange * (0.2 + 0.79 * effort) + index / 1500;
     const resistanceN =
       DRAG_FACTOR * state.speedMs ** 2 + MASS_KG * GRAVITY_MS2 * (grade + ROLLING_RESISTANCE);
     state.hr += (Math.min(maxHr, targetHr) - state.hr) / 35;

@@ -1,4 +1,4 @@
-import type { LocalDate } from '@cycling/core/time/localDate';
+import { countDaysBetween, type LocalDate } from '@cycling/core/time/localDate';
 import { type ReactNode, useState } from 'react';
 import { useToday } from '../../context/useRider';
 import { Choice, type ChoiceOption } from '../../ui/Choice';
@@ -22,8 +22,10 @@ const PERIOD_OPTIONS: ChoiceOption<TrendPeriod>[] = [
 ];
 
 export function Trends({ firstRideDate }: { readonly firstRideDate: LocalDate }): ReactNode {
-  const [period, setPeriod] = useState<TrendPeriod>(91);
-  const range = getTrendRange(period, firstRideDate, useToday());
+  const today = useToday();
+  const [selectedPeriod, setPeriod] = useState<TrendPeriod | null>(null);
+  const period = selectedPeriod ?? (countDaysBetween(firstRideDate, today) < 42 ? 42 : 91);
+  const range = getTrendRange(period, firstRideDate, today);
   return (
     <>
       <FormSummary />

@@ -17,16 +17,21 @@ const BEST_EFFORTS_TERM = {
 function renderRecord({ record }: RankedEffort): ReactNode {
   if (!record) return null;
   return record.period === 'allTime' ? (
-    <Badge tone="accent" icon={Trophy} label={`All-time best, +${record.gainW} W`} />
+    <Badge tone="accent" icon={Trophy} label={`All time +${record.gainW} W`} />
   ) : (
-    <Badge label={`90-day best, +${record.gainW} W`} />
+    <Badge label={`90 days +${record.gainW} W`} />
   );
 }
 
 const COLUMNS: TableColumn<RankedEffort>[] = [
-  { title: 'Duration', renderCell: ({ durationSec }) => formatDurationWords(durationSec) },
-  { title: 'New best', flex: 3, align: 'left', renderCell: renderRecord },
+  {
+    title: 'Duration',
+    flex: 1.4,
+    renderCell: ({ durationSec }) => formatDurationWords(durationSec),
+  },
+  { title: 'New best', flex: 3.6, align: 'left', renderCell: renderRecord },
   { title: 'Watts', renderCell: ({ powerW }) => formatNumber(powerW) },
+  { title: 'W/kg', renderCell: ({ wattsPerKg }) => formatNumber(wattsPerKg, 1) },
 ];
 
 export function BestEffortsSection({ rideId }: { readonly rideId: string }): ReactNode {

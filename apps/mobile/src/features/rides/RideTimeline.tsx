@@ -1,7 +1,9 @@
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { useRiderQuery } from '../../context/useRiderQuery';
 import type { RideSummary } from '../../storage/rides/schema';
 import { Chart } from '../../ui/chart/Chart';
+import { getPlotInsets } from '../../ui/chart/chartOption';
 import { Stack } from '../../ui/layout';
 import { QueryView } from '../../ui/QueryView';
 import { loadRideStreams } from '../../use-cases/rides/rideDetail';
@@ -13,19 +15,20 @@ function LinkedCharts({ ride, streams }: StoredRide): ReactNode {
   const [cursorIndex, setCursorIndex] = useState<number | null>(null);
   const charts = useRideCharts(streams);
   if (charts.length === 0) return null;
+  // Plots of equal width put the shared cursor in one line.
+  const maxRightInset = Math.max(...charts.map(({ spec }) => getPlotInsets(spec).right));
   return (
     <Stack gap="lg">
       {streams.channels.latitudeDeg && (
         <RideMap streams={streams} localDate={ride.localDate} markerIndex={cursorIndex} />
       )}
       {charts.map((chart) => (
-        <Chart
+        <View
           key={chart.label}
-          {...chart}
-          height={160}
-          cursorX={cursorIndex}
-          onCursorChange={setCursorIndex}
-        />
+          style={{ paddingRight: maxRightInset - getPlotInsets(chart.spec).right }}
+        >
+          <Chart {...chart} height={160} cursorX={cursorIndex} onCursorChange={setCursorIndex} />
+        </View>
       ))}
     </Stack>
   );

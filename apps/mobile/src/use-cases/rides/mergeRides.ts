@@ -50,6 +50,9 @@ function hasDefaultTitle({ ride, streams }: Recording): boolean {
 function mergeRecordings(target: Recording, source: Recording): Recording {
   const streams = mergeRideChannels(target.streams, source.streams);
   let { ride } = target;
+  // Editing a `manual` ride replaces its samples, so one that gains a channel must change source.
+  if (ride.source === 'manual' && streams !== target.streams)
+    ride = { ...ride, source: source.ride.source };
   for (const key of OPTIONAL_ATTRIBUTES) {
     if (key === 'reportedDistanceM' && streams.channels.distanceM) continue;
     if (ride[key] === null && source.ride[key] !== null)
@@ -77,6 +80,17 @@ function replaceSamples(stored: RideSummary, { ride, streams }: Recording): Reco
   return { ride: { ...stored, title, source: ride.source, isTrimmed: ride.isTrimmed }, streams };
 }
 
+/** Keeps the samples of `target`. False when it gains nothing. */
+export async function mergeIntoRide(
+  transaction: Store,
+  target: StoredRide,
+  source: Recording,
+): Promise<boolean> {
+  const merged = mergeRecordings(target, source);
+  if (merged !== target) await replaceStoredRide(transaction, merged.ride, merged.streams);
+  return merged !== target;
+}
+
 /** Merges `incoming` into the non-empty result of `listDuplicates`. False when nothing changed. */
 export async function mergeIntoDuplicates(
   transaction: Store,
@@ -92,10 +106,7 @@ export async function mergeIntoDuplicates(
   }
   let hasChanged = false;
   for (const duplicate of duplicates) {
-    const merged = mergeRecordings(duplicate, incoming);
-    if (merged === duplicate) continue;
-    await replaceStoredRide(transaction, merged.ride, merged.streams);
-    hasChanged = true;
+    if (await mergeIntoRide(transaction, duplicate, incoming)) hasChanged = true;
   }
   return hasChanged;
 }

@@ -34,9 +34,9 @@ test('loadRankedEfforts compares with the rides before this one', async () => {
   ]);
   await saveTestRide(session, '2026-06-02T09:00Z', [{ durationSec: 60, powerW: 500 }]);
   expect(await loadRankedEfforts(session, rideId)).toEqual([
-    { durationSec: 5, powerW: 300, record: { period: 'recent', gainW: 20 } },
-    { durationSec: 30, powerW: 300, record: { period: 'allTime', gainW: 20 } },
-    { durationSec: 60, powerW: 300, record: null },
+    { durationSec: 5, powerW: 300, wattsPerKg: 4, record: { period: 'recent', gainW: 20 } },
+    { durationSec: 30, powerW: 300, wattsPerKg: 4, record: { period: 'allTime', gainW: 20 } },
+    { durationSec: 60, powerW: 300, wattsPerKg: 4, record: null },
   ]);
 });
 

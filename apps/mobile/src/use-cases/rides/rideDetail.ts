@@ -11,6 +11,7 @@ import { findRide } from '../../storage/rides/rideRepository';
 import { sumZoneSeconds, type ZoneSeconds } from '../../storage/rides/rideTotalsRepository';
 import type { RideSummary } from '../../storage/rides/schema';
 import { findRideStreams } from '../../storage/rides/streamRepository';
+import { findWeightKg } from '../../storage/weight/weightRepository';
 import type { RiderContext } from '../riderContext';
 
 const COMPARISON_DAY_COUNTS = [7, 30, 90];
@@ -23,6 +24,7 @@ export interface ZoneComparison extends ZoneSeconds {
 }
 
 export interface RankedEffort extends Pick<RideEffort, 'durationSec' | 'powerW'> {
+  readonly wattsPerKg: number | null;
   /** The widest period before the ride whose best this effort beat, and by how much. */
   readonly record: { readonly period: 'allTime' | 'recent'; readonly gainW: number } | null;
 }
@@ -66,6 +68,7 @@ export async function loadRankedEfforts(
   const ride = await findRide(store, rideId);
   const efforts = await listRideEfforts(store, rideId, LISTED_DURATIONS_SEC);
   if (!ride || efforts.length === 0) return [];
+  const weightKg = await findWeightKg(store, ride.localDate);
   const earlierCurves = {
     allTime: await listAllTimePowerCurve(store, LISTED_DURATIONS_SEC, ride.atMs),
     recent: await listPowerCurve(
@@ -79,6 +82,11 @@ export async function loadRankedEfforts(
       const best = earlierCurves[period].find((effort) => effort.durationSec === durationSec);
       return { period, gainW: Math.round(powerW) - Math.round(best?.powerW ?? powerW) };
     });
-    return { durationSec, powerW, record: records.find(({ gainW }) => gainW > 0) ?? null };
+    return {
+      durationSec,
+      powerW,
+      wattsPerKg: weightKg && powerW / weightKg,
+      record: records.find(({ gainW }) => gainW > 0) ?? null,
+    };
   });
 }

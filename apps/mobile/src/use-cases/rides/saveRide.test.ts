@@ -138,11 +138,11 @@ describe('duplicates', () => {
   });
 
   test('addRideChannels gives power zones to the overlapping ride and creates none', async () => {
-    await saveStreams(createStreams(0, 30, { hr: 150 }));
+    await saveStreams(createEmptyStreams(TEST_RIDE_START_MS, 1800), { source: 'manual' });
     await addRideChannels(session, createStreams(0, 30, { powerW: 200 }));
     await addRideChannels(session, createStreams(120, 30, { powerW: 200 }));
     expect(await listRides(session.store, YEAR)).toMatchObject([
-      { powerZoneSecondsJson: '[0,0,0,1800,0,0,0]' },
+      { source: 'health', powerZoneSecondsJson: '[0,0,0,1800,0,0,0]' },
     ]);
   });
 });

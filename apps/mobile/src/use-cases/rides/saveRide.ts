@@ -1,4 +1,3 @@
-import { mergeRideChannels } from '@cycling/core/rides/duplicates';
 import type { RideStreams, RideType } from '@cycling/core/rides/streams';
 import { createInstant } from '@cycling/core/time/instant';
 import type { RideAttributes, RideSource } from '../../storage/rides/schema';
@@ -7,8 +6,13 @@ import { runTransaction, type Store } from '../../storage/store';
 import type { RiderContext } from '../riderContext';
 import { enqueueAutomaticUploads } from '../uploads/uploads';
 import { createDefaultTitle } from './defaultTitle';
-import { listDuplicates, matchesDeletedRide, mergeIntoDuplicates } from './mergeRides';
-import { createStoredRide, replaceStoredRide } from './storedRide';
+import {
+  listDuplicates,
+  matchesDeletedRide,
+  mergeIntoDuplicates,
+  mergeIntoRide,
+} from './mergeRides';
+import { createStoredRide } from './storedRide';
 
 export interface RideInput {
   readonly source: RideSource;
@@ -88,13 +92,14 @@ export function saveRide(context: RiderContext, input: RideInput): Promise<SaveR
   });
 }
 
-/** Adds the channels that they lack to the rides that `streams` duplicate. Never creates a ride. */
+/** Adds health-store channels to the rides that `streams` duplicate. Never creates a ride. */
 export function addRideChannels({ store }: RiderContext, streams: RideStreams): Promise<void> {
   return runTransaction(store, async (transaction) => {
     for (const duplicate of await listDuplicates(transaction, streams)) {
-      const merged = mergeRideChannels(duplicate.streams, streams);
-      if (merged !== duplicate.streams)
-        await replaceStoredRide(transaction, duplicate.ride, merged);
+      await mergeIntoRide(transaction, duplicate, {
+        ride: { ...duplicate.ride, source: 'health' },
+        streams,
+      });
     }
   });
 }
