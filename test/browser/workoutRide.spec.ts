@@ -86,7 +86,7 @@ test('a built workout is ridden on the trainer through a disconnection and a rel
 
   await finishRide(page);
   await expect(app.getText('You rode 10 of 10 steps, 10 on target.')).toBeVisible();
-  const lapRows = page.getByRole('table', { name: 'Laps' }).getByRole('row');
+  const lapRows = page.getByRole('table', { name: 'Lap averages' }).getByRole('row');
   await expect(lapRows).toHaveCount(11);
   await expect(lapRows.filter({ hasText: '3:00' })).toHaveCount(10);
   await page.getByRole('region', { name: 'Planned and actual' }).scrollIntoViewIfNeeded();

@@ -76,7 +76,11 @@ export function PlannedVersusActual({ rideId }: { readonly rideId: string }): Re
   return (
     <>
       {run.workoutId === RAMP_TEST_ID && (
-        <RampTestResult proposedFtpW={proposedFtpW} localDate={data.localDate} />
+        <RampTestResult
+          proposedFtpW={proposedFtpW}
+          hasReachedTop={results.some(({ stepIndex }) => stepIndex === run.steps.length - 2)}
+          localDate={data.localDate}
+        />
       )}
       <Section title="Planned and actual">
         <Stack gap="none">

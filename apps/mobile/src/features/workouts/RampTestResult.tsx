@@ -14,11 +14,16 @@ import { saveThreshold } from '../../use-cases/account/profile';
 
 interface RampTestResultProps {
   readonly proposedFtpW: number | null;
+  readonly hasReachedTop: boolean;
   /** The date of the test, from which an adopted FTP is in effect. */
   readonly localDate: LocalDate;
 }
 
-export function RampTestResult({ proposedFtpW, localDate }: RampTestResultProps): ReactNode {
+export function RampTestResult({
+  proposedFtpW,
+  hasReachedTop,
+  localDate,
+}: RampTestResultProps): ReactNode {
   const { ftpW } = resolveThresholds(useRider(), localDate);
   const adoption = useRiderMutation(saveThreshold);
   if (proposedFtpW === null)
@@ -35,7 +40,11 @@ export function RampTestResult({ proposedFtpW, localDate }: RampTestResultProps)
         label="Ramp test FTP"
         value={String(proposedFtpW)}
         unit="W"
-        caption="75% of your best minute"
+        caption={
+          hasReachedTop
+            ? 'You reached the top of the ramp, so your FTP may be higher. Use this value and test again on another day.'
+            : '75% of your best minute'
+        }
         term={TERMS.ftp}
       />
       {ftpW === proposedFtpW ? (

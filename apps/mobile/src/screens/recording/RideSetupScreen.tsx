@@ -7,6 +7,7 @@ import { useObservable } from '../../context/useObservable';
 import { useCurrentThresholds } from '../../context/useRider';
 import { ThresholdSheet } from '../../features/account/ThresholdSheet';
 import { RideSetup } from '../../features/recording/RideSetup';
+import { renderFtpReader } from '../../features/recovery/health/FtpReader';
 import { SensorsSection } from '../../features/sensors/SensorsSection';
 import type { RideOptions } from '../../use-cases/recording/recording';
 import { RIDE_SENSOR_KINDS } from '../../use-cases/recording/rideInputs';
@@ -49,7 +50,13 @@ export function RideSetupScreen({ route: { params } }: RideSetupScreenProps): Re
             onEnterFtp={() => setIsEnteringFtp(true)}
           />
           <SensorsSection title="Sensors" kinds={RIDE_SENSOR_KINDS[rideType]} />
-          {isEnteringFtp && <ThresholdSheet kind="ftpW" onClose={() => setIsEnteringFtp(false)} />}
+          {isEnteringFtp && (
+            <ThresholdSheet
+              kind="ftpW"
+              renderFtpReader={renderFtpReader}
+              onClose={() => setIsEnteringFtp(false)}
+            />
+          )}
         </>
       )}
     </RideSetup>
