@@ -1,7 +1,7 @@
 import type { ZoneKind } from '@cycling/core/rider/zones';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatDuration, formatPercent } from './format/numbers';
+import { formatDuration, formatNumber, formatPercent } from './format/numbers';
 import { Row } from './layout';
 import { ProgressBar } from './ProgressBar';
 import { Table } from './Table';
@@ -32,6 +32,14 @@ export function ZoneLabel({
       </Text>
     </Row>
   );
+}
+
+/** Hours once the total passes a day, since a season's h:mm:ss does not fit the column. */
+function formatZoneTime(zoneSec: number, totalSec: number): string {
+  const hours = zoneSec / 3600;
+  return totalSec > 86_400
+    ? `${formatNumber(hours, hours < 100 ? 1 : 0)} h`
+    : formatDuration(zoneSec);
 }
 
 /** The time in each zone and its share of the total. */
@@ -73,7 +81,7 @@ export function ZoneBars({
             </Row>
           ),
         },
-        { title: 'Time', flex: 2.3, renderCell: (seconds) => formatDuration(seconds) },
+        { title: 'Time', flex: 2.3, renderCell: (seconds) => formatZoneTime(seconds, totalSec) },
       ]}
     />
   );
