@@ -79,12 +79,17 @@ async function importWorkout(context: SyncContext, workout: Workout): Promise<vo
     ...createRecords('hr', await readOneSource(context, 'heartRate', workout, source)),
   ];
   const distances = await readOneSource(context, 'distance', workout, source);
+  // buildWorkoutStreams keeps a sample at a pause's first instant, which is paused time here.
+  const pauses = subtractIntervals(workout, workout.parts).map((pause) => ({
+    ...pause,
+    startAtMs: pause.startAtMs - 1,
+  }));
   const { rideId } = await saveRide(context, {
     source: 'health',
     type: value === WORKOUT_ACTIVITIES.indoorRide ? 'indoor' : 'outdoor',
     streams: buildWorkoutStreams(workout, {
       records,
-      pauses: subtractIntervals(workout, workout.parts),
+      pauses,
     }),
     externalId: id,
     utcOffsetMin,

@@ -1,0 +1,430 @@
+import {
+  createHealthSample,
+  SLEEP_STAGES,
+  WORKOUT_ACTIVITIES,
+} from '@cycling/core/recovery/healthSample';
+import { createRideStreams } from '@cycling/core/rides/samples';
+import { healthConnectStore } from '@cycling/test/fakes/healthConnectLibrary';
+import { healthKitStore } from '@cycling/test/fakes/healthKitLibrary';
+import { createFakeHealthSource } from '@cycling/test/fakes/healthSource';
+import { TEST_NOW } from '@cycling/test/support/testRider';
+import { createTestSession } from '@cycling/test/support/testSession';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { listDailyMetrics } from '../../storage/recovery/dailyMetricsRepository';
+import { listRides } from '../../storage/rides/rideRepository';
+import { findWeightKg } from '../../storage/weight/weightRepository';
+import {
+  connectHealthStore,
+  loadHealthConnection,
+  readHealthFtp,
+} from '../../use-cases/health/healthConnection';
+import { loadNight } from '../../use-cases/recovery/sleep';
+import { deleteRide } from '../../use-cases/rides/editRide';
+import { saveRide } from '../../use-cases/rides/saveRide';
+import { createHealthConnectSource } from './healthConnect';
+import { createHealthKitSource } from './healthKit';
+
+vi.mock('react-native', () => ({ Linking: {} }));
+vi.mock(
+  '@kingstinct/react-native-healthkit',
+  async () => (await import('@cycling/test/fakes/healthKitLibrary')).healthKitLibrary,
+);
+vi.mock(
+  'react-native-health-connect',
+  async () => (await import('@cycling/test/fakes/healthConnectLibrary')).healthConnectLibrary,
+);
+
+const DATE = '2026-06-14';
+const RANGE = { fromDate: '2026-06-01', toDate: '2026-06-15' };
+/** Times are minutes from midnight of DATE in Berlin. */
+const toMs = (minute) => Date.parse(`${DATE}T00:00+02:00`) + Math.round(minute * 60_000);
+const toDate = (minute) => new Date(toMs(minute));
+const toIso = (minute) => toDate(minute).toISOString();
+
+function createFakeDriver() {
+  const source = createFakeHealthSource();
+  const addParts = (type, id, parts) =>
+    source.addSamples(
+      parts.map(([value, start, end]) =>
+        createHealthSample(type, {
+          id,
+          value,
+          startAtMs: toMs(start),
+          endAtMs: toMs(end),
+          source: 'Oura',
+          utcOffsetMin: null,
+        }),
+      ),
+    );
+  return {
+    source,
+    hrvType: 'hrvSdnn',
+    temperatureType: 'wristTemperature',
+    addQuantity: (type, value, minute, id) => addParts(type, id, [[value, minute, minute]]),
+    addSleep: (stages) =>
+      addParts(
+        'sleep',
+        'night',
+        stages.map(([stage, ...times]) => [SLEEP_STAGES[stage], ...times]),
+      ),
+    addWorkout: (activity, [start, pause, resume, end]) =>
+      addParts('workout', activity, [
+        [WORKOUT_ACTIVITIES[activity], start, pause],
+        [WORKOUT_ACTIVITIES[activity], resume, end],
+      ]),
+    deleteRecord: source.deleteRecord,
+    listWrittenKcal: () => source.writtenRides.getSnapshot().map(({ energyKcal }) => energyKcal),
+  };
+}
+
+function createHealthKitDriver() {
+  healthKitStore.reset();
+  const quantityTypes = {
+    hrvSdnn: ['HeartRateVariabilitySDNN', 'ms'],
+    restingHr: ['RestingHeartRate', 'count/min'],
+    heartRate: ['HeartRate', 'count/min'],
+    respiratoryRate: ['RespiratoryRate', 'count/min'],
+    oxygenSaturation: ['OxygenSaturation', '%', 0.01],
+    wristTemperature: ['AppleSleepingWristTemperature', 'degC'],
+    weight: ['BodyMass', 'kg'],
+    dietaryEnergy: ['DietaryEnergyConsumed', 'kcal'],
+    dietaryProtein: ['DietaryProtein', 'g'],
+    ftp: ['CyclingFunctionalThresholdPower', 'W'],
+    power: ['CyclingPower', 'W'],
+    distance: ['DistanceCycling', 'm'],
+  };
+  const sleepCodes = { inBed: 0, asleep: 1, awake: 2, light: 3, deep: 4, rem: 5 };
+  const addSample = (identifier, uuid, start, end, fields) =>
+    healthKitStore.addSample({
+      identifier,
+      uuid,
+      startDate: toDate(start),
+      endDate: toDate(end),
+      ...fields,
+    });
+  return {
+    source: createHealthKitSource(),
+    hrvType: 'hrvSdnn',
+    temperatureType: 'wristTemperature',
+    addSample,
+    addQuantity(type, value, minute, id) {
+      const [name, unit, scale = 1] = quantityTypes[type];
+      addSample(`HKQuantityTypeIdentifier${name}`, id, minute, minute, {
+        unit,
+        quantity: value * scale,
+      });
+    },
+    addSleep(stages) {
+      for (const [stage, start, end] of stages)
+        addSample('HKCategoryTypeIdentifierSleepAnalysis', stage, start, end, {
+          value: sleepCodes[stage],
+        });
+    },
+    addWorkout: (activity, [start, pause, resume, end]) =>
+      addSample('HKWorkoutTypeIdentifier', activity, start, end, {
+        workoutActivityType: activity === 'other' ? 37 : 13,
+        metadata: { HKIndoorWorkout: activity === 'indoorRide' },
+        events: [
+          { type: 1, startDate: toDate(pause) },
+          { type: 2, startDate: toDate(resume) },
+        ],
+      }),
+    deleteRecord: (_, id) => healthKitStore.deleteSample(id),
+    listWrittenKcal: () =>
+      healthKitStore.log
+        .filter(
+          ({ identifier, unit }) => identifier.endsWith('ActiveEnergyBurned') && unit === 'kcal',
+        )
+        .map(({ quantity }) => quantity),
+  };
+}
+
+function createHealthConnectDriver() {
+  healthConnectStore.reset();
+  const createInterval = (start, end) => ({ startTime: toIso(start), endTime: toIso(end) });
+  const createFields = (value, time, interval) => ({
+    hrvRmssd: ['HeartRateVariabilityRmssd', { time, heartRateVariabilityMillis: value }],
+    restingHr: ['RestingHeartRate', { time, beatsPerMinute: value }],
+    heartRate: ['HeartRate', { ...interval, samples: [{ time, beatsPerMinute: value }] }],
+    respiratoryRate: ['RespiratoryRate', { time, rate: value }],
+    oxygenSaturation: ['OxygenSaturation', { time, percentage: value }],
+    wristTemperatureDelta: [
+      'SkinTemperature',
+      { ...interval, deltas: [{ time, delta: { inCelsius: value } }] },
+    ],
+    weight: ['Weight', { time, weight: { inKilograms: value, inGrams: 1000 * value } }],
+    dietaryEnergy: [
+      'Nutrition',
+      {
+        ...interval,
+        energy: { inKilocalories: value, inCalories: 1000 * value },
+        protein: { inGrams: 0 },
+      },
+    ],
+    dietaryProtein: [
+      'Nutrition',
+      { ...interval, energy: { inKilocalories: 0 }, protein: { inGrams: value } },
+    ],
+    power: ['Power', { ...interval, samples: [{ time, power: { inWatts: value } }] }],
+    distance: ['Distance', { ...interval, distance: { inMeters: value } }],
+  });
+  const sleepCodes = { inBed: 0, awake: 1, asleep: 2, light: 4, deep: 5, rem: 6 };
+  const addRecord = (id, recordType, fields) =>
+    healthConnectStore.addRecord({
+      recordType,
+      metadata: { id, dataOrigin: 'com.ouraring.oura', clientRecordId: null },
+      zoneOffset: null,
+      ...fields,
+    });
+  return {
+    source: createHealthConnectSource(),
+    hrvType: 'hrvRmssd',
+    temperatureType: 'wristTemperatureDelta',
+    addRecord,
+    addQuantity: (type, value, minute, id) =>
+      addRecord(
+        id,
+        ...createFields(value, toIso(minute), createInterval(minute, minute + 0.1))[type],
+      ),
+    addSleep: (stages) =>
+      addRecord('night', 'SleepSession', {
+        ...createInterval(stages[0][1], stages.at(-1)[2]),
+        stages: stages.map(([stage, start, end]) => ({
+          ...createInterval(start, end),
+          stage: sleepCodes[stage],
+        })),
+      }),
+    addWorkout: (activity, [start, pause, resume, end]) =>
+      addRecord(activity, 'ExerciseSession', {
+        ...createInterval(start, end),
+        exerciseType: { outdoorRide: 8, indoorRide: 9, other: 56 }[activity],
+        segments: [{ ...createInterval(pause, resume), segmentType: 39 }],
+      }),
+    deleteRecord: (_, id) => healthConnectStore.deleteRecord(id),
+    listWrittenKcal: () =>
+      healthConnectStore.records
+        .filter(
+          ({ recordType, energy }) =>
+            recordType === 'ActiveCaloriesBurned' && energy.unit === 'kilocalories',
+        )
+        .map(({ energy }) => energy.value),
+  };
+}
+
+let driver;
+let session;
+
+async function syncStore(expectedStatus = 'idle') {
+  await session.healthSync.syncNow();
+  expect(session.healthSync.getSnapshot().status).toBe(expectedStatus);
+}
+
+const getMetrics = async () =>
+  (await listDailyMetrics(session.store, { fromDate: DATE, toDate: DATE }))[0];
+
+function connectBeforeEach(createDriver) {
+  beforeEach(async () => {
+    vi.setSystemTime(TEST_NOW);
+    driver = createDriver();
+    session = await createTestSession({ healthSource: driver.source });
+    expect(await loadHealthConnection(session)).toBe('disconnected');
+    await connectHealthStore(session);
+    await syncStore();
+  });
+  afterEach(() => session.stop());
+}
+
+describe.each([
+  ['fake', createFakeDriver],
+  ['HealthKit', createHealthKitDriver],
+  ['Health Connect', createHealthConnectDriver],
+])('HealthSource contract: %s', (_, createDriver) => {
+  connectBeforeEach(createDriver);
+
+  test('a granted request with empty reads gives the empty state and no metrics', async () => {
+    expect(await loadHealthConnection(session)).toBe('empty');
+    expect(await listDailyMetrics(session.store, RANGE)).toEqual([]);
+  });
+
+  test("quantities arrive in the app's units", async () => {
+    const values = {
+      [driver.hrvType]: 62,
+      [driver.temperatureType]: 0.5,
+      restingHr: 48,
+      respiratoryRate: 14.5,
+      oxygenSaturation: 96,
+      dietaryEnergy: 650,
+      dietaryProtein: 32,
+      weight: 81.2,
+    };
+    for (const [type, value] of Object.entries(values)) driver.addQuantity(type, value, 300, type);
+    await syncStore();
+    expect(await getMetrics()).toMatchObject({
+      hrvMs: 62,
+      hrvMethod: driver.hrvType === 'hrvSdnn' ? 'sdnn' : 'rmssd',
+      hrvSource: 'Oura',
+      [driver.temperatureType === 'wristTemperature' ? 'temperatureC' : 'temperatureDeltaC']: 0.5,
+      restingHr: 48,
+      respiratoryRate: 14.5,
+      spo2Percent: 96,
+      dietaryEnergyKcal: 650,
+      proteinG: 32,
+    });
+    expect(await findWeightKg(session.store, DATE)).toBe(81.2);
+    driver.deleteRecord('weight', 'weight');
+    await syncStore();
+    expect(await findWeightKg(session.store, DATE)).toBe(75);
+  });
+
+  test('sleep codes map to stages, and time in bed or awake is not sleep', async () => {
+    driver.addSleep([
+      ['inBed', -90, -60],
+      ['light', -60, 60],
+      ['deep', 60, 150],
+      ['awake', 150, 180],
+      ['rem', 180, 300],
+      ['asleep', 300, 360],
+    ]);
+    await syncStore();
+    const night = await loadNight(session, DATE);
+    expect(night.sleepMin).toBe(390);
+    expect(night.stages.map(({ stage }) => stage)).toEqual([
+      'light',
+      'deep',
+      'awake',
+      'rem',
+      'asleep',
+    ]);
+  });
+
+  test('2,500 records in three pages are all read, and a deleted one is removed', async () => {
+    for (let index = 0; index < 2500; index++)
+      driver.addQuantity('dietaryEnergy', 1, 300 + index / 10, `meal-${index}`);
+    await syncStore();
+    await syncStore();
+    expect((await getMetrics()).dietaryEnergyKcal).toBe(2500);
+    driver.deleteRecord('dietaryEnergy', 'meal-1700');
+    await syncStore();
+    expect((await getMetrics()).dietaryEnergyKcal).toBe(2499);
+  });
+
+  test('a cycling workout becomes a ride with zones and load, which its deletion leaves', async () => {
+    driver.addWorkout('other', [400, 410, 420, 430]);
+    driver.addWorkout('indoorRide', [600, 630, 640, 670]);
+    driver.addQuantity('distance', 30_000, 600, 'distance');
+    for (let minute = 600; minute < 670; minute += 0.25) {
+      driver.addQuantity('power', 200, minute, `power-${minute}`);
+      driver.addQuantity('heartRate', 160, minute, `hr-${minute}`);
+    }
+    await syncStore();
+    const rides = await listRides(session.store, RANGE);
+    expect(rides).toMatchObject([
+      { type: 'indoor', movingSec: 3600, distanceM: 30_000, avgHr: 160, load: expect.closeTo(100) },
+    ]);
+    expect(JSON.parse(rides[0].powerZoneSecondsJson)[3]).toBe(3600);
+    driver.deleteRecord('workout', 'indoorRide');
+    await syncStore();
+    expect(await listRides(session.store, RANGE)).toEqual(rides);
+  });
+
+  test('a recorded ride is written once, never re-imported, and stays deleted', async () => {
+    const streams = createRideStreams(
+      Array.from({ length: 600 }, (_, index) => ({ atMs: toMs(600) + 1000 * index, powerW: 200 })),
+    );
+    const { rideId } = await saveRide(session, { source: 'recorded', type: 'indoor', streams });
+    await syncStore();
+    await syncStore();
+    expect(driver.listWrittenKcal()).toEqual([120]);
+    expect(await listRides(session.store, RANGE)).toHaveLength(1);
+
+    const interval = { startAtMs: toMs(600), endAtMs: toMs(610) };
+    await driver.source.writeRide({
+      ...interval,
+      id: rideId,
+      title: 'Ride',
+      isIndoor: true,
+      distanceM: null,
+      energyKcal: 120,
+    });
+    expect(driver.listWrittenKcal()).toEqual([120]);
+    expect((await driver.source.readSamples('workout', interval, null)).samples).toEqual([]);
+
+    await deleteRide(session, rideId);
+    await syncStore();
+    expect(await listRides(session.store, RANGE)).toEqual([]);
+  });
+});
+
+describe('HealthKit', () => {
+  connectBeforeEach(createHealthKitDriver);
+
+  test('a locked phone postpones the sync to the next foreground', async () => {
+    driver.addQuantity('restingHr', 48, 300, 'resting');
+    healthKitStore.isLocked = true;
+    await syncStore('locked');
+    healthKitStore.isLocked = false;
+    session.services.lifecycle.emitForeground();
+    await expect.poll(getMetrics).toMatchObject({ restingHr: 48 });
+  });
+
+  test('readHealthFtp returns the newest value within FTP_RANGE_W', async () => {
+    await expect(readHealthFtp(session)).rejects.toThrow('FTP_RANGE_W');
+    [251.4, 230, 900].forEach((ftpW, index) =>
+      driver.addQuantity('ftp', ftpW, [200, 100, 300][index], `ftp-${index}`),
+    );
+    expect(await readHealthFtp(session)).toBe(251);
+  });
+
+  test('a condensed power series is expanded before zones are counted', async () => {
+    driver.addWorkout('outdoorRide', [600, 604, 604, 604]);
+    driver.addSample('HKQuantityTypeIdentifierCyclingPower', 'series', 600, 604, {
+      unit: 'W',
+      quantity: 150,
+      series: [100, 200, 100, 200],
+    });
+    await syncStore();
+    const [ride] = await listRides(session.store, RANGE);
+    expect(JSON.parse(ride.powerZoneSecondsJson)).toEqual([120, 0, 0, 120, 0, 0, 0]);
+  });
+
+  test("a night keeps the sample's time zone", async () => {
+    driver.addSample('HKCategoryTypeIdentifierSleepAnalysis', 'night', 900, 1380, {
+      value: 1,
+      metadata: { HKTimeZone: 'Asia/Tokyo' },
+    });
+    await syncStore();
+    expect(await loadNight(session, '2026-06-15')).toMatchObject({
+      sleepMin: 480,
+      utcOffsetMin: 540,
+    });
+  });
+});
+
+describe('Health Connect', () => {
+  connectBeforeEach(createHealthConnectDriver);
+
+  test('an expired token causes a full read that finds additions and deletions', async () => {
+    driver.addQuantity('restingHr', 47, 300 - 1440, 'kept');
+    driver.addQuantity('restingHr', 48, 300, 'deleted');
+    await syncStore();
+    driver.deleteRecord('restingHr', 'deleted');
+    driver.addQuantity('restingHr', 49, 300 + 1440, 'added');
+    healthConnectStore.tokenEpoch++;
+    await syncStore();
+    expect(
+      (await listDailyMetrics(session.store, RANGE)).map(({ restingHr }) => restingHr),
+    ).toEqual([47, 49]);
+  });
+
+  test('with sleep alone granted, a session without stages counts whole', async () => {
+    healthConnectStore.permissions = [{ accessType: 'read', recordType: 'SleepSession' }];
+    driver.addQuantity('restingHr', 48, 300, 'resting');
+    driver.addRecord('night', 'SleepSession', {
+      startTime: toIso(-60),
+      endTime: toIso(360),
+      stages: [],
+    });
+    await syncStore();
+    expect(await getMetrics()).toMatchObject({ sleepMin: 420, restingHr: null });
+  });
+});
