@@ -1,6 +1,7 @@
 import { readdir, readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { ROOT_DIRECTORY, runExpo } from './exportApp';
+import { finishWebExport } from './finishWebExport';
 
 export const PLATFORMS = ['web', 'ios', 'android'] as const;
 
@@ -29,5 +30,6 @@ export async function buildApp(platform: (typeof PLATFORMS)[number]): Promise<st
     modulePaths.push(...sources.map((source) => source.replace(/^\//, '')));
     await rm(sourceMapPath);
   }
+  if (platform === 'web') await finishWebExport(outputDirectory);
   return modulePaths;
 }
