@@ -1,4 +1,4 @@
-const MAX_TITLE_LENGTH = 100;
+export const MAX_TITLE_LENGTH = 100;
 
 /** One line of at most 100 characters. The copy also releases the document that `title` is a slice of. */
 export function normalizeTitle(title: string | null | undefined): string | null {
