@@ -39,7 +39,11 @@ export function getNoise(position: number): number {
   );
 }
 
-function calculateSpeedMs(previousSpeedMs: number, powerW: number, gradient: number): number {
+export function calculateSpeedMs(
+  previousSpeedMs: number,
+  powerW: number,
+  gradient: number,
+): number {
   const resistanceN =
     MASS_KG * GRAVITY_MS2 * (ROLLING_RESISTANCE + gradient) + DRAG_KG_PER_M * previousSpeedMs ** 2;
   const energyJ = (MASS_KG * previousSpeedMs ** 2) / 2 + powerW - resistanceN * previousSpeedMs;
