@@ -6,6 +6,7 @@ import { loadDemoNights } from './loadDemoNights';
 import { loadDemoRides } from './loadDemoRides';
 import { loadDemoStrength } from './loadDemoStrength';
 import { loadDemoTreatment } from './loadDemoTreatment';
+import { loadDemoWorkouts } from './loadDemoWorkouts';
 
 interface DemoOptions {
   readonly seed?: number;
@@ -27,6 +28,7 @@ export async function loadDemoRider(
 ): Promise<void> {
   const plan: DemoPlan = { seed, dayCount, range: getTrailingRange(getToday(session), dayCount) };
   await loadDemoTreatment(session, plan);
+  await loadDemoWorkouts(session);
   await loadDemoRides(session, plan, rideCount, onProgress);
   await loadDemoNights(session, plan);
   await loadDemoStrength(session, plan);

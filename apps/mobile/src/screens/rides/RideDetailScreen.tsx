@@ -13,6 +13,7 @@ import { RideLoader } from '../../features/rides/RideLoader';
 import { RideOverview } from '../../features/rides/RideOverview';
 import { RideTimeline } from '../../features/rides/RideTimeline';
 import { RideZoneSections } from '../../features/rides/RideZoneSections';
+import { PlannedVersusActual } from '../../features/workouts/PlannedVersusActual';
 import { IconButton } from '../../ui/Button';
 import { Stack } from '../../ui/layout';
 import { RIDE_TYPE_STYLES } from '../../ui/rideTypes';
@@ -41,6 +42,7 @@ export function RideDetailScreen({ route }: StaticScreenProps<{ rideId: string }
             <RideAverages ride={ride} />
           </Stack>
           <FtpSuggestionCard rideId={rideId} />
+          <PlannedVersusActual rideId={rideId} />
           <RideTimeline ride={ride} />
           {ride.source !== 'manual' && <RideUploadsSection rideId={rideId} />}
           <RideLoadSection ride={ride} />
