@@ -4,6 +4,7 @@ import { createChannels, quantizeChannel } from '@cycling/core/rides/channels';
 import { RADIANS_PER_DEGREE } from '@cycling/core/rides/geo';
 import { createEmptyStreams } from '@cycling/core/rides/primaryRecording';
 import type { RideStreams } from '@cycling/core/rides/streams';
+import { calculateSpeedMs } from '../simulator/riderModel';
 import { drawBetween, type Random } from './random';
 import type { RideTemplate } from './rideTemplates';
 
@@ -13,11 +14,6 @@ type Channels = RideStreams['channels'];
 const HOME = { latitudeDeg: 47.93, longitudeDeg: 11.75, altitudeM: 580 };
 const METERS_PER_DEGREE = 111_195;
 const WAYPOINT_COUNT = 90;
-const MASS_KG = 88;
-const GRAVITY_MS2 = 9.81;
-const ROLLING_RESISTANCE = 0.005;
-/** Half of air density times drag area, in kg/m. */
-const DRAG_FACTOR = 0.2;
 
 /** A closed loop from home, as long as the ride. */
 function generatePositions(distanceM: Float64Array, random: Random): Channels {
@@ -87,14 +83,8 @@ function generateChannels(
     const isCoasting = grade < -0.04 && ftpFractions[index]! < 0.8;
     const effort = isCoasting ? 0 : Math.max(0, ftpFractions[index]! + state.surge + 3 * grade);
     const targetHr = restingHr + hrRange * (0.2 + 0.79 * effort) + index / 1500;
-    const resistanceN =
-      DRAG_FACTOR * state.speedMs ** 2 + MASS_KG * GRAVITY_MS2 * (grade + ROLLING_RESISTANCE);
     state.hr += (Math.min(maxHr, targetHr) - state.hr) / 35;
-    state.speedMs = clamp(
-      state.speedMs + ((effort * ftpW) / state.speedMs - resistanceN) / MASS_KG,
-      2,
-      17,
-    );
+    state.speedMs = clamp(calculateSpeedMs(state.speedMs, effort * ftpW, grade), 2, 17);
     powerW[index] = effort * ftpW * drawBetween(random, 0.96, 1.04);
     cadenceRpm[index] = isCoasting ? 0 : 76 + 15 * effort - 150 * grade + 3 * random();
     hr[index] = state.hr;

@@ -2,6 +2,7 @@ import { parseDecimal } from '@cycling/core/decimal';
 import { resolveRideLoad } from '@cycling/core/load/rideLoad';
 import { createInstantInZone } from '@cycling/core/time/instant';
 import { MS_PER_MINUTE } from '@cycling/core/time/localDate';
+import { MAX_TITLE_LENGTH } from '@cycling/formats/rides/title';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -20,12 +21,7 @@ import { createDefaultTitle } from '../../use-cases/rides/defaultTitle';
 import { editRide } from '../../use-cases/rides/editRide';
 import { addManualRide, editManualRide, type ManualRide } from '../../use-cases/rides/manualRide';
 import { EffortField } from './EffortField';
-import {
-  createRideFormInput,
-  createRideFormSchema,
-  DEFAULT_DURATION_MIN,
-  MAX_TITLE_LENGTH,
-} from './rideFormSchema';
+import { createRideFormInput, createRideFormSchema, DEFAULT_DURATION_MIN } from './rideFormSchema';
 
 /** Edits `ride`; without one, adds a ride by hand. */
 export function RideForm({ ride }: { readonly ride?: RideSummary }): ReactNode {

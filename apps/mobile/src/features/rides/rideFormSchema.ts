@@ -9,7 +9,6 @@ import { createNumberSchema, createOptionalNumberSchema } from '../../ui/forms/n
 import { createDefaultTitle } from '../../use-cases/rides/defaultTitle';
 import type { ManualRide } from '../../use-cases/rides/manualRide';
 
-export const MAX_TITLE_LENGTH = 100;
 export const DEFAULT_DURATION_MIN = 45;
 const DEFAULT_RPE = 6;
 
