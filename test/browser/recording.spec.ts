@@ -120,7 +120,7 @@ test('acceptance 06: a strap that is switched off gives a banner within 10 s and
   await app.advanceClock(10);
   await updateControls(page, { offSensorIds: ['strap'] });
   await app.advanceClock(10);
-  await expect(page.getByRole('alert')).toContainText('Lost Simulated strap');
+  await expect(page.getByRole('alert')).toContainText('No signal from Simulated strap');
   await app.checkScreen('live-sensor-lost');
   const readStoredHeartRates = () =>
     page.evaluate(async () => {

@@ -3,7 +3,6 @@ import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { useRecorderState } from '../../context/useRecorderState';
 import { Badge } from '../../ui/Badge';
-import { Icon } from '../../ui/Icon';
 import { Stack } from '../../ui/layout';
 import { RouteMap } from '../../ui/map/RouteMap';
 import { Text } from '../../ui/Text';
@@ -26,8 +25,10 @@ export function LiveMap(): ReactNode {
         justify="center"
         style={{ borderRadius: RADIUS, backgroundColor: panel }}
       >
-        <Icon icon={Satellite} color="muted" size={28} />
-        <Text color="muted">Waiting for a GPS signal</Text>
+        <Badge icon={Satellite} label="Waiting for a GPS signal" />
+        <Text variant="caption" color="muted" align="center">
+          It needs open sky and precise location.
+        </Text>
       </Stack>
     );
   }

@@ -5,9 +5,16 @@ import { useObservable } from '../../context/useObservable';
 import { useRecorderState } from '../../context/useRecorderState';
 import { useCurrentThresholds, useUnits } from '../../context/useRider';
 import type { SensorKind } from '../../storage/sensors/schema';
-import { formatDuration, formatNumber } from '../../ui/format/numbers';
+import { formatDuration, formatNumber, type Quantity } from '../../ui/format/numbers';
+import type { UnitFormatter } from '../../ui/format/units';
 import type { AreaSize } from './FlexArea';
-import { type Tile, TileGrid } from './TileGrid';
+import type { Tile } from './MetricTile';
+import { TileGrid } from './TileGrid';
+
+/** A second decimal while it fits, so that the figure visibly moves from the first metres. */
+function getDistanceQuantity(distance: UnitFormatter, distanceM: number | null): Quantity {
+  return distance.getQuantity(distanceM, distance.fromSi(distanceM ?? 0) < 9.995 ? 2 : 1);
+}
 
 export function RideTiles({
   size,
@@ -20,7 +27,9 @@ export function RideTiles({
   const thresholds = useCurrentThresholds();
   const savedSensors = useObservable(useSession().sensors.savedSensors);
   const progress = useRecorderState((state) => state.progress);
+  const isInterrupted = useRecorderState(({ status }) => status === 'interrupted');
   const { hr, powerW, cadenceRpm, distanceM } = progress;
+  // A lost sensor still counts, so that a dropout does not reorder the tiles.
   const hasSensor = (...kinds: SensorKind[]): boolean =>
     savedSensors.some(
       ({ kind, status }) =>
@@ -29,7 +38,14 @@ export function RideTiles({
   const hasPower = hasSensor('power', 'trainer') || (powerW ?? progress.lapAvgPowerW) !== null;
   const hasDistance = hasMap || hasSensor('trainer') || distanceM !== null;
 
-  const tiles: (Tile & { readonly hasSource: boolean })[] = [
+  const totalTiles: Tile[] = [
+    { label: 'Duration', value: formatDuration(progress.movingSec) },
+    { label: 'Distance', ...getDistanceQuantity(distance, distanceM), hasSource: hasDistance },
+    ...(hasMap ? [{ label: 'Ascent', ...elevation.getQuantity(progress.ascentM) }] : []),
+  ];
+  if (isInterrupted) return <TileGrid tiles={totalTiles} size={size} />;
+
+  const tiles: Tile[] = [
     {
       label: '3 s power',
       value: formatNumber(powerW),
@@ -50,20 +66,14 @@ export function RideTiles({
       hasSource: hasSensor('hr') || (hr ?? progress.lapAvgHr) !== null,
     },
     { label: 'Speed', ...speed.getQuantity(progress.speedMs), hasSource: hasDistance },
-    { label: 'Duration', value: formatDuration(progress.movingSec), hasSource: true },
-    { label: 'Distance', ...distance.getQuantity(distanceM), hasSource: hasDistance },
-    ...(hasMap
-      ? [{ label: 'Ascent', ...elevation.getQuantity(progress.ascentM), hasSource: true }]
-      : []),
+    ...totalTiles,
     {
       label: 'Cadence',
       value: formatNumber(cadenceRpm),
       unit: 'rpm',
-      hasSource: hasPower || hasSensor('cadence'),
+      hasSource: hasPower || hasSensor('cadence') || cadenceRpm !== null,
     },
   ];
-  // Metrics without a source take the small tiles. A dropout does not reorder them.
-  tiles.sort((first, second) => Number(second.hasSource) - Number(first.hasSource));
   return <TileGrid tiles={tiles} size={size} />;
 }
 
@@ -74,7 +84,7 @@ export function LapTiles({ size }: { readonly size: AreaSize }): ReactNode {
   );
   const tiles = [
     { label: 'Lap time', value: formatDuration(lapSec) },
-    { label: 'Lap distance', ...distance.getQuantity(lapDistanceM) },
+    { label: 'Lap distance', ...getDistanceQuantity(distance, lapDistanceM) },
     { label: 'Lap power', value: formatNumber(lapAvgPowerW), unit: 'W' },
     { label: 'Lap heart rate', value: formatNumber(lapAvgHr), unit: 'bpm' },
   ];

@@ -73,7 +73,7 @@ export function RideControls(): ReactNode {
       {ending.isError && (
         <Banner
           tone="danger"
-          message="The ride could not be stored, and is still here. Free up some space, then try again."
+          message="The ride could not be saved, but it is still here. Check that the device has free space, then try again."
         />
       )}
       <Row gap="xs" align="stretch">

@@ -28,7 +28,7 @@ export function RideNotices(): ReactNode {
         <Banner
           tone="warning"
           icon={BluetoothOff}
-          message={`Lost ${lostSensorNames.join(' and ')}. Reconnecting…`}
+          message={`No signal from ${lostSensorNames.join(' and ')}. Reconnecting…`}
         />
       )}
       {locationProblem && <LocationNotice problem={locationProblem} />}

@@ -1,113 +1,28 @@
-import type { ZoneKind } from '@cycling/core/rider/zones';
-import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { MISSING_VALUE } from '../../ui/format/numbers';
+import type { ReactNode } from 'react';
 import { Row, Stack } from '../../ui/layout';
-import { Text } from '../../ui/Text';
-import { RADIUS, SPACE, useColors } from '../../ui/theme';
-import { formatZone, ZONE_STYLES } from '../../ui/zones';
+import { SPACE } from '../../ui/theme';
 import type { AreaSize } from './FlexArea';
+import { MetricTile, type Tile } from './MetricTile';
 
-/** The advance of a tabular digit, as a fraction of the font size. */
-const DIGIT_WIDTH_EM = 0.5;
-const CAPTION_HEIGHT = 22;
-const MIN_HEIGHT_FOR_ZONE_NAME = 110;
 const LARGE_ROW_WEIGHT = 1.6;
+const MIN_HEIGHT_FOR_THREE_ROWS = 180;
 
-export interface Tile {
-  readonly label: string;
-  readonly value: string;
-  readonly unit?: string;
-  readonly zoneKind?: ZoneKind;
-  readonly zoneIndex?: number | null;
+interface GridLayout {
+  /** The tile counts of the leading rows. The last row takes the remaining tiles. */
+  readonly rowLengths: readonly number[];
+  readonly largeRowCount: number;
 }
 
-/** The width of `value` in digits. The minimum keeps the size steady from 99 to 100. */
-function measureDigitCount(value: string): number {
-  const separatorCount = value.replace(/\d/g, '').length;
-  return Math.max(3, value.length - separatorCount / 2, separatorCount > 0 ? 3.5 : 0);
+function chooseLayout(tiles: readonly Tile[], { width, height }: AreaSize): GridLayout {
+  if (tiles.length <= 3) return { rowLengths: [1], largeRowCount: 1 };
+  if (tiles.length === 4) return { rowLengths: [2], largeRowCount: 0 };
+  if (height < MIN_HEIGHT_FOR_THREE_ROWS) return { rowLengths: [3], largeRowCount: 0 };
+  if (tiles[1]!.hasSource === false) return { rowLengths: [1, 2], largeRowCount: 1 };
+  if (height > 1.4 * width) return { rowLengths: [1, 1, 2], largeRowCount: 2 };
+  return { rowLengths: [2, 2], largeRowCount: 1 };
 }
 
-const MetricTile = memo(function MetricTile({
-  label,
-  value,
-  unit,
-  zoneKind,
-  zoneIndex = null,
-  width,
-  height,
-}: Tile & AreaSize): ReactNode {
-  const { panel } = useColors();
-  const zone =
-    zoneKind && zoneIndex !== null
-      ? { ...ZONE_STYLES[zoneKind][zoneIndex]!, code: formatZone(zoneIndex) }
-      : null;
-  const showsZoneName = zone !== null && height >= MIN_HEIGHT_FOR_ZONE_NAME;
-  const valueHeight = height - CAPTION_HEIGHT * (showsZoneName ? 2 : 1) - SPACE.sm;
-  const fontSize = Math.max(
-    16,
-    Math.floor(
-      Math.min(
-        valueHeight / 1.1,
-        (width - 2 * SPACE.md) / (DIGIT_WIDTH_EM * measureDigitCount(value)),
-      ),
-    ),
-  );
-  const captionProps = {
-    color: zone ? 'onAccent' : 'muted',
-    numberOfLines: 1,
-    allowFontScaling: false,
-  } as const;
-  return (
-    <View
-      accessible
-      testID={`stat-${label}`}
-      style={{
-        width,
-        height,
-        paddingHorizontal: SPACE.sm,
-        paddingVertical: SPACE.xs,
-        overflow: 'hidden',
-        borderRadius: RADIUS,
-        backgroundColor: zone?.color ?? panel,
-      }}
-    >
-      <Row justify="space-between" gap="xs" style={{ height: CAPTION_HEIGHT }}>
-        <Text variant="label" {...captionProps}>
-          {zone && !showsZoneName ? `${label} · ${zone.code}` : label}
-        </Text>
-        <Text variant="label" {...captionProps}>
-          {unit}
-        </Text>
-      </Row>
-      <Stack fill justify="center">
-        <Text
-          variant="numeralHuge"
-          align="center"
-          {...captionProps}
-          color={zone || value === MISSING_VALUE ? captionProps.color : 'text'}
-          style={{ flexShrink: 0, fontSize, lineHeight: fontSize * 1.1 }}
-        >
-          {value}
-        </Text>
-      </Stack>
-      {showsZoneName && (
-        <Text variant="heading" align="center" {...captionProps} style={{ flexShrink: 0 }}>
-          {`${zone.code} ${zone.name}`}
-        </Text>
-      )}
-    </View>
-  );
-});
-
-/** The number of tiles in each row, and how many of the rows are large. */
-function chooseRowLengths(tileCount: number, { width, height }: AreaSize): [number[], number] {
-  if (tileCount <= 4) return [[2, tileCount - 2], 0];
-  if (height > 1.4 * width) return [[1, 1, 2, tileCount - 4], 2];
-  return [[2, 2, tileCount - 4], 1];
-}
-
-/** Fills `size` with `tiles`, each number as large as fits. Of more than four, the first two are larger. */
+/** Fills `size` with `tiles`, the leading ones largest. Those without a source come last. */
 export function TileGrid({
   tiles,
   size,
@@ -115,19 +30,24 @@ export function TileGrid({
   readonly tiles: readonly Tile[];
   readonly size: AreaSize;
 }): ReactNode {
-  const [rowLengths, largeRowCount] = chooseRowLengths(tiles.length, size);
-  const totalWeight = rowLengths.length + largeRowCount * (LARGE_ROW_WEIGHT - 1);
-  const rowHeight = (size.height - SPACE.xs * (rowLengths.length - 1)) / totalWeight;
-  const remainingTiles = [...tiles];
+  const remainingTiles = [...tiles].sort(
+    (first, second) => Number(first.hasSource === false) - Number(second.hasSource === false),
+  );
+  const { rowLengths, largeRowCount } = chooseLayout(remainingTiles, size);
+  const rows = [...rowLengths, tiles.length]
+    .map((rowLength) => remainingTiles.splice(0, rowLength))
+    .filter((row) => row.length > 0);
+  const totalWeight = rows.length + largeRowCount * (LARGE_ROW_WEIGHT - 1);
+  const rowHeight = (size.height - SPACE.xs * (rows.length - 1)) / totalWeight;
   return (
     <Stack gap="xs">
-      {rowLengths.map((rowLength, rowIndex) => (
+      {rows.map((row, rowIndex) => (
         <Row key={rowIndex} gap="xs">
-          {remainingTiles.splice(0, rowLength).map((tile) => (
+          {row.map((tile) => (
             <MetricTile
               key={tile.label}
               {...tile}
-              width={(size.width - SPACE.xs * (rowLength - 1)) / rowLength}
+              width={(size.width - SPACE.xs * (row.length - 1)) / row.length}
               height={rowHeight * (rowIndex < largeRowCount ? LARGE_ROW_WEIGHT : 1)}
             />
           ))}
