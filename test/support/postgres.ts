@@ -57,7 +57,10 @@ function createSetupError(cause: NodeJS.ErrnoException): Error {
   );
 }
 
-async function runMaintenanceStatement(databaseUrl: string, statement: string): Promise<void> {
+export async function runMaintenanceStatement(
+  databaseUrl: string,
+  statement: string,
+): Promise<void> {
   await queryDatabase(replaceDatabaseName(databaseUrl, 'postgres'), statement).catch((error) => {
     throw createSetupError(error);
   });

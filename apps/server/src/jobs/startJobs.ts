@@ -44,6 +44,8 @@ export async function startJobs(context: ServerContext): Promise<() => Promise<v
     concurrency: JOB_CONCURRENCY,
     crontab: HOURLY_PURGE,
     noHandleSignals: true,
+    // Only batched results are retried. Otherwise a PostgreSQL restart is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: {
       deliverUpload: ({ uploadId }) => deliverUpload(context, uploadId),
       revokeGrant: (stored) => revokeGrant(context, stored),
@@ -56,6 +58,10 @@ export async function startJobs(context: ServerContext): Promise<() => Promise<v
     },
   });
   const abortController = new AbortController();
+  // A runner that gives up must end the process, or the replica would look healthy and deliver nothing.
+  void runner.promise.then(() => {
+    if (!abortController.signal.aborted) throw new Error('the job runner stopped unexpectedly');
+  });
   const dispatcher = runDispatcher(context, abortController.signal);
   return async () => {
     abortController.abort();
