@@ -122,6 +122,7 @@ test("each of the demo rider's scores and vitals opens its details", async ({ ap
   await app.start({ isPaid: true });
   await app.runUseCase('loadDemoRider', { dayCount: 60 });
   await expect(page.getByTestId('suggestion')).toContainText('How hard should I ride today?');
+  await expect(page.getByTestId('score-readiness')).toContainText('Normal');
   await app.checkScreen('today-full');
   const expectedTexts = {
     'score-readiness': 'Training fatigue',

@@ -20,8 +20,14 @@ export function MetricHeadline({ metric, days }: MetricProps): ReactNode {
         <Stat label="Today" size="large" value={formatValue(value)} unit={unit || '/ 100'} />
         {range && (
           <Stack gap="xs">
-            <Stat label="Your normal" value={formatRange(range)} unit={unit} />
-            {value !== null && <Badge label={POSITION_LABELS[getPosition(value, range)]} />}
+            <Stat
+              label={metric === 'strain' ? 'On training days' : 'Your normal'}
+              value={formatRange(range)}
+              unit={unit}
+            />
+            {value !== null && metric !== 'strain' && (
+              <Badge label={POSITION_LABELS[getPosition(value, range)]} />
+            )}
           </Stack>
         )}
       </Row>

@@ -13,7 +13,6 @@ import { getMetricValue, getNormalRange, type Metric, METRICS } from './metrics'
 import { useMetricFormatter } from './useMetricFormatter';
 
 export const SPARKLINE_DAY_COUNT = 14;
-const POSITION_LABELS = { below: 'Below', within: 'Normal', above: 'Above' };
 
 export interface MetricProps {
   readonly metric: Metric;
@@ -23,9 +22,10 @@ export interface MetricProps {
 
 export function MetricSparkline({ metric, days }: MetricProps): ReactNode {
   const color = useColors()[METRICS[metric].color];
+  const values = days.slice(-SPARKLINE_DAY_COUNT).map((day) => getMetricValue(metric, day));
   return (
     <Sparkline
-      values={days.slice(-SPARKLINE_DAY_COUNT).map((day) => getMetricValue(metric, day))}
+      values={values.some(Boolean) ? values : []}
       normalRange={getNormalRange(metric, days)}
       color={color}
     />
@@ -44,9 +44,7 @@ export function MetricRow({ metric, days, caption, onPress }: MetricRowProps): R
   const value = getMetricValue(metric, days.at(-1)!);
   const range = getNormalRange(metric, days);
   const position = value !== null && range && !caption ? getPosition(value, range) : 'within';
-  const rangeCaption = range
-    ? `${POSITION_LABELS[position]} ${formatRange(range)}`
-    : 'No normal range yet';
+  const rangeCaption = range ? `Normal ${formatRange(range)}` : 'No normal range yet';
   return (
     <ListRow
       testID={`metric-${metric}`}
@@ -58,9 +56,11 @@ export function MetricRow({ metric, days, caption, onPress }: MetricRowProps): R
           <View style={{ width: '22%' }}>
             <MetricSparkline metric={metric} days={days} />
           </View>
-          <Row gap="none" justify="flex-end" style={{ minWidth: 78 }}>
+          <Row gap="none" justify="flex-end" style={{ minWidth: 84 }}>
             {position !== 'within' && (
-              <Icon icon={position === 'above' ? ArrowUp : ArrowDown} size={16} />
+              <View role="img" aria-label={`${position} normal`}>
+                <Icon icon={position === 'above' ? ArrowUp : ArrowDown} size={16} />
+              </View>
             )}
             <Figure value={formatValue(value)} unit={unit} />
           </Row>

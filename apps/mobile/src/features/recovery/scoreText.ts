@@ -8,9 +8,9 @@ import { type Effort, getFormEffort, type Suggestion } from '@cycling/core/recov
 import { formatDurationWords, formatNumber, formatSigned } from '../../ui/format/numbers';
 import type { RecoveryDay } from '../../use-cases/recovery/recoveryDays';
 
-/** HRV and resting heart rate score 75 at the baseline; these lie half a standard deviation from it. */
-const LOW_VITAL_SCORE = 62.5;
-const HIGH_VITAL_SCORE = 87.5;
+/** The scores of HRV and resting heart rate at the two ends of their normal range. */
+const LOW_VITAL_SCORE = 50;
+const FULL_SCORE = 100;
 /** Seven hours. */
 const LOW_SLEEP_SCORE = 87.5;
 
@@ -28,7 +28,7 @@ function joinPhrases(phrases: readonly string[]): string {
 export function getEffect({ input, score }: RecoveryComponent): 'lowers' | 'lifts' | 'neutral' {
   if (score === null) return 'neutral';
   if (score < (input === 'sleepMin' ? LOW_SLEEP_SCORE : LOW_VITAL_SCORE)) return 'lowers';
-  return score >= (input === 'sleepMin' ? 100 : HIGH_VITAL_SCORE) ? 'lifts' : 'neutral';
+  return score >= FULL_SCORE ? 'lifts' : 'neutral';
 }
 
 function describeCause(component: RecoveryComponent): string {
@@ -60,7 +60,7 @@ export function describeFormPenalty(tsb: number | null): string {
     calculateFormPenalty(tsb) > 0
       ? 'Each point below −20 costs one, up to 20.'
       : 'Only form below −20 costs points.';
-  return `Yesterday's form was ${formatSigned(tsb)}. ${consequence}`;
+  return `Form starts the day at ${formatSigned(tsb)}. ${consequence}`;
 }
 
 export function describeSuggestion(
@@ -71,7 +71,7 @@ export function describeSuggestion(
   if (cause === 'completed')
     return `You have ridden a load of ${formatNumber(day.training.load)} today. Eat, drink and let it sink in.`;
   const tsb = day.previousTraining?.tsb;
-  const form = `Form was ${formatSigned(tsb)} after yesterday`;
+  const form = `Form starts the day at ${formatSigned(tsb)}`;
   if (!usesReadiness)
     return tsb === undefined
       ? 'You carry no fatigue from earlier rides.'

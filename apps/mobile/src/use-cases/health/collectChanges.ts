@@ -89,7 +89,7 @@ async function readChanges(
   return { token, days, deletedWeightIds };
 }
 
-/** HealthKit reports no change when the rider allows a type later, so an empty type is probed. */
+/** HealthKit may report no change when the rider allows a type later, so an empty type is probed. */
 async function hasSamples(context: SyncContext, type: HealthSampleType): Promise<boolean> {
   const interval = {
     startAtMs: getFirstSyncedDay(context) * MS_PER_DAY,

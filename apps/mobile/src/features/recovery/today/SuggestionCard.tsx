@@ -8,7 +8,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePaidFeature } from '../../../context/paidFeature';
 import { useCurrentThresholds } from '../../../context/useRider';
-import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { formatDurationWords } from '../../../ui/format/numbers';
 import { Icon } from '../../../ui/Icon';
@@ -58,23 +57,17 @@ function SuggestedWorkout({ effort }: { readonly effort: Exclude<Effort, 'rest'>
 }
 
 function FirstRideCard(): ReactNode {
-  const { navigate } = useNavigation();
   return (
     <Card>
-      <Row gap="lg" align="flex-start">
+      <Row gap="lg">
         <RoadMarker width={56}>
           <Icon icon={Bike} size={28} />
         </RoadMarker>
-        <Stack gap="xs" align="flex-start" fill>
+        <Stack gap="xs" fill>
           <Text role="heading" aria-level={2} variant="title">
             Record your first ride
           </Text>
           <Text color="muted">After it, this card tells you each morning how hard to ride.</Text>
-          <Button
-            variant="quiet"
-            label="Import earlier rides"
-            onPress={() => navigate('ImportRides')}
-          />
         </Stack>
       </Row>
     </Card>
@@ -93,7 +86,7 @@ export function SuggestionCard({ day }: { readonly day: RecoveryDay }): ReactNod
         <Text variant="label" color="muted">
           How hard should I ride today?
         </Text>
-        <Text role="heading" aria-level={2} variant="display" style={{ marginBottom: -SPACE.lg }}>
+        <Text role="heading" aria-level={2} variant="display" style={{ marginBottom: -SPACE.md }}>
           {cause === 'completed' ? 'Done for today' : HEADLINES[effort]}
         </Text>
         <EffortScale effort={effort} />
