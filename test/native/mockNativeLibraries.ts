@@ -1,0 +1,53 @@
+import 'react-native-gesture-handler/jestSetup';
+
+// React Native defines these globals at launch; ECharts reads them at import.
+Object.assign(globalThis, {
+  self: globalThis,
+  navigator: { product: 'ReactNative', userAgent: '' },
+});
+
+// jest-expo mocks most of Expo's own modules. These are the remaining native libraries.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@kingstinct/react-native-healthkit', () => ({
+  ...jest.requireActual('@kingstinct/react-native-healthkit/types'),
+  isHealthDataAvailable: () => true,
+  isObjectTypeAvailable: () => true,
+}));
+jest.mock('expo-audio', () => ({}));
+jest.mock('react-native-ble-manager', () => ({}));
+jest.mock('react-native-health-connect', () =>
+  jest.requireActual('react-native-health-connect/lib/commonjs/constants'),
+);
+jest.mock('react-native-share', () => ({}));
+
+jest.mock('react-native-maps', () => {
+  const { Component } = jest.requireActual('react');
+  class MapView extends Component {
+    render() {
+      return this.props.children;
+    }
+  }
+  return { __esModule: true, default: MapView, Marker: 'Marker', Polyline: 'Polyline' };
+});
+
+jest.mock('expo-sqlite', () => ({
+  async openDatabaseAsync() {
+    const connection = jest.requireActual('../support/sqliteConnection').createSqliteConnection();
+    return {
+      execAsync: connection.executeScript,
+      prepareAsync: async (sql) => ({
+        async executeAsync(parameters) {
+          const { rows, changeCount } = await connection.execute(sql, parameters);
+          return { changes: changeCount, getAllAsync: async () => rows };
+        },
+        finalizeAsync: async () => {},
+      }),
+    };
+  },
+}));
