@@ -123,9 +123,8 @@ function createWorkouts(allRows: readonly ParsedRow[], timeZone: TimeZone): Impo
   const getWorkoutKey = ({ start, getText }: ParsedRow): string =>
     [
       start.localDate,
-      start.secondOfDay,
+      start.secondOfDay || normalizeName(getText('title')),
       getText('workoutNumber'),
-      normalizeName(getText('title')),
     ].join(' ');
 
   return groupRows(allRows, getWorkoutKey).map((rows) => {

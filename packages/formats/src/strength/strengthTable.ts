@@ -27,6 +27,7 @@ export type StrengthColumn = keyof typeof HEADER_PATTERNS;
 
 const REQUIRED_COLUMN_NAMES = [
   ['start', 'date'],
+  ['exercise', 'exercise name'],
   ['weight', 'weight'],
   ['reps', 'reps'],
 ] as const;
@@ -39,15 +40,15 @@ export interface StrengthTable {
   readonly columns: Readonly<Record<StrengthColumn, readonly string[]>>;
 }
 
-/** Null when `csvText` has no header with an exercise column. */
+/** Null when `csvText` has no header with an exercise or reps column. */
 export function readStrengthTable(csvText: string): StrengthTable | null {
   const findColumnIndex = (headers: readonly string[], column: StrengthColumn): number =>
     headers.findIndex((header) => HEADER_PATTERNS[column].test(header));
   const table = readCsvTable(
     csvText,
     (headers) =>
-      findColumnIndex(headers, 'exercise') >= 0 &&
-      REQUIRED_COLUMN_NAMES.some(([column]) => findColumnIndex(headers, column) >= 0),
+      (findColumnIndex(headers, 'exercise') >= 0 || findColumnIndex(headers, 'reps') >= 0) &&
+      REQUIRED_COLUMN_NAMES.filter(([column]) => findColumnIndex(headers, column) >= 0).length > 1,
   );
   if (!table) return null;
 
