@@ -33,7 +33,7 @@ function generateEntry(
   random: Random,
 ): WorkoutEntry {
   const strengthFraction = 0.7 + 0.3 * 0.9 ** Math.floor(ageDays / BLOCK_DAY_COUNT);
-  const blockFraction = 1 - (ageDays % BLOCK_DAY_COUNT) / BLOCK_DAY_COUNT;
+  const blockFraction = Math.min(1, 1.25 - (ageDays % BLOCK_DAY_COUNT) / BLOCK_DAY_COUNT);
   const { min, max } = target.repRange!;
   const createSet = (loadFraction: number, amount: number, rpe: number | null): StrengthSet => ({
     isWarmUp: loadFraction < 1,

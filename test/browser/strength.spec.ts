@@ -141,9 +141,10 @@ test('an import asks for its unit, and the workout is edited, exported and delet
   await expect(app.getText('No gym workouts yet')).toBeVisible();
   await app.press('Start gym workout');
   await expect(page.getByRole('dialog')).toContainText('=Push <b>');
+  await app.checkScreen('strength-start');
 });
 
-test("the gym builder is paid, and saves a template with the rider's own exercise", async ({
+test("the gym builder is paid, and the rider's own exercise is planned, logged and renamed", async ({
   app,
   page,
 }) => {
@@ -171,4 +172,22 @@ test("the gym builder is paid, and saves a template with the rider's own exercis
   await app.press('Save template');
   await app.press(/^Sprint legs/);
   await expect(app.getText('3 × 30–40 s · 1:30 rest')).toBeVisible();
+  await app.checkScreen('strength-template');
+  await app.press('Close');
+
+  await app.press('Log a past workout');
+  await addExercise(app, page, 'Sled push');
+  await app.fill('Set 1 seconds', '45');
+  await app.press('Save workout');
+  await expect(page.getByRole('alert')).toContainText('A set of Sled push is missing a value');
+  for (const setNumber of [2, 3]) await app.fill(`Set ${setNumber} seconds`, '30');
+  await app.press('Save workout');
+  await app.press('Records of Sled push');
+  await app.press('Edit exercise');
+  await app.fill('Name', 'Sled 50% / ?');
+  await app.press('Save');
+  await expect(page.getByRole('heading', { name: 'Sled 50% / ?' })).toBeVisible();
+  await page.reload();
+  await expect(app.getStat('Longest set')).toContainText('0:45');
+  await app.checkScreen('strength-timed-exercise');
 });

@@ -169,6 +169,15 @@ export function finalizeEntries(entries: readonly DraftEntry[]): WorkoutEntry[] 
   return loggedEntries;
 }
 
+/** Skips an exercise that `entries` already holds. */
+export function appendEntries(
+  entries: readonly DraftEntry[],
+  newEntries: readonly DraftEntry[],
+): DraftEntry[] {
+  const keys = new Set(entries.map(({ exercise }) => exercise.key));
+  return [...entries, ...newEntries.filter(({ exercise }) => !keys.has(exercise.key))];
+}
+
 export function updateEntry(
   entries: readonly DraftEntry[],
   exerciseKey: string,

@@ -1,5 +1,10 @@
-import { type DraftEntry, moveEntry, updateEntry } from '@cycling/core/strength/draft';
-import type { ReactNode } from 'react';
+import {
+  appendEntries,
+  type DraftEntry,
+  moveEntry,
+  updateEntry,
+} from '@cycling/core/strength/draft';
+import { memo, type ReactNode, useMemo } from 'react';
 import { useRiderMutation } from '../../context/useRiderMutation';
 import { Stack } from '../../ui/layout';
 import { prefillEntries } from '../../use-cases/strength/liveWorkout';
@@ -14,37 +19,58 @@ interface EntryListProps {
   readonly onCompleteSet?: (entry: DraftEntry, setId: number) => void;
 }
 
-/** The editable exercises and sets of a workout. */
-export function EntryList({
+interface EntryItemProps extends Omit<EntryListProps, 'entries'> {
+  readonly entry: DraftEntry;
+  readonly index: number;
+  readonly isLast: boolean;
+}
+
+const EntryItem = memo(function EntryItem({
   workout,
-  entries,
+  entry,
+  index,
+  isLast,
   onChange,
   onCompleteSet,
+}: EntryItemProps): ReactNode {
+  const { key } = entry.exercise;
+  const moveToIndex = (toIndex: number): void =>
+    onChange((current) => moveEntry(current, index, toIndex));
+  return (
+    <EntryEditor
+      workout={workout}
+      entry={entry}
+      onChange={(change) => onChange((current) => updateEntry(current, key, change))}
+      onMoveUp={index === 0 ? null : () => moveToIndex(index - 1)}
+      onMoveDown={isLast ? null : () => moveToIndex(index + 1)}
+      onRemove={() => onChange((current) => current.filter(({ exercise }) => exercise.key !== key))}
+      onCompleteSet={onCompleteSet && ((setId) => onCompleteSet(entry, setId))}
+    />
+  );
+});
+
+/** The editable sets of a workout. With stable `handlers`, a keystroke renders one exercise only. */
+export function EntryList({
+  workout: { id, atMs, localDate },
+  entries,
+  ...handlers
 }: EntryListProps): ReactNode {
+  const workout = useMemo(() => ({ id, atMs, localDate }), [id, atMs, localDate]);
   const addition = useRiderMutation(prefillEntries, (newEntries) =>
-    onChange((current) => [...current, ...newEntries]),
+    handlers.onChange((current) => appendEntries(current, newEntries)),
   );
   return (
     <Stack>
-      {entries.map((entry, index) => {
-        const { key } = entry.exercise;
-        const createMove = (toIndex: number): (() => void) | null =>
-          entries[toIndex] ? () => onChange((current) => moveEntry(current, index, toIndex)) : null;
-        return (
-          <EntryEditor
-            key={key}
-            workout={workout}
-            entry={entry}
-            onChange={(change) => onChange((current) => updateEntry(current, key, change))}
-            onMoveUp={createMove(index - 1)}
-            onMoveDown={createMove(index + 1)}
-            onRemove={() =>
-              onChange((current) => current.filter(({ exercise }) => exercise.key !== key))
-            }
-            onCompleteSet={onCompleteSet && ((setId) => onCompleteSet(entry, setId))}
-          />
-        );
-      })}
+      {entries.map((entry, index) => (
+        <EntryItem
+          key={entry.exercise.key}
+          workout={workout}
+          entry={entry}
+          index={index}
+          isLast={index === entries.length - 1}
+          {...handlers}
+        />
+      ))}
       <AddExercisesButton
         items={entries}
         onAdd={(exercises) =>

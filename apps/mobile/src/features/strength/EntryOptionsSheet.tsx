@@ -1,9 +1,11 @@
 import type { DraftEntry } from '@cycling/core/strength/draft';
 import { useNavigation } from '@react-navigation/native';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
+import { useSession } from '../../context/runtimeContext';
 import { Choice } from '../../ui/Choice';
 import { formatDuration } from '../../ui/format/numbers';
 import { FieldFrame } from '../../ui/forms/Field';
@@ -36,6 +38,7 @@ export function EntryOptionsSheet({
   onClose,
 }: EntryControls & { readonly onClose: () => void }): ReactNode {
   const { navigate } = useNavigation();
+  const openExactAlarmSettings = useSession().services.reminderScheduler?.openExactAlarmSettings;
   const actions = [
     { title: 'Move up', icon: ArrowUp, run: onMoveUp },
     { title: 'Move down', icon: ArrowDown, run: onMoveDown },
@@ -44,6 +47,7 @@ export function EntryOptionsSheet({
       icon: Trophy,
       run: () => navigate('Exercise', { exerciseKey: exercise.key }),
     },
+    { title: 'Allow on-time rest alerts', icon: AlarmClock, run: openExactAlarmSettings },
   ];
   return (
     <Sheet title={exercise.name} onClose={onClose}>
@@ -76,7 +80,7 @@ export function EntryOptionsSheet({
                 {...rowProps}
                 onPress={() => {
                   onClose();
-                  run();
+                  void run();
                 }}
               />
             ),

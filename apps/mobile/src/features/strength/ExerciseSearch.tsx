@@ -36,6 +36,14 @@ export function ExerciseSearch({ renderRow, onCreated }: ExerciseSearchProps): R
   const [isCreating, setIsCreating] = useState(false);
   const searchKey = normalizeName(searchText);
   const newName = query.data?.some(({ key }) => key === searchKey) ? '' : searchText.trim();
+  const createButton = (
+    <Button
+      variant="quiet"
+      icon={Plus}
+      label={newName ? `Create “${newName}”` : 'Create your own exercise'}
+      onPress={() => setIsCreating(true)}
+    />
+  );
   return (
     <Stack>
       <Input
@@ -56,6 +64,7 @@ export function ExerciseSearch({ renderRow, onCreated }: ExerciseSearchProps): R
           onChange={setFilter}
         />
       </ScrollView>
+      {searchKey === '' && createButton}
       <QueryView query={query} skeletonHeight={400}>
         {(exercises) => {
           const matches = searchExercises(exercises, searchText).filter(
@@ -64,7 +73,7 @@ export function ExerciseSearch({ renderRow, onCreated }: ExerciseSearchProps): R
           if (matches.length === 0)
             return <Text color="muted">No exercise matches. Try another word, or create it.</Text>;
           return [true, false].map((wasLogged) => {
-            const title = wasLogged ? 'You have done' : 'Catalogue';
+            const title = wasLogged ? 'Recent' : 'A to Z';
             const rows = matches.filter(
               ({ lastLoggedAtMs }) => (lastLoggedAtMs !== null) === wasLogged,
             );
@@ -78,12 +87,7 @@ export function ExerciseSearch({ renderRow, onCreated }: ExerciseSearchProps): R
           });
         }}
       </QueryView>
-      <Button
-        variant="quiet"
-        icon={Plus}
-        label={newName ? `Create “${newName}”` : 'Create your own exercise'}
-        onPress={() => setIsCreating(true)}
-      />
+      {searchKey !== '' && createButton}
       {isCreating && (
         <ExerciseSheet
           exercise={{

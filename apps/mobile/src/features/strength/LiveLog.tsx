@@ -1,9 +1,8 @@
 import { isSetLogged, toLoggedEntry, type WorkoutDraft } from '@cycling/core/strength/draft';
 import { useNavigation } from '@react-navigation/native';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useSession } from '../../context/runtimeContext';
-import { useRiderMutation } from '../../context/useRiderMutation';
 import { useRiderQuery } from '../../context/useRiderQuery';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -42,7 +41,13 @@ export function LiveLog({
   const session = useSession();
   const { goBack } = useNavigation();
   const [isFinishing, setIsFinishing] = useState(false);
-  const completion = useRiderMutation(logSet);
+  const entryHandlers = useMemo(
+    () => ({
+      onChange: changeDraftEntries.bind(null, session),
+      onCompleteSet: logSet.bind(null, session),
+    }),
+    [session],
+  );
   const hasLoggedSet = draft.entries.some(({ sets }) => sets.some(isSetLogged));
   const finishButton = (
     <Stack style={{ marginRight: SPACE.md }}>
@@ -76,12 +81,7 @@ export function LiveLog({
           message="Add your exercises. Their sets are filled in from last time."
         />
       )}
-      <EntryList
-        workout={draft}
-        entries={draft.entries}
-        onChange={(change) => changeDraftEntries(session, change)}
-        onCompleteSet={completion.run}
-      />
+      <EntryList workout={draft} entries={draft.entries} {...entryHandlers} />
       <Stack gap="sm">
         {draft.entries.length > 0 && (
           <Text variant="caption" color="muted">

@@ -23,8 +23,8 @@ export function RecordBanner({
     <Banner
       tone="positive"
       icon={Trophy}
-      title="New personal record"
-      message={`${formatSet(kind, record.set, weight)}. ${getScoreName(kind)} ${scoreText}${gainText}.`}
+      title={`New personal record: ${formatSet(kind, record.set, weight)}`}
+      message={`${getScoreName(kind)} ${scoreText}${gainText}.`}
     />
   );
 }

@@ -26,7 +26,8 @@ export function TemplateSection(): ReactNode {
 
   function openBuilder(templateId?: string): void {
     closeSheet();
-    if (isUnlocked) navigate('GymBuilder', templateId ? { templateId } : undefined);
+    // iOS cannot present the upgrade sheet while another closes; the builder shows its own lock.
+    if (isUnlocked || templateId) navigate('GymBuilder', templateId ? { templateId } : undefined);
     else showUpgradeSheet();
   }
 

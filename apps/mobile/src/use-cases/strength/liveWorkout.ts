@@ -25,12 +25,6 @@ import type { RiderSession } from '../riderSession';
 /** A workout that is finished later than this after its last set ended with that set. */
 const IDLE_TIMEOUT_MS = MS_PER_HOUR;
 
-function getDraft({ strengthLog }: RiderSession): WorkoutDraft {
-  const { draft } = strengthLog.getSnapshot();
-  if (!draft) throw new UserFacingError('draft is null', 'This workout has already ended.');
-  return draft;
-}
-
 /** Entries with the sets of the last time before `workout`. */
 export function prefillEntries(
   { store }: RiderContext,
@@ -66,40 +60,44 @@ export async function startStrengthWorkout(
   });
 }
 
-export async function changeDraftEntries(
+/** Ignores input that arrives after the workout has ended. */
+async function changeDraft(
+  { strengthLog }: RiderSession,
+  getChanges: (draft: WorkoutDraft) => Partial<WorkoutDraft>,
+): Promise<void> {
+  const { draft } = strengthLog.getSnapshot();
+  if (draft) await strengthLog.setDraft({ ...draft, ...getChanges(draft) });
+}
+
+export function changeDraftEntries(
   session: RiderSession,
   change: (entries: readonly DraftEntry[]) => readonly DraftEntry[],
 ): Promise<void> {
-  const { draft } = session.strengthLog.getSnapshot();
-  if (draft) await session.strengthLog.setDraft({ ...draft, entries: change(draft.entries) });
+  return changeDraft(session, ({ entries }) => ({ entries: change(entries) }));
 }
 
 /** Completes a set and starts its exercise's rest. */
-export async function logSet(
+export function logSet(
   session: RiderSession,
   { exercise, target }: DraftEntry,
   setId: number,
 ): Promise<void> {
-  const draft = getDraft(session);
   const nowMs = session.services.clock.getNowMs();
-  await session.strengthLog.setDraft({
-    ...draft,
-    entries: updateEntry(draft.entries, exercise.key, (entry) => completeSet(entry, setId)),
+  return changeDraft(session, ({ entries }) => ({
+    entries: updateEntry(entries, exercise.key, (entry) => completeSet(entry, setId)),
     lastSetAtMs: nowMs,
     rest: target.restSec > 0 ? { startAtMs: nowMs, endAtMs: nowMs + target.restSec * 1000 } : null,
-  });
+  }));
 }
 
-export async function extendRest(session: RiderSession, extensionSec: number): Promise<void> {
-  const { rest, ...draft } = getDraft(session);
-  await session.strengthLog.setDraft({
-    ...draft,
+export function extendRest(session: RiderSession, extensionSec: number): Promise<void> {
+  return changeDraft(session, ({ rest }) => ({
     rest: rest && { ...rest, endAtMs: rest.endAtMs + extensionSec * 1000 },
-  });
+  }));
 }
 
-export async function endRest(session: RiderSession): Promise<void> {
-  await session.strengthLog.setDraft({ ...getDraft(session), rest: null });
+export function endRest(session: RiderSession): Promise<void> {
+  return changeDraft(session, () => ({ rest: null }));
 }
 
 export async function canRequestRestReminders({ services }: RiderContext): Promise<boolean> {
@@ -116,7 +114,8 @@ export async function finishStrengthWorkout(
   session: RiderSession,
   details: Pick<StrengthWorkout, 'title' | 'note'>,
 ): Promise<string> {
-  const draft = getDraft(session);
+  const { draft } = session.strengthLog.getSnapshot();
+  if (!draft) throw new UserFacingError('draft is null', 'This workout has already ended.');
   const nowMs = session.services.clock.getNowMs();
   const endAtMs = nowMs - draft.lastSetAtMs > IDLE_TIMEOUT_MS ? draft.lastSetAtMs : nowMs;
   const workout = {
