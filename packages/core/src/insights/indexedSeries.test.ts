@@ -1,0 +1,88 @@
+import { expect, test } from 'vitest';
+import { findBestDayOffsets, isHardEffort } from './hardEfforts';
+import { getDirection, indexRollingBest } from './indexedSeries';
+
+const createSamples = (...pairs) => pairs.map(([epochDay, value]) => ({ epochDay, value }));
+
+test('indexRollingBest compares the best of the last 28 days with the best before the start', () => {
+  const series = indexRollingBest(
+    [createSamples([-40, 300], [-5, 250], [-2, 240], [50, 225], [57, 220])],
+    0,
+    60,
+  );
+  expect(series).toMatchObject({
+    status: 'ready',
+    values: { baseline: 250, current: 225 },
+    sampleCount: 4,
+  });
+  expect(series.points).toEqual([
+    [0, 100],
+    [49, null],
+    [50, 90],
+    [57, 90],
+  ]);
+  expect(getDirection(series, 'performance')).toBe('down');
+});
+
+test.each([
+  ['empty', 'no effort', []],
+  [
+    'stale',
+    'no effort in 28 days',
+    [
+      [0, 250],
+      [30, 230],
+    ],
+  ],
+  [
+    'waiting',
+    'a single lower effort',
+    [
+      [0, 250],
+      [55, 200],
+    ],
+  ],
+  [
+    'waiting',
+    'a baseline inside the current window',
+    [
+      [40, 250],
+      [58, 240],
+    ],
+  ],
+])('indexRollingBest is %s with %s, and gives no change', (status, _, pairs) => {
+  expect(indexRollingBest([createSamples(...pairs)], 0, 60)).toMatchObject({
+    status,
+    changeFraction: null,
+  });
+});
+
+test('indexRollingBest averages the ratios of the exercises that have a baseline', () => {
+  const components = [
+    createSamples([0, 100], [50, 110]),
+    createSamples([0, 20], [50, 26]),
+    createSamples([55, 200]),
+  ];
+  expect(indexRollingBest(components, 0, 60).changeFraction).toBeCloseTo(0.2);
+});
+
+test.each([
+  [{ powerW: 180 }, true],
+  [{ powerW: 179 }, false],
+  [{ powerW: 165, highHrSec: 1200 }, true],
+  [{ powerW: 140, highHrSec: 1200 }, false],
+  [{ powerW: 140, rpe: 9 }, true],
+  [{ powerW: 300, ftpW: null }, false],
+])('isHardEffort at ftpW 200 with %j is %s', (evidence, expected) => {
+  expect(isHardEffort({ ftpW: 200, rpe: null, highHrSec: 0, ...evidence })).toBe(expected);
+});
+
+test('findBestDayOffsets ranks only days with three rides', () => {
+  const rankDays = (...pairs) =>
+    findBestDayOffsets(
+      pairs.map(([mean, sampleCount], dayOffset) => ({ dayOffset, mean, sampleCount })),
+    );
+  expect(rankDays([120, 2], [97, 3], [102, 4], [101.5, 3])).toEqual([2, 3]);
+  expect(rankDays([100, 3], [100.5, 3])).toEqual([]);
+  expect(rankDays([120, 2], [97, 3])).toBeNull();
+});
