@@ -2,11 +2,10 @@ import { calculateMeanValue, type CycleDay } from './cyclePatterns';
 import type { DatedValue } from './datedValue';
 
 export const EFFORT_DURATION_SEC = 1200;
-const MIN_FTP_FRACTION = 0.9;
+/** Of FTP. An all-out 20 minutes is about 1.05. */
+const MIN_FTP_FRACTIONS = { maximal: 0.95, hard: 0.9, corroborated: 0.85 };
 const MIN_RPE = 8;
-const MIN_HIGH_HR_SEC = 1200;
-/** Heart rate alone also rises in heat and in short intervals, neither of which tests 20 minutes. */
-const MIN_FTP_FRACTION_AT_HIGH_HR = 0.8;
+const MIN_ZONE_5_SEC = 600;
 const NEIGHBOUR_DAY_COUNT = 21;
 export const MIN_RIDES_PER_DAY = 3;
 const BEST_DAY_TOLERANCE_PERCENT = 1;
@@ -16,16 +15,24 @@ interface EffortEvidence {
   readonly powerW: number;
   readonly ftpW: number | null;
   readonly rpe: number | null;
-  /** Time in heart rate zones 4 and 5. */
-  readonly highHrSec: number;
+  readonly hrZone5Sec: number;
 }
 
-/** Power alone would leave out exactly the efforts of a rider who has lost power. */
-export function isHardEffort({ powerW, ftpW, rpe, highHrSec }: EffortEvidence): boolean {
-  if (rpe !== null && rpe >= MIN_RPE) return true;
-  const hasHighHr = highHrSec >= MIN_HIGH_HR_SEC;
-  if (ftpW === null) return hasHighHr;
-  return powerW >= ftpW * (hasHighHr ? MIN_FTP_FRACTION_AT_HIGH_HR : MIN_FTP_FRACTION);
+/**
+ * Only a `maximal` effort shows what the rider can do. Heart rate or perceived effort lowers its bar,
+ * because power alone would leave out exactly the efforts of a rider who has lost power.
+ */
+export function classifyEffort({
+  powerW,
+  ftpW,
+  rpe,
+  hrZone5Sec,
+}: EffortEvidence): 'easy' | 'hard' | 'maximal' {
+  const isCorroborated = (rpe ?? 0) >= MIN_RPE || hrZone5Sec >= MIN_ZONE_5_SEC;
+  if (ftpW === null) return isCorroborated ? 'maximal' : 'easy';
+  if (powerW >= ftpW * MIN_FTP_FRACTIONS[isCorroborated ? 'corroborated' : 'maximal'])
+    return 'maximal';
+  return powerW >= ftpW * MIN_FTP_FRACTIONS.hard ? 'hard' : 'easy';
 }
 
 /** Each effort as a percentage of the mean within three weeks of it, which removes changes in fitness. */

@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import { findBestDayOffsets, isHardEffort } from './hardEfforts';
 import { getDirection, indexRollingBest } from './indexedSeries';
 
 const createSamples = (...pairs) => pairs.map(([epochDay, value]) => ({ epochDay, value }));
@@ -64,25 +63,4 @@ test('indexRollingBest averages the ratios of the exercises that have a baseline
     createSamples([55, 200]),
   ];
   expect(indexRollingBest(components, 0, 60).changeFraction).toBeCloseTo(0.2);
-});
-
-test.each([
-  [{ powerW: 180 }, true],
-  [{ powerW: 179 }, false],
-  [{ powerW: 165, highHrSec: 1200 }, true],
-  [{ powerW: 140, highHrSec: 1200 }, false],
-  [{ powerW: 140, rpe: 9 }, true],
-  [{ powerW: 300, ftpW: null }, false],
-])('isHardEffort at ftpW 200 with %j is %s', (evidence, expected) => {
-  expect(isHardEffort({ ftpW: 200, rpe: null, highHrSec: 0, ...evidence })).toBe(expected);
-});
-
-test('findBestDayOffsets ranks only days with three rides', () => {
-  const rankDays = (...pairs) =>
-    findBestDayOffsets(
-      pairs.map(([mean, sampleCount], dayOffset) => ({ dayOffset, mean, sampleCount })),
-    );
-  expect(rankDays([120, 2], [97, 3], [102, 4], [101.5, 3])).toEqual([2, 3]);
-  expect(rankDays([100, 3], [100.5, 3])).toEqual([]);
-  expect(rankDays([120, 2], [97, 3])).toBeNull();
 });

@@ -17,6 +17,8 @@ export interface StripStyle {
   readonly fractionDigits: number;
   readonly color: ColorName;
   readonly sampleNoun: string;
+  /** Says how to get data while there is none. */
+  readonly emptyMessage: string;
   readonly term?: Term;
   /** Bars rise from zero. Otherwise they show the difference from the overall mean. */
   readonly startsAtZero?: boolean;
@@ -29,18 +31,20 @@ export function formatCycleDay(dayOffset: number): string {
 function describePattern(
   { effect, cycleCount }: CyclePattern<unknown>,
   { unit, fractionDigits }: StripStyle,
+  finding = '',
 ): string {
+  if (finding && !effect) return finding;
   if (cycleCount < MIN_CYCLE_COUNT)
-    return `Too few to test: needs two or more in each of ${MIN_CYCLE_COUNT} cycles.`;
+    return `Too few to compare: needs ${MIN_CYCLE_COUNT} cycles with data on two days.`;
   if (!effect) return 'No day clearly stands out.';
   const { dayOffset, mean, otherMean } = effect;
-  return `${mean > otherMean ? 'Higher' : 'Lower'} on ${formatCycleDay(dayOffset)}: ${formatNumber(mean, fractionDigits)} ${unit}, against ${formatNumber(otherMean, fractionDigits)} on other days.`;
+  return `${mean > otherMean ? 'Higher' : 'Lower'} on ${formatCycleDay(dayOffset)}: ${formatNumber(mean, fractionDigits)} ${unit}, against ${formatNumber(otherMean, fractionDigits)} on other days. ${finding}`.trim();
 }
 
 interface CycleStripProps {
   readonly pattern: CyclePattern<unknown>;
   readonly stripStyle: StripStyle;
-  /** Replaces the sentence about the pattern. */
+  /** Follows the sentence about an effect, and replaces the one about its absence. */
   readonly finding?: string;
 }
 
@@ -133,7 +137,7 @@ export function CycleStrip({ pattern, stripStyle, finding }: CycleStripProps): R
         </Row>
       )}
       <Text variant={effect ? 'label' : 'caption'} color={effect ? 'text' : 'muted'}>
-        {finding ?? describePattern(pattern, stripStyle)}
+        {sampleCount > 0 ? describePattern(pattern, stripStyle, finding) : stripStyle.emptyMessage}
       </Text>
     </Stack>
   );

@@ -18,6 +18,7 @@ export const SEVERITY_STYLE = {
   fractionDigits: 1,
   color: 'orange',
   sampleNoun: 'check-in',
+  emptyMessage: 'Check in on the Body tab each day.',
   startsAtZero: true,
 } as const;
 

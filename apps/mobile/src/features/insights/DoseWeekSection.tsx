@@ -12,10 +12,13 @@ import { loadVisibleMedications } from '../../use-cases/medication/visibility';
 import { CycleStrip, formatCycleDay, type StripStyle } from './CycleStrip';
 import { DosePatternsView, PATTERN_TERM, SEVERITY_STYLE } from './DosePatternsView';
 
+const VITALS_PROMPT = 'Connect health data, or take morning readings with a chest strap.';
+
 const STRIP_STYLES: Record<DoseWeekMetric, StripStyle> = {
   symptoms: { ...SEVERITY_STYLE, name: 'Worst symptom' },
   hrvMs: {
     name: 'HRV',
+    emptyMessage: VITALS_PROMPT,
     unit: 'ms',
     fractionDigits: 0,
     color: 'green',
@@ -24,6 +27,7 @@ const STRIP_STYLES: Record<DoseWeekMetric, StripStyle> = {
   },
   restingHr: {
     name: 'Resting heart rate',
+    emptyMessage: VITALS_PROMPT,
     unit: 'bpm',
     fractionDigits: 1,
     color: 'red',
@@ -33,25 +37,27 @@ const STRIP_STYLES: Record<DoseWeekMetric, StripStyle> = {
   wattsPerBeat: {
     name: 'Watts per heartbeat',
     unit: 'W/bpm',
+    emptyMessage: 'Needs easier rides with both power and heart rate.',
     fractionDigits: 2,
     color: 'blue',
     sampleNoun: 'ride day',
     term: {
       name: 'Watts per heartbeat',
       explanation:
-        'Normalized power divided by average heart rate on your easier rides of 30 minutes or more; higher means more power for the same effort.',
+        'Normalized power divided by average heart rate on your easier rides of 30 minutes or more, adjusted for how hard each was; higher means more power for the same effort.',
     },
   },
   hardRides: {
     name: 'Hard rides',
     unit: '% of usual',
+    emptyMessage: 'Needs hard rides with a power meter.',
     fractionDigits: 0,
     color: 'violet',
     sampleNoun: 'ride day',
     term: {
       name: 'Hard rides',
       explanation:
-        'The best 20 minutes of each hard ride, as a percentage of your hard rides in the three weeks either side of it. The kind of session you plan for a day affects it too.',
+        'The best 20 minutes of each ride that held about 90% of your FTP or more, as a percentage of your hard rides in the three weeks either side of it. The kind of session you plan for a day affects it too.',
     },
   },
 };
@@ -68,7 +74,9 @@ function describeHardRides({ days, effect }: CyclePattern<DoseWeekMetric>): stri
         `${formatCycleDay(dayOffset)} (${formatCount(days[dayOffset]!.sampleCount, 'ride')})`,
     )
     .join(' and ');
-  return `They have gone best on ${bestDays}${effect ? '.' : ', but the gap could be chance.'}`;
+  const isClear =
+    effect !== null && effect.mean > effect.otherMean && bestDayOffsets.includes(effect.dayOffset);
+  return `They have gone best on ${bestDays}${isClear ? '.' : ', but that could be chance.'}`;
 }
 
 function createHeadline(patterns: readonly CyclePattern<DoseWeekMetric>[]): string {

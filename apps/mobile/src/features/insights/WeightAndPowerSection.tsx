@@ -58,7 +58,7 @@ const METRICS: readonly {
 const METHOD_TERM: Term = {
   name: 'Weight and power',
   explanation:
-    'Each line is a percentage of its value at the start date. Power and 1RM are your best of the four weeks before each point. Only hard rides count: 20 minutes near your FTP, a long spell at a high heart rate, or an effort you rated 8 or more. Power within 3% and weight within 1% count as unchanged.',
+    'Each line is a percentage of its value at the start date. Power and 1RM are your best of the four weeks before each point. Only hard efforts count: 20 minutes at 95% of your FTP, or at 85% on a ride with ten minutes in heart rate zone 5 or an effort you rated 8 or more. Power within 3% and weight within 1% count as unchanged.',
 };
 
 const STATUS_NOTES = {

@@ -16,7 +16,6 @@ const POWER_PHRASES: Record<Direction, string> = {
   steady: 'power holding',
   up: 'power up',
 };
-const EFFORT_PROMPT = 'Ride 20 minutes hard with a power meter to find out.';
 
 /** The answer in words. It states what changed, never why. */
 export function createVerdict({ weight, power }: WeightAndPower['series']): {
@@ -26,12 +25,13 @@ export function createVerdict({ weight, power }: WeightAndPower['series']): {
   if (power.status === 'empty')
     return {
       headline: 'No hard effort yet',
-      detail: `Easy rides cannot show what your power is. ${EFFORT_PROMPT}`,
+      detail:
+        'Easy rides cannot show what your power is. To find out, set your FTP and ride 20 minutes hard with a power meter.',
     };
   if (power.status === 'stale') {
     return {
       headline: 'No recent hard effort',
-      detail: `You have not ridden hard in the last ${BEST_WINDOW_DAY_COUNT} days, so your power is unknown, not lower. ${EFFORT_PROMPT}`,
+      detail: `You have no 20-minute effort near your limit in the last ${BEST_WINDOW_DAY_COUNT} days, so your power is unknown, not lower.`,
     };
   }
   const powerDirection = getDirection(power, 'performance');

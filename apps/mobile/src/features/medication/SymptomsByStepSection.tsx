@@ -70,7 +70,7 @@ export function SymptomsByStepSection(): ReactNode {
           <>
             <Text variant="caption" color="muted">
               {steps.length > 0
-                ? 'The share of check-ins with each symptom, and the worst it got.'
+                ? 'Share of check-ins with each symptom, and its worst.'
                 : 'This fills in once your first step has begun.'}
             </Text>
             {steps

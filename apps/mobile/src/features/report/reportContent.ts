@@ -1,4 +1,4 @@
-import { SYMPTOM_NAMES } from '@cycling/core/medication/symptoms';
+import { SEVERITY_NAMES, SYMPTOM_NAMES } from '@cycling/core/medication/symptoms';
 import { formatDose, formatFrequency } from '@cycling/core/medication/timeline';
 import type { TrendChange } from '@cycling/core/weight/trend';
 import { formatDate } from '../../ui/format/dates';
@@ -21,7 +21,7 @@ export const REPORT_COLUMNS = [
 ] as const;
 
 export const REPORT_NOTE =
-  'Recorded by the patient, and not verified. Side effects give the days on which each was reported and its worst rating, from 0 (none) to 3 (severe). Weight is a smoothed trend that trails the scale by about ten days. Resting heart rate is a mean from consumer devices. Training is riding and gym time.';
+  'Recorded by the patient, and not verified. Side effects give the days on which each was reported and its worst rating. Weight is a smoothed trend that trails the scale by about ten days. Resting heart rate is a mean from consumer devices. Training is riding and gym time.';
 
 export interface ReportCell {
   readonly figure: string;
@@ -59,7 +59,7 @@ function describeSymptoms({ checkInCount, symptoms }: ReportStep): ReportCell {
   const detail = symptoms
     .map(
       ({ symptom, dayCount, maxSeverity }) =>
-        `${SYMPTOM_NAMES[symptom]} ${dayCount}\u00A0d (${maxSeverity})`,
+        `${SYMPTOM_NAMES[symptom]} ${dayCount}\u00A0d (${SEVERITY_NAMES[maxSeverity]?.toLowerCase()})`,
     )
     .join(', ');
   return {

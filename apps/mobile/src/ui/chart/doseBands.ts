@@ -25,7 +25,7 @@ export function createDoseBands(
       from,
       to,
       color: colors.accent,
-      opacity: (0.24 * rank) / Math.max(2, dosesMg.size),
+      opacity: (0.18 * rank) / Math.max(2, dosesMg.size),
       label: to - from >= MIN_LABEL_FRACTION * (toDay - fromDay) ? String(doseMg) : '',
     };
   });

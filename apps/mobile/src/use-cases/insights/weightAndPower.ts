@@ -45,8 +45,8 @@ export async function loadWeightAndPower(context: RiderContext): Promise<WeightA
 
   const range = { fromDate: addDays(fromDate, 1 - BEST_WINDOW_DAY_COUNT), toDate };
   const trend = await readWeightTrend(store, range);
-  const { hardEfforts } = await readRideSamples(store, range);
-  const relativeEfforts = hardEfforts.flatMap(({ epochDay, value }) => {
+  const { maximalEfforts } = await readRideSamples(store, range);
+  const relativeEfforts = maximalEfforts.flatMap(({ epochDay, value }) => {
     const point = findTrendPoint(trend, epochDay);
     return point ? [{ epochDay, value: value / point.trendKg }] : [];
   });
@@ -68,7 +68,7 @@ export async function loadWeightAndPower(context: RiderContext): Promise<WeightA
     periods: periods.filter((period) => period.toDate >= fromDate),
     series: {
       weight: indexWeightTrend(trend, startDay, today),
-      power: indexRollingBest([hardEfforts], startDay, today),
+      power: indexRollingBest([maximalEfforts], startDay, today),
       wattsPerKg: indexRollingBest([relativeEfforts], startDay, today),
       oneRepMax: indexRollingBest(oneRepMaxes, startDay, today),
     },

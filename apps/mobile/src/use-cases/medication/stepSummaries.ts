@@ -44,9 +44,9 @@ export async function readWeightByStep(
   const trend = await readWeightTrend(store, range);
   const goal = await readWeightGoal(store);
 
-  /** Starts from the previous day's trend, so that consecutive steps add up to the total. */
+  /** Ends at the next day's trend, so that consecutive steps add up to the total. */
   function calculateResult({ fromDate, toDate }: DateRange): WeightResult | null {
-    const change = calculateTrendChange(trend, toEpochDay(fromDate) - 1, toEpochDay(toDate));
+    const change = calculateTrendChange(trend, toEpochDay(fromDate), toEpochDay(toDate) + 1);
     return change && { ...change, goalShare: goal && calculateGoalShare(goal, change.changeKg) };
   }
 
