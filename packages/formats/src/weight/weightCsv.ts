@@ -1,7 +1,7 @@
 import { roundToDigits } from '@cycling/core/decimal';
 import { isInRange, WEIGHT_RANGE_KG } from '@cycling/core/limits';
 import type { TimeZone } from '@cycling/core/time/instant';
-import { type LocalDate, MS_PER_MINUTE } from '@cycling/core/time/localDate';
+import type { LocalDate } from '@cycling/core/time/localDate';
 import { convertFromKg, convertToKg, type WeightUnit } from '@cycling/core/units';
 import type { WeightReading } from '@cycling/core/weight/duplicates';
 
@@ -12,8 +12,10 @@ import {
   type ParsedDateTime,
   resolveDateTime,
 } from '../csv/dateColumn';
+import { formatIsoTime } from '../csv/isoTime';
 import { parseNumberColumn, splitUnit } from '../csv/numberColumn';
 import { getColumnTexts } from '../csv/readCsv';
+import { findWeightUnit } from '../csv/weightUnit';
 import { writeCsv } from '../csv/writeCsv';
 import { hasRequiredColumns, type WeightColumns, type WeightTable } from './weightTable';
 
@@ -52,12 +54,6 @@ interface WeightRow {
 /** A clock time, or a spreadsheet's fraction of a day. */
 const TIME_ONLY_PATTERN = /^(\d{1,2}:\d{2}[\d:.]*\s?([ap]\.?\s?m\.?)?|0[.,]\d+)$/i;
 const EMPTY_VALUE_PATTERN = /^([-–—]*|n\/?a|null|none)$/i;
-
-function findWeightUnit(text: string): WeightUnit | null {
-  const isKg = /kgs?\b|\bkilo|кг/i.test(text);
-  const isLb = /lbs?\b|\bpound/i.test(text);
-  return isKg === isLb ? null : isKg ? 'kg' : 'lb';
-}
 
 /** Garmin Connect writes each date on a row of its own, above rows that hold only a time. */
 function extractRows({ headers, rows }: WeightTable, columns: WeightColumns): WeightRow[] {
@@ -169,12 +165,6 @@ export function decodeWeightTable(
   }
   readings.sort((first, second) => first.atMs - second.atMs);
   return { ...result, openQuestion: null };
-}
-
-function formatIsoTime({ atMs, utcOffsetMin }: WeightReading): string {
-  const formatUtc = (utcMs: number): string => new Date(utcMs).toISOString();
-  const offsetMs = utcOffsetMin * MS_PER_MINUTE;
-  return `${formatUtc(atMs + offsetMs).slice(0, 19)}${offsetMs < 0 ? '-' : '+'}${formatUtc(Math.abs(offsetMs)).slice(11, 16)}`;
 }
 
 export function encodeWeightCsv(readings: readonly WeightReading[], unit: WeightUnit): string {
