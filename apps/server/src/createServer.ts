@@ -49,7 +49,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
 
   // Jobs have their own pool, so that a slow platform never delays a request. onClose hooks run in
   // reverse order: the jobs stop before their pool ends.
-  server.addHook('onClose', await startJobs(createContext(server, dependencies)));
+  server.addHook('onClose', startJobs(createContext(server, dependencies)));
 
   registerHealthRoutes(server, context);
   registerSignInRoutes(server, context);

@@ -26,7 +26,7 @@ test('delivery resumes after PostgreSQL was unreachable during a job', async () 
   const account = await signInAccount(server.url);
   await account.connectPlatform('strava', account.userId);
   await account.putUpload('strava', 'ride');
-  await expect.poll(() => logLines.join(), POLL_OPTIONS).toContain('dispatching uploads failed');
+  await expect.poll(() => logLines.join(), POLL_OPTIONS).toContain('running jobs failed');
 
   await runStatement(`alter database ${databaseName} allow_connections true`);
   await server.runSql(`update uploads set dispatched_at = now() - interval '16 s'`);

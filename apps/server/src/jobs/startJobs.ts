@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { Logger, makeWorkerUtils, run } from 'graphile-worker';
+import { Logger, makeWorkerUtils, run, type Runner } from 'graphile-worker';
 import { revokeGrant } from '../connections/connections';
 import type { StoredCredentials } from '../connections/credentials';
 import type { ServerContext } from '../context';
@@ -24,27 +24,17 @@ const HOURLY_PURGE = '17 * * * * purgeExpiredRows ?max=1';
 /** graphile-worker reports every finished job at the level "info". */
 const LOG_LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'trace' } as const;
 
-async function runDispatcher(context: ServerContext, signal: AbortSignal): Promise<void> {
-  while (!signal.aborted) {
-    await dispatchUploads(context).catch((err: unknown) =>
-      context.logger.error({ err }, 'dispatching uploads failed'),
-    );
-    await sleep(DISPATCH_INTERVAL_MS, undefined, { signal }).catch(() => undefined);
-  }
-}
-
-/** Returns a function that stops taking jobs and waits for the running ones. */
-export async function startJobs(context: ServerContext): Promise<() => Promise<void>> {
+function startRunner(context: ServerContext): Promise<Runner> {
   const workerOptions = {
     pgPool: context.pool,
     logger: new Logger(() => (level, message) => context.logger[LOG_LEVELS[level]](message)),
   };
-  const runner = await run({
+  return run({
     ...workerOptions,
     concurrency: JOB_CONCURRENCY,
     crontab: HOURLY_PURGE,
     noHandleSignals: true,
-    // Only batched results are retried. Otherwise a PostgreSQL restart is an unhandled rejection.
+    // A batch that cannot be stored stops the runner. Unbatched, it is an unhandled rejection.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: {
       deliverUpload: ({ uploadId }) => deliverUpload(context, uploadId),
@@ -57,14 +47,43 @@ export async function startJobs(context: ServerContext): Promise<() => Promise<v
       },
     },
   });
+}
+
+function waitForInterval(signal: AbortSignal): Promise<void> {
+  return sleep(DISPATCH_INTERVAL_MS, undefined, { signal }).catch(() => undefined);
+}
+
+/** Ends when `signal` aborts, or when the runner stops itself after an outage of PostgreSQL. */
+async function runJobs(context: ServerContext, signal: AbortSignal): Promise<void> {
+  const runner = await startRunner(context);
+  let isRunning = true;
+  runner.events.once('stop', () => (isRunning = false));
+  const completion = Promise.allSettled([runner.promise]);
+  while (isRunning && !signal.aborted) {
+    await dispatchUploads(context).catch((err: unknown) =>
+      context.logger.error({ err }, 'dispatching uploads failed'),
+    );
+    await waitForInterval(signal);
+  }
+  if (isRunning) await runner.stop();
+  await completion;
+}
+
+async function superviseJobs(context: ServerContext, signal: AbortSignal): Promise<void> {
+  while (!signal.aborted) {
+    await runJobs(context, signal).catch((err: unknown) =>
+      context.logger.error({ err }, 'running jobs failed'),
+    );
+    await waitForInterval(signal);
+  }
+}
+
+/** Returns a function that stops taking jobs and waits for the running ones. */
+export function startJobs(context: ServerContext): () => Promise<void> {
   const abortController = new AbortController();
-  // A runner that gives up must end the process, or the replica would look healthy and deliver nothing.
-  void runner.promise.then(() => {
-    if (!abortController.signal.aborted) throw new Error('the job runner stopped unexpectedly');
-  });
-  const dispatcher = runDispatcher(context, abortController.signal);
-  return async () => {
+  const completion = superviseJobs(context, abortController.signal);
+  return () => {
     abortController.abort();
-    await Promise.all([dispatcher, runner.stop()]);
+    return completion;
   };
 }
