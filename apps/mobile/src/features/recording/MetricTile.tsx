@@ -13,6 +13,7 @@ const DIGIT_WIDTH_EM = 0.54;
 const MIN_FONT_SIZE = 16;
 const CAPTION_HEIGHT = 22;
 const MIN_HEIGHT_FOR_ZONE_NAME = 110;
+const MIN_WIDTH_FOR_UNIT = 100;
 const MIN_SIDE_FOR_LARGE_LABEL = 150;
 
 export interface Tile {
@@ -77,10 +78,10 @@ export const MetricTile = memo(function MetricTile({
     >
       <Row justify="space-between" gap="xs" style={{ height: CAPTION_HEIGHT }}>
         <Text variant={labelVariant} {...textProps}>
-          {zone && !showsZoneName ? `${label} · ${zone.code}` : label}
+          {zone && !showsZoneName ? `${zone.code} · ${label}` : label}
         </Text>
         <Text variant={labelVariant} {...textProps}>
-          {hasSource && unit}
+          {hasSource && width >= MIN_WIDTH_FOR_UNIT && unit}
         </Text>
       </Row>
       <Stack fill justify="center">
