@@ -71,13 +71,15 @@ export function readStravaIndex(csvText: string): StravaActivity[] | null {
   const dates = parseDateColumn(getColumnTexts(rows, findColumn(table, 'date')));
   const movingSeconds = getNumbers(findColumn(table, 'moving time'));
   const elapsedSeconds = getNumbers(findColumn(table, 'elapsed time'));
-  // The first Distance column is in the account's units, and the second in metres.
-  const distancesM = getNumbers(headers.indexOf('distance', headers.indexOf('distance') + 1));
+  // One Distance column is in the account's kilometres or miles, so the larger is the one in metres.
+  const firstDistances = getNumbers(headers.indexOf('distance'));
+  const secondDistances = getNumbers(headers.indexOf('distance', headers.indexOf('distance') + 1));
   const exertions = getNumbers(findColumn(table, 'perceived exertion'));
 
   return rows.map(({ rowNumber, cells }, index) => {
     const sportName = sportNames[index]!;
     const date = dates.status === 'parsed' ? dates.values[index] : null;
+    const secondDistance = secondDistances[index];
     const rpe = Math.round(exertions[index] ?? 0);
     return {
       rowNumber,
@@ -86,7 +88,7 @@ export function readStravaIndex(csvText: string): StravaActivity[] | null {
       filePath: cells[fileColumn] ?? '',
       startAtMs: date ? resolveDateTime(date, UTC).atMs : null,
       movingSec: movingSeconds[index] || elapsedSeconds[index] || null,
-      distanceM: distancesM[index] || null,
+      distanceM: secondDistance ? Math.max(secondDistance, firstDistances[index] ?? 0) : null,
       rpe: rpe >= 1 && rpe <= 10 ? rpe : null,
     };
   });

@@ -118,6 +118,15 @@ test('backing up, wiping and restoring twice gives identical records and derived
   ]);
 });
 
+test('a restore on a new phone schedules the dose reminders again', async () => {
+  const [source, target] = [await createTestSession(), await createTestSession({ rider: null })];
+  const listReminders = ({ services }) => services.reminderScheduler.getPendingReminders('dose');
+  await loadDemoRider(source, { dayCount: 30, rideCount: 1 });
+  await restoreBytes(target, await createBackupBytes(source));
+  expect(listReminders(source)).not.toEqual([]);
+  await expect.poll(() => listReminders(target)).toEqual(listReminders(source));
+});
+
 test('backup and restore touch only the signed-in account of a shared device', async () => {
   const first = await createRiderWithRides(2);
   const expectedRecords = await dumpRecords(first);
