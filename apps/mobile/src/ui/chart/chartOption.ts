@@ -13,7 +13,7 @@ export interface PlotProps {
 export function getPlotInsets(
   spec: ChartSpec,
 ): Record<'left' | 'right' | 'top' | 'bottom', number> {
-  return { left: 36, right: spec.rightAxis ? 36 : 14, top: 22, bottom: 24 };
+  return { left: 36, right: spec.rightAxis ? 36 : 20, top: 22, bottom: 24 };
 }
 
 function createSeriesOption({
