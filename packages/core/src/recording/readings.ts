@@ -26,7 +26,7 @@ export function isFresh(measuredAtMs: number, atMs: number): boolean {
 }
 
 /** The latest reading of each metric from each source. */
-export interface ReadingTable {
+interface ReadingTable {
   addReading(reading: SensorReading, nowMs: number): void;
   /** The reading of the preferred source among those that have a fresh value at `atMs`. */
   findReading(metric: SensorMetric, atMs: number, sourceId?: string): SensorReading | null;

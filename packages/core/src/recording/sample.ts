@@ -4,7 +4,7 @@ import { isFresh, READING_LIFETIME_MS, type SensorReading } from './readings';
 const RANK_FIELDS = { hr: 'hrRank', powerW: 'powerRank', cadenceRpm: 'cadenceRank' } as const;
 
 /** The metrics that affect neither distance nor pauses, so that a late reading only edits samples. */
-export type EffortMetric = keyof typeof RANK_FIELDS;
+type EffortMetric = keyof typeof RANK_FIELDS;
 export const EFFORT_METRICS = Object.keys(RANK_FIELDS) as EffortMetric[];
 
 /**

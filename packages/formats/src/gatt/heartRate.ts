@@ -7,7 +7,7 @@ import {
   readUnsigned,
 } from './fields';
 
-export interface HeartRateMeasurement {
+interface HeartRateMeasurement {
   readonly heartRateBpm: number;
   /** Null where the sensor cannot detect skin contact. */
   readonly contactDetected: boolean | null;
