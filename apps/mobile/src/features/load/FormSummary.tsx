@@ -30,7 +30,7 @@ function FormFigures({
 }): ReactNode {
   const colors = useColors();
   return (
-    <Grid columnCount={3}>
+    <Grid columnCount={3} gap="xs">
       {LOAD_SERIES.map(({ key, name, color }) => (
         <Stack key={key} gap="xs">
           <Stat

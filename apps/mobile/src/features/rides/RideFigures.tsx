@@ -27,6 +27,14 @@ const LOAD_SOURCE_NOTES: Record<LoadSource, string> = {
   rpe: 'Load comes from how hard the ride felt.',
 };
 
+/** From 10 h, h:mm:ss is wider than a column of a small phone. */
+function getElapsedTime(elapsedSec: number): Pick<RideFigure, 'value' | 'unit'> {
+  const hours = elapsedSec / 3600;
+  return hours < 10
+    ? { value: formatDuration(elapsedSec) }
+    : { value: formatNumber(hours, 1), unit: 'h' };
+}
+
 /** Omits the figures that the ride lacks. */
 function FigureGrid({ figures }: { readonly figures: readonly RideFigure[] }): ReactNode {
   const presentFigures = figures.filter(({ value }) => value !== MISSING_VALUE);
@@ -72,7 +80,7 @@ export function RideTotalsSection({ ride }: { readonly ride: RideSummary }): Rea
             term: RIDE_TERMS.hrRecovery,
           },
           { label: 'Avg cadence', value: formatNumber(ride.avgCadenceRpm), unit: 'rpm' },
-          { label: 'Elapsed time', value: formatDuration(ride.elapsedSec) },
+          { label: 'Elapsed time', ...getElapsedTime(ride.elapsedSec) },
         ]}
       />
     </Section>

@@ -3,9 +3,10 @@ import { useUnits } from '../../context/useRider';
 import type { RideSource, RideSummary } from '../../storage/rides/schema';
 import { formatDate, formatTime } from '../../ui/format/dates';
 import { formatDuration } from '../../ui/format/numbers';
-import { Grid, Stack } from '../../ui/layout';
+import { Row, Stack } from '../../ui/layout';
 import { Stat } from '../../ui/Stat';
 import { Text } from '../../ui/Text';
+import { SPACE } from '../../ui/theme';
 
 const SOURCE_LABELS: Record<RideSource, string> = {
   recorded: 'Recorded',
@@ -26,12 +27,16 @@ export function RideOverview({ ride }: { readonly ride: RideSummary }): ReactNod
           {`${formatDate(ride.localDate, 'full')} at ${formatTime(ride)} · ${SOURCE_LABELS[ride.source]}`}
         </Text>
       </Stack>
-      <Grid columnCount={2}>
+      <Row wrap gap="none">
         {ride.distanceM !== null && (
-          <Stat size="large" label="Distance" {...units.distance.getQuantity(ride.distanceM)} />
+          <Stack style={{ flexGrow: 1, paddingRight: SPACE.md }}>
+            <Stat size="large" label="Distance" {...units.distance.getQuantity(ride.distanceM)} />
+          </Stack>
         )}
-        <Stat size="large" label="Moving time" value={formatDuration(ride.movingSec)} />
-      </Grid>
+        <Stack style={{ flexGrow: 1 }}>
+          <Stat size="large" label="Moving time" value={formatDuration(ride.movingSec)} />
+        </Stack>
+      </Row>
     </Stack>
   );
 }
