@@ -20,7 +20,7 @@ export interface TrainingDay extends DailyLoad {
 }
 
 /** Sets CTL and ATL at the end of `localDate`. */
-export interface LoadSeed {
+interface LoadSeed {
   readonly localDate: LocalDate;
   readonly weeklyHours: number;
 }

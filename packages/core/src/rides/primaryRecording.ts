@@ -10,7 +10,7 @@ export function createEmptyStreams(startAtMs: number, durationSec: number): Ride
   return { startAtMs, offsetsSec, channels: {}, lapStartIndexes: [0] };
 }
 
-export function hasChannels({ channels }: RideStreams): boolean {
+function hasChannels({ channels }: RideStreams): boolean {
   return Object.keys(channels).length > 0;
 }
 

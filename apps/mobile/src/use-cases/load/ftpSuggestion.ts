@@ -18,7 +18,7 @@ const DISMISSED_SUGGESTION: Setting<{ ftpW: number; localDate: LocalDate } | nul
   defaultValue: null,
 };
 
-export interface FtpSuggestion extends RideEffort {
+interface FtpSuggestion extends RideEffort {
   readonly ftpW: number;
 }
 

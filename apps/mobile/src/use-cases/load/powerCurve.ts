@@ -9,7 +9,7 @@ import { findWeightKg } from '../../storage/weight/weightRepository';
 import { getToday, type RiderContext } from '../riderContext';
 import { RECENT_EFFORT_DAY_COUNT } from '../rides/rideDetail';
 
-export interface CurvePoint extends RideEffort {
+interface CurvePoint extends RideEffort {
   /** With the weight on the ride's date; null without any weight. */
   readonly wattsPerKg: number | null;
 }

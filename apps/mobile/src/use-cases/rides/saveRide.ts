@@ -34,7 +34,7 @@ export interface RideInput {
 }
 
 /** `deleted`: a health-store workout that is a ride which the rider has deleted. */
-export type SaveRideResult =
+type SaveRideResult =
   | { readonly status: 'created' | 'merged' | 'unchanged'; readonly rideId: string }
   | { readonly status: 'deleted'; readonly rideId: null };
 
