@@ -1,5 +1,6 @@
 import { FLAT_ROAD_HEX } from '../support/testWorkout';
 import { expect, test } from './fixtures';
+import { holdFinishButton } from './liveRide';
 
 const TAKE_CONTROL = ['00', '07'];
 const TARGET_220_W = '05dc00';
@@ -15,8 +16,6 @@ const readIntervalCues = async (page) =>
   (await readCues(page)).filter((text) => !text.includes('kilometre'));
 const updateSimulator = (page, changes) =>
   page.evaluate((values) => simulator.rideSimulator.updateControls(values), changes);
-const finishRide = (page) =>
-  page.getByRole('button', { name: 'Hold to finish' }).click({ delay: 1500 });
 
 test('a built workout is ridden on the trainer through a disconnection and a reload', async ({
   app,
@@ -47,7 +46,7 @@ test('a built workout is ridden on the trainer through a disconnection and a rel
   const countdown = page.getByRole('timer', { name: 'Time left in step' });
   await expect(countdown).toHaveText('3:00');
   await app.advanceClock(400);
-  await expect(app.getText('Step 3 of 10')).toBeVisible();
+  await expect(app.getText('Target 3 of 10')).toBeVisible();
   await expect(app.getText('On target')).toBeVisible();
   await app.checkScreen('workout-live');
   await updateSimulator(page, { offSensorIds: ['trainer'] });
@@ -84,7 +83,7 @@ test('a built workout is ridden on the trainer through a disconnection and a rel
     'Workout complete.',
   ]);
 
-  await finishRide(page);
+  await holdFinishButton(page);
   await expect(app.getText('You rode 10 of 10 steps, 10 on target.')).toBeVisible();
   const lapRows = page.getByRole('table', { name: 'Lap averages' }).getByRole('row');
   await expect(lapRows).toHaveCount(11);
@@ -129,7 +128,7 @@ test('a power workout asks for an FTP, and continues when the trainer refuses co
   await expect(app.getText('Your heart rate is above Z2.')).toBeVisible();
   await page.setViewportSize({ width: 360, height: 640 });
   await app.checkScreen('workout-refused');
-  await page.setViewportSize({ width: 844, height: 390 });
+  await page.setViewportSize({ width: 640, height: 360 });
   await expect(page.getByRole('button', { name: 'Hold to finish' })).toBeInViewport({ ratio: 1 });
   await app.checkScreen('workout-landscape');
   await page.getByRole('switch', { name: 'ERG', exact: true }).click();
@@ -147,7 +146,7 @@ test('the ramp test proposes an FTP, which the rider adopts', async ({ app, page
   await app.advanceClock(361);
   await app.press('End test');
   await expect(app.getText('Last step')).toBeVisible();
-  await finishRide(page);
+  await holdFinishButton(page);
   // The sixth minute is 82 % of 200 W.
   await expect(app.getStat('Ramp test FTP')).toContainText('123 W');
   await app.checkScreen('ramp-test-result');

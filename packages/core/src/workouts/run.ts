@@ -1,11 +1,11 @@
 import { clamp, type ValueRange } from '../limits';
 import type { RiderThresholds } from '../rider/thresholds';
 import { getStepFraction, type ResolvedTarget, resolveTarget } from './targets';
-import { type ExpandedStep, expandSteps, type Workout } from './workout';
+import { type WorkoutStep, expandSteps, type Workout } from './workout';
 
 export const INTENSITY_RANGE_PERCENT: ValueRange = { min: 50, max: 150 };
 
-export interface RunStep extends ExpandedStep {
+export interface RunStep extends WorkoutStep {
   /** `durationSec` after skipping and extending. */
   readonly adjustedSec: number;
 }

@@ -46,11 +46,6 @@ export interface Workout extends WorkoutPlan {
   readonly id: string;
 }
 
-export interface ExpandedStep extends WorkoutStep {
-  readonly repeatIndex: number;
-  readonly repeatCount: number;
-}
-
 export const MAX_WORKOUT_NAME_LENGTH = 100;
 export const MAX_WORKOUT_DESCRIPTION_LENGTH = 2000;
 export const MAX_WORKOUT_DURATION_SEC = 24 * 3600;
@@ -64,11 +59,9 @@ export function createSingleBlock(step: WorkoutStep): WorkoutBlock {
   return { repeatCount: 1, steps: [step] };
 }
 
-export function expandSteps(blocks: readonly WorkoutBlock[]): ExpandedStep[] {
+export function expandSteps(blocks: readonly WorkoutBlock[]): WorkoutStep[] {
   return blocks.flatMap(({ repeatCount, steps }) =>
-    Array.from({ length: repeatCount }, (_, repeatIndex) =>
-      steps.map((step) => ({ ...step, repeatIndex, repeatCount })),
-    ).flat(),
+    Array.from({ length: repeatCount }, () => steps).flat(),
   );
 }
 
@@ -96,6 +89,10 @@ export function hasTargetType(
 
 export function requiresFtp({ blocks }: WorkoutPlan): boolean {
   return hasTargetType(blocks, 'pctFtp', 'powerZone');
+}
+
+export function hasPowerTargets(plan: WorkoutPlan): boolean {
+  return requiresFtp(plan) || hasTargetType(plan.blocks, 'watts');
 }
 
 export function assertStepCount(stepCount: number): void {

@@ -3,6 +3,7 @@ import { UserFacingError } from '@cycling/core/errors';
 import {
   assertStepCount,
   createSingleBlock,
+  expandSteps,
   type StepMessage,
   type StepTarget,
   type WorkoutBlock,
@@ -160,7 +161,7 @@ function readBlocks(workout: XmlElement | undefined): WorkoutBlock[] {
     const messages = readMessages(element);
     if (messages.length === 0) return [{ repeatCount, steps }];
     // Message offsets run across the repeats, so the repeats differ and cannot share steps.
-    const repeatedSteps = Array.from({ length: repeatCount }, () => steps).flat();
+    const repeatedSteps = expandSteps([{ repeatCount, steps }]);
     return attachMessages(repeatedSteps, messages).map(createSingleBlock);
   });
 }

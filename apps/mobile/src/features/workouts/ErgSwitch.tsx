@@ -10,7 +10,7 @@ export function ErgSwitch(): ReactNode {
     <SwitchRow
       icon={Zap}
       title="ERG mode"
-      subtitle="A smart trainer holds each power target for you"
+      subtitle="A smart trainer holds the target power"
       value={isEnabled}
       onChange={setIsEnabled}
     />

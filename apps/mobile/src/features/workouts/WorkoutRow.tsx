@@ -1,7 +1,7 @@
 import { estimateTss } from '@cycling/core/workouts/estimate';
 import {
   calculateDurationSec,
-  type ExpandedStep,
+  type WorkoutStep,
   expandSteps,
   type Workout,
   type WorkoutBlock,
@@ -15,7 +15,7 @@ import { joinDetails } from './stepText';
 import { WorkoutProfile } from './WorkoutProfile';
 
 export function useWorkoutTotals(blocks: readonly WorkoutBlock[]): {
-  steps: ExpandedStep[];
+  steps: WorkoutStep[];
   durationSec: number;
   tss: number | null;
 } {

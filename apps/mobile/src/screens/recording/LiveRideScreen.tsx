@@ -3,13 +3,14 @@ import { HrAlertBanner } from '../../features/coaching/HrAlertBanner';
 import { MusicControls } from '../../features/music/MusicControls';
 import { LiveRide } from '../../features/recording/LiveRide';
 import { IntervalPanel } from '../../features/workouts/live/IntervalPanel';
+import { WorkoutNotices } from '../../features/workouts/live/WorkoutNotices';
 
 export function LiveRideScreen(): ReactNode {
-  const panel = (
+  const notices = (
     <>
       <HrAlertBanner />
-      <IntervalPanel />
+      <WorkoutNotices />
     </>
   );
-  return <LiveRide panel={panel} accessory={<MusicControls />} />;
+  return <LiveRide notices={notices} panel={<IntervalPanel />} accessory={<MusicControls />} />;
 }

@@ -26,10 +26,13 @@ export function RideSetupScreen({ route: { params } }: RideSetupScreenProps): Re
   const isTrainerWorkout =
     workoutId !== null && savedSensors.some(({ kind }) => kind === 'trainer');
 
-  async function startRide(session: RiderSession, options: RideOptions): Promise<string> {
+  async function startRide(session: RiderSession, options: RideOptions): Promise<string | null> {
     const workout = await loadWorkout(session, workoutId);
     if (!workout) return session.recorder.startRide(options);
-    setIsEnteringFtp(ftpW === null && requiresFtp(workout));
+    if (ftpW === null && requiresFtp(workout)) {
+      setIsEnteringFtp(true);
+      return null;
+    }
     return session.workoutRunner.startWorkout(workout, options.type);
   }
 

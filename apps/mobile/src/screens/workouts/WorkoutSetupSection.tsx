@@ -1,5 +1,5 @@
 import type { RideType } from '@cycling/core/rides/streams';
-import { hasTargetType, requiresFtp } from '@cycling/core/workouts/workout';
+import { hasPowerTargets, requiresFtp } from '@cycling/core/workouts/workout';
 import type { ReactNode } from 'react';
 import { useCurrentThresholds } from '../../context/useRider';
 import { useRiderQuery } from '../../context/useRiderQuery';
@@ -54,9 +54,7 @@ export function WorkoutSetupSection({
                 action={{ label: 'Enter FTP', onPress: onEnterFtp }}
               />
             )}
-            {workout &&
-              rideType !== 'outdoor' &&
-              hasTargetType(workout.blocks, 'pctFtp', 'powerZone', 'watts') && <ErgSwitch />}
+            {workout && rideType !== 'outdoor' && hasPowerTargets(workout) && <ErgSwitch />}
           </>
         )}
       </QueryView>

@@ -14,7 +14,7 @@ const FAILURE_MESSAGES = new Map<number | null, string>([
   [null, 'The trainer is not answering.'],
   [CONTROL_RESULTS.unsupported, 'The trainer does not support ERG.'],
   [CONTROL_RESULTS.invalidParameter, 'The trainer cannot hold this target.'],
-  [CONTROL_RESULTS.notPermitted, 'The trainer refused control. Close other training apps.'],
+  [CONTROL_RESULTS.notPermitted, 'The trainer refused control; another app may have it.'],
 ]);
 
 export interface TrainerController {

@@ -14,7 +14,7 @@ import {
   skipToStep,
   type WorkoutRun,
 } from '@cycling/core/workouts/run';
-import { requiresFtp, type Workout } from '@cycling/core/workouts/workout';
+import { hasPowerTargets, requiresFtp, type Workout } from '@cycling/core/workouts/workout';
 import { getRider } from '../../storage/account/profileRepository';
 import { readSetting, type Setting } from '../../storage/account/settingRepository';
 import { listRecordingRuns, type RideRun, upsertRun } from '../../storage/workouts/runRepository';
@@ -150,7 +150,8 @@ export async function startWorkoutRunner(
         );
       }
       const rideId = services.generateId();
-      const isErgEnabled = type !== 'outdoor' && (await readSetting(store, ERG_SETTING));
+      const isErgEnabled =
+        type !== 'outdoor' && hasPowerTargets(workout) && (await readSetting(store, ERG_SETTING));
       const run = createWorkoutRun(workout, thresholds, isErgEnabled);
       await upsertRun(store, 'recordingWorkout', { rideId, run });
       runsByRideId.set(rideId, run);

@@ -96,7 +96,7 @@ function CurrentStep({
       <Row justify="space-between" gap="sm">
         <Text variant="label" numberOfLines={1}>
           {joinDetails(
-            `Step ${stepIndex + 1} of ${run.steps.length}`,
+            `Target ${stepIndex + 1} of ${run.steps.length}`,
             formatCadence(step),
             intensityPercent !== 100 && `${intensityPercent}%`,
           )}
@@ -125,22 +125,12 @@ function CurrentStep({
 }
 
 export function IntervalPanel(): ReactNode {
-  const { workoutRunner } = useSession();
-  const live = useObservable(workoutRunner.liveWorkout);
-  const trainerFailure = useObservable(workoutRunner.trainerFailure);
+  const live = useObservable(useSession().workoutRunner.liveWorkout);
   if (!live) return null;
   if (!live.step)
     return <Banner tone="positive" message="Workout complete. Ride on, or finish to save it." />;
   return (
     <Stack role="region" aria-label="Workout" gap="xs">
-      {trainerFailure !== null && live.run.isErgEnabled && (
-        <Banner tone="warning" message={`${trainerFailure} Follow the target with your gears.`} />
-      )}
-      {live.message && (
-        <Text variant="strong" numberOfLines={2}>
-          {live.message.text}
-        </Text>
-      )}
       <CurrentStep live={live} step={live.step} />
       <ProfileWithCursor live={live} />
       <IntervalControls live={live} />
