@@ -10,7 +10,7 @@ export interface CoachingFakes {
   readonly haptics: HapticOutput & { readonly playedPatterns: HapticPattern[] };
 }
 
-export interface FakeAudioDucker extends AudioDucker {
+interface FakeAudioDucker extends AudioDucker {
   isDucked: boolean;
 }
 

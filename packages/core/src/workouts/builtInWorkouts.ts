@@ -1,6 +1,6 @@
 import { createSingleBlock, type Workout, type WorkoutBlock, type WorkoutStep } from './workout';
 
-export type WorkoutEffort = 'easy' | 'moderate' | 'hard';
+type WorkoutEffort = 'easy' | 'moderate' | 'hard';
 
 export const RAMP_TEST_ID = 'ramp-test';
 

@@ -10,7 +10,7 @@ export interface PowerTarget {
   readonly end: number;
 }
 
-export interface ZoneTarget {
+interface ZoneTarget {
   readonly type: 'powerZone' | 'hrZone';
   readonly zoneIndex: number;
 }

@@ -1,6 +1,6 @@
 import type { Setting } from '../../storage/account/settingRepository';
 
-export interface CoachingPreferences {
+interface CoachingPreferences {
   readonly isVoiceEnabled: boolean;
   readonly speaksIntervals: boolean;
   readonly speaksDistance: boolean;

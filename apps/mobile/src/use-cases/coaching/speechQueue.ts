@@ -6,7 +6,7 @@ const TIMEOUT_PER_CHARACTER_MS = 150;
 
 export type CueKind = 'interval' | 'message' | 'distance' | 'hr';
 
-export interface SpeechQueue {
+interface SpeechQueue {
   /** A cue replaces one of the same kind that is still waiting, so speech never falls behind. */
   enqueueCue(kind: CueKind, text: string): void;
   clearCues(): void;

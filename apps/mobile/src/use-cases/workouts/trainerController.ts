@@ -17,7 +17,7 @@ const FAILURE_MESSAGES = new Map<number | null, string>([
   [CONTROL_RESULTS.notPermitted, 'The trainer refused control; another app may have it.'],
 ]);
 
-export interface TrainerController {
+interface TrainerController {
   /** Why the last command failed, in the rider's words. */
   readonly failureMessage: Observable<string | null>;
   /** Null releases the resistance. */
