@@ -29,13 +29,15 @@ function OptionalPart({ children }: { readonly children: ReactNode }): ReactNode
 }
 
 interface LiveRideProps {
+  /** Banners, shown with the recorder's own. */
+  readonly notices?: ReactNode;
   /** Up to about 190 pt high, such as the current interval. */
   readonly panel?: ReactNode;
   /** One row, such as music controls. */
   readonly accessory?: ReactNode;
 }
 
-export function LiveRide({ panel, accessory }: LiveRideProps): ReactNode {
+export function LiveRide({ notices, panel, accessory }: LiveRideProps): ReactNode {
   const { background } = useColors();
   const { width, height } = useWindowDimensions();
   const isIdle = useRecorderState(({ status }) => status === 'idle');
@@ -61,6 +63,7 @@ export function LiveRide({ panel, accessory }: LiveRideProps): ReactNode {
     <>
       <LiveHeader />
       <RideNotices />
+      <OptionalPart>{notices}</OptionalPart>
       <FlexArea style={TILE_AREA_STYLE}>
         {(size) => <RideTiles size={size} hasMap={hasMap} />}
       </FlexArea>

@@ -58,8 +58,8 @@ function OutdoorOptions(): ReactNode {
 interface RideSetupProps {
   /** The type of the last ride by default. */
   readonly initialType?: RideType;
-  /** The use case behind the start button. */
-  readonly startRide?: (session: RiderSession, options: RideOptions) => Promise<unknown>;
+  /** The use case behind the start button. It resolves to null where it started no ride. */
+  readonly startRide?: (session: RiderSession, options: RideOptions) => Promise<string | null>;
   /** Further sections. */
   readonly children: (rideType: RideType) => ReactNode;
 }
@@ -76,7 +76,7 @@ export function RideSetup({
   const [chosenType, setChosenType] = useState(initialType);
   const type = chosenType ?? lastType;
   const openLiveRide = (): void => navigation.dispatch(StackActions.replace('LiveRide'));
-  const start = useRiderMutation(startRide, openLiveRide);
+  const start = useRiderMutation(startRide, (rideId) => rideId !== null && openLiveRide());
 
   if (wasRiding) {
     return (
