@@ -1,3 +1,4 @@
+import { BroadcastScreen } from '../../screens/recording/BroadcastScreen';
 import { LiveRideScreen } from '../../screens/recording/LiveRideScreen';
 import { RideSetupScreen } from '../../screens/recording/RideSetupScreen';
 import { SensorsScreen } from '../../screens/recording/SensorsScreen';
@@ -7,4 +8,5 @@ export const RECORDING_ROUTES = {
   // Wiping rain off the screen must not swipe the ride away.
   LiveRide: { screen: LiveRideScreen, options: { gestureEnabled: false } },
   Sensors: SensorsScreen,
+  Broadcast: BroadcastScreen,
 };

@@ -1,0 +1,6 @@
+import type { HrPeripheral } from '../services/broadcast';
+
+/** Web Bluetooth has no peripheral role. */
+export function createHrPeripheral(): HrPeripheral | null {
+  return null;
+}
