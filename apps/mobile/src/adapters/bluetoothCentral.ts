@@ -2,10 +2,13 @@ import { type Permission, PermissionsAndroid, Platform } from 'react-native';
 import BleManager, { BleState } from 'react-native-ble-manager';
 import type { KeyValueStore } from '../services/keyValueStore';
 import type { PermissionSource, PermissionStatus } from '../services/permission';
+import type { SensorSource } from '../services/sensors';
 
 const PROMPT_ANSWERED_KEY = 'bluetooth.isPromptAnswered';
+/** The identifier turns on state restoration on iOS. Android ignores it. */
+const START_OPTIONS = { showAlert: false, restoreIdentifierKey: 'ride-sensors' };
 
-interface BluetoothCentral extends PermissionSource {
+interface BluetoothCentral extends PermissionSource, Pick<SensorSource, 'registerBackgroundTask'> {
   /** Starts the manager on first use, which on iOS shows the permission prompt. */
   getRadioState(): Promise<BleState>;
 }
@@ -37,7 +40,7 @@ export function createBluetoothCentral(preferences: KeyValueStore): BluetoothCen
   let startup: Promise<void> | undefined;
 
   async function getRadioState(): Promise<BleState> {
-    await (startup ??= BleManager.start({ showAlert: false }));
+    await (startup ??= BleManager.start(START_OPTIONS));
     return waitForKnownState();
   }
 
@@ -65,6 +68,19 @@ export function createBluetoothCentral(preferences: KeyValueStore): BluetoothCen
         !results || Object.values(results).includes(PermissionsAndroid.RESULTS.NEVER_ASK_AGAIN);
       if (isFinal) await preferences.setItem(PROMPT_ANSWERED_KEY, 'true');
       return getPermission();
+    },
+    registerBackgroundTask(onRelaunch) {
+      if (Platform.OS !== 'ios') return;
+      async function restoreConnections(sensorIds: readonly string[]): Promise<void> {
+        if (await onRelaunch()) return;
+        await getRadioState();
+        await Promise.all(sensorIds.map((sensorId) => BleManager.disconnect(sensorId)));
+      }
+      BleManager.onCentralManagerWillRestoreState(({ peripherals }) => {
+        restoreConnections(peripherals.map(({ id }) => id)).catch(console.warn);
+      });
+      // Starts the manager, to which iOS then hands the connections, unless that would show the prompt.
+      getPermission().catch(console.warn);
     },
   };
 }

@@ -34,4 +34,9 @@ export interface SensorSource extends PermissionSource {
   /** Reports sensors until `signal` aborts. Resolves once the scan runs, or the chooser has closed. */
   startScan(onSensor: (sensor: DiscoveredSensor) => void, signal: AbortSignal): Promise<void>;
   connectSensor(sensorId: string, options: ConnectionOptions): Promise<GattConnection>;
+  /**
+   * Call at module scope. iOS keeps the connections of an app that it has killed, and relaunches it for
+   * their packets. `onRelaunch` then runs, and resolves to whether the connections are still needed.
+   */
+  readonly registerBackgroundTask?: (onRelaunch: () => Promise<boolean>) => void;
 }
