@@ -3,6 +3,12 @@ import type { ExpoConfig } from 'expo/config';
 const APPLICATION_ID = process.env.APPLICATION_ID ?? 'app.cyclingtracker.mobile';
 const GOOGLE_MAPS_API_KEY = process.env.GOOGLE_MAPS_API_KEY;
 const ACCENT_COLOR = '#FFD60A';
+const APP_GROUP = `group.${APPLICATION_ID}`;
+
+const WIDGET = {
+  name: 'Training',
+  description: 'Your form, the week’s load and, with Pro, readiness.',
+};
 
 const LOCATION_TEXT =
   'Your location draws the route of an outdoor ride and measures its speed and distance, also while the screen is off.';
@@ -33,6 +39,18 @@ const HEALTH_CONNECT_PERMISSIONS = [
   'WRITE_EXERCISE',
 ].map((name) => `android.permission.health.${name}`);
 
+const ANDROID_PERMISSIONS = [
+  'BLUETOOTH_ADVERTISE',
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_CONNECTED_DEVICE',
+  'FOREGROUND_SERVICE_HEALTH',
+  // Of the permissions that allow a health foreground service, only this one needs no prompt.
+  'HIGH_SAMPLING_RATE_SENSORS',
+  'POST_NOTIFICATIONS',
+  'SCHEDULE_EXACT_ALARM',
+  'WAKE_LOCK',
+].map((name) => `android.permission.${name}`);
+
 const config: ExpoConfig = {
   name: 'Cycling Training Tracker',
   slug: 'cycling-training-tracker',
@@ -42,14 +60,15 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { UIBackgroundModes: ['audio', 'bluetooth-central'] },
+    infoPlist: { UIBackgroundModes: ['audio', 'bluetooth-central', 'bluetooth-peripheral'] },
   },
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
-    permissions: ['android.permission.SCHEDULE_EXACT_ALARM', ...HEALTH_CONNECT_PERMISSIONS],
+    permissions: [...ANDROID_PERMISSIONS, ...HEALTH_CONNECT_PERMISSIONS],
     adaptiveIcon: {
       foregroundImage: './assets/icon-foreground.png',
       backgroundColor: ACCENT_COLOR,
@@ -68,7 +87,8 @@ const config: ExpoConfig = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    './plugins/withoutAndroidBackup',
     [
       'expo-splash-screen',
       { image: './assets/icon-foreground.png', imageWidth: 280, backgroundColor: ACCENT_COLOR },
@@ -100,6 +120,43 @@ const config: ExpoConfig = {
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
     ['react-native-share', {}],
+    [
+      'expo-widgets',
+      {
+        bundleIdentifier: `${APPLICATION_ID}.widgets`,
+        groupIdentifier: APP_GROUP,
+        frequentUpdates: true,
+        widgets: [
+          {
+            ...WIDGET,
+            displayName: WIDGET.name,
+            ios: { supportedFamilies: ['systemSmall', 'systemMedium', 'accessoryRectangular'] },
+          },
+        ],
+      },
+    ],
+    [
+      'react-native-android-widget',
+      {
+        fonts: [
+          require.resolve('@expo-google-fonts/barlow/600SemiBold/Barlow_600SemiBold.ttf'),
+          require.resolve('@expo-google-fonts/barlow-condensed/700Bold/BarlowCondensed_700Bold.ttf'),
+        ],
+        widgets: [
+          {
+            ...WIDGET,
+            label: WIDGET.name,
+            minWidth: '250dp',
+            minHeight: '60dp',
+            targetCellWidth: 4,
+            targetCellHeight: 1,
+            resizeMode: 'horizontal|vertical',
+            // Turns the widget to the new day while the app is closed.
+            updatePeriodMillis: 3_600_000,
+          },
+        ],
+      },
+    ],
   ],
 };
 

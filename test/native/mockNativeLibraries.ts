@@ -20,7 +20,25 @@ jest.mock('@kingstinct/react-native-healthkit', () => ({
   isObjectTypeAvailable: () => true,
 }));
 jest.mock('expo-audio', () => ({}));
-jest.mock('react-native-ble-manager', () => ({}));
+jest.mock('expo-widgets', () => ({
+  createWidget: jest.fn(() => ({ updateSnapshot: jest.fn(), updateTimeline: jest.fn() })),
+  createLiveActivity: jest.fn(() => ({ start: jest.fn(), getInstances: jest.fn(() => []) })),
+}));
+jest.mock('@cycling/mobile/src/adapters/nativeModules', () => {
+  const createModule = (...functionNames) =>
+    Object.fromEntries(functionNames.map((name) => [name, jest.fn(async () => {})]));
+  const nativeModules = {
+    AudioFocus: createModule('requestFocus', 'abandonFocus'),
+    BackupExclusion: createModule('excludeDirectory'),
+    HrPeripheral: {
+      ...createModule('startAdvertising', 'notifySubscribers', 'stopAdvertising'),
+      addListener: jest.fn(() => ({ remove: jest.fn() })),
+    },
+    RideService: createModule('showNotification', 'stopService'),
+  };
+  return { getNativeModule: (name) => nativeModules[name] };
+});
+jest.mock('react-native-ble-manager', () => ({ onCentralManagerWillRestoreState: jest.fn() }));
 jest.mock('react-native-health-connect', () =>
   jest.requireActual('react-native-health-connect/lib/commonjs/constants'),
 );
@@ -37,6 +55,7 @@ jest.mock('react-native-maps', () => {
 });
 
 jest.mock('expo-sqlite', () => ({
+  defaultDatabaseDirectory: '/Documents/SQLite',
   async openDatabaseAsync() {
     const connection = jest.requireActual('../support/sqliteConnection').createSqliteConnection();
     return {
