@@ -7,7 +7,9 @@ import {
 } from '@cycling/core/strength/workout';
 import { resolveWallClockTime } from '@cycling/core/time/instant';
 import { addDays, getWeekdayIndex } from '@cycling/core/time/localDate';
+import { convertToKg } from '@cycling/core/units';
 import type { ImportedWorkout } from '@cycling/formats/strength/readStrengthCsv';
+import { getRider } from '@cycling/mobile/src/storage/account/profileRepository';
 import { importStrengthWorkouts } from '@cycling/mobile/src/use-cases/strength/csvTransfer';
 import type { RiderContext } from '@cycling/mobile/src/use-cases/riderContext';
 import type { DemoPlan } from './demoPlan';
@@ -30,6 +32,7 @@ const BLOCK_DAY_COUNT = 28;
 function generateEntry(
   { exercise, target }: TemplateItem,
   ageDays: number,
+  stepKg: number,
   random: Random,
 ): WorkoutEntry {
   const strengthFraction = 0.7 + 0.3 * 0.9 ** Math.floor(ageDays / BLOCK_DAY_COUNT);
@@ -38,8 +41,10 @@ function generateEntry(
   const createSet = (loadFraction: number, amount: number, rpe: number | null): StrengthSet => ({
     isWarmUp: loadFraction < 1,
     weightKg:
-      2.5 *
-      Math.round(((FINAL_WEIGHTS_KG[exercise.name] ?? 0) * strengthFraction * loadFraction) / 2.5),
+      stepKg *
+      Math.round(
+        ((FINAL_WEIGHTS_KG[exercise.name] ?? 0) * strengthFraction * loadFraction) / stepKg,
+      ),
     repCount: 0,
     durationSec: 0,
     [getAmountField(exercise)]: Math.round(amount),
@@ -61,6 +66,7 @@ export async function loadDemoStrength(
   { seed, dayCount, range }: DemoPlan,
 ): Promise<void> {
   const random = createRandom(seed);
+  const stepKg = (await getRider(context.store)).weightUnit === 'lb' ? convertToKg(5, 'lb') : 2.5;
   const workouts: ImportedWorkout[] = [];
   for (let ageDays = dayCount - 1; ageDays > 0; ageDays--) {
     const localDate = addDays(range.toDate, -ageDays);
@@ -73,7 +79,7 @@ export async function loadDemoStrength(
       title: template.name,
       note: '',
       durationSec: Math.round(drawBetween(random, 40, 55) * 60),
-      entries: template.items.map((item) => generateEntry(item, ageDays, random)),
+      entries: template.items.map((item) => generateEntry(item, ageDays, stepKg, random)),
     });
   }
   await importStrengthWorkouts(context, workouts);
