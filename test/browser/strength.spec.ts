@@ -52,6 +52,9 @@ test('acceptance 07: bench 100 kg × 5 after a best of 100 × 3 shows the PR ban
   await expect(app.getText('Estimated 1RM 116.7 kg, up from 110 kg')).toBeVisible();
   await app.fill('Set 1 reps', '3');
   await expect(app.getText('New personal record')).toHaveCount(0);
+  await app.press('Discard workout');
+  await page.getByRole('dialog').getByRole('button', { name: 'Discard workout' }).click();
+  await expect(page.getByRole('heading', { name: 'Today', exact: true })).toBeVisible();
 });
 
 test('a template workout is prefilled, rests by the clock and resumes at launch', async ({

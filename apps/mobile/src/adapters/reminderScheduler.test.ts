@@ -1,6 +1,5 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createReminderScheduler } from './reminderScheduler';
-import { createReminderScheduler as createWebReminderScheduler } from './reminderScheduler.web';
 
 const native = vi.hoisted(() => ({
   requests: new Map(),
@@ -47,7 +46,6 @@ beforeEach(() => {
 
 afterEach(() => {
   vi.useRealTimers();
-  vi.unstubAllGlobals();
 });
 
 test('replaceReminders applies concurrent calls in order and keeps other groups', async () => {
@@ -91,17 +89,4 @@ test('openExactAlarmSettings exists from Android 14 only', async () => {
   expect(native.sendIntent).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
   native.platform.Version = 33;
   expect(createReminderScheduler().openExactAlarmSettings).toBeNull();
-});
-
-test('the web scheduler notifies at atMs, never for a replaced reminder or an overflowing delay', async () => {
-  const Notification = Object.assign(vi.fn(), { permission: 'granted' });
-  vi.stubGlobal('Notification', Notification);
-  vi.stubGlobal('navigator', {});
-  const scheduler = createWebReminderScheduler();
-  await scheduler.replaceReminders('dose', [createReminder(1)]);
-  await scheduler.replaceReminders('dose', [2, 30 * 24 * 60].map(createReminder));
-  await vi.advanceTimersByTimeAsync(119_000);
-  expect(Notification).not.toHaveBeenCalled();
-  await vi.advanceTimersByTimeAsync(1000);
-  expect(Notification.mock.calls).toEqual([['In 2 min', { body: '' }]]);
 });

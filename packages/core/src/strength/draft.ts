@@ -10,7 +10,7 @@ import {
   type WorkoutEntry,
 } from './workout';
 
-export type SetField = 'weightKg' | 'repCount' | 'durationSec';
+type SetField = 'weightKg' | 'repCount' | 'durationSec';
 
 /** A `SetField` is null while its input is missing or invalid. */
 type SetValues = Omit<StrengthSet, SetField> & Readonly<Record<SetField, number | null>>;

@@ -61,7 +61,7 @@ export function listDailyOneRepMaxes(
     .execute();
 }
 
-export interface MuscleGroupTotals extends WorkoutTotals {
+interface MuscleGroupTotals extends WorkoutTotals {
   readonly localDate: LocalDate;
   readonly muscleGroup: MuscleGroup;
 }

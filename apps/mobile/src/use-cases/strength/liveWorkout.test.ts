@@ -11,6 +11,7 @@ import {
   listStrengthPage,
 } from '../../storage/strength/summaryRepository';
 import { saveWeightEntry } from '../../storage/weight/weightRepository';
+import { loadRecoveryDays } from '../recovery/recoveryDays';
 import { getCurrentInstant } from '../riderContext';
 import { loadExercises, removeExercise, saveExercise } from './exercises';
 import {
@@ -111,6 +112,13 @@ test('backdating and deleting a workout update every summary', async () => {
   ).toEqual([[{ muscleGroup: 'chest', workingSetCount: 1, volumeKg: 900 }], []]);
   await removeStrengthWorkout(session, workout.id);
   expect(await listDailyWorkingSetCounts(session.store, JUNE)).toEqual([]);
+});
+
+test('a working set adds a load of 2 to the strain of its day', async () => {
+  const session = await createTestSession();
+  await logWorkout(session, 90, 10);
+  const days = await loadRecoveryDays(session, '2026-06-15', 1);
+  expect(days.at(-1).strain).toBeCloseTo(100 * (1 - Math.exp(-0.02)), 1);
 });
 
 test('a changed body weight recalculates body-weight exercises', async () => {
