@@ -10,7 +10,8 @@ const ALLOWED_IMPORTS = {
   'use-cases': ['storage', 'services'],
   storage: ['services'],
   services: [],
-  adapters: ['services'],
+  // Widgets and lock screen views are drawn by adapters, with the app's formats and tokens.
+  adapters: ['services', 'ui'],
   ui: [],
 };
 

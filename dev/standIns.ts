@@ -27,6 +27,7 @@ import {
   type FakeSpotify,
   INITIAL_SPOTIFY_STATE,
 } from '@cycling/test/fakes/spotify';
+import { createFakeHrPeripheral, type FakeHrPeripheral } from '@cycling/test/fakes/hrPeripheral';
 import { createPersistentState } from './persistentState';
 import { createRideSimulator, type RideSimulator } from './simulator/rideSimulator';
 
@@ -39,6 +40,7 @@ export interface StandIns extends CoachingFakes {
   readonly rideSimulator: RideSimulator;
   readonly entitlementSource: FakeEntitlementSource;
   readonly healthSource: FakeHealthSource;
+  readonly hrPeripheral: FakeHrPeripheral;
   readonly reminderScheduler: FakeReminderScheduler;
   readonly spotify: FakeSpotify;
 }
@@ -67,6 +69,7 @@ export function createStandIns(): StandIns {
       createPersistentState('store', INITIAL_STORE_STATE),
     ),
     healthSource: createFakeHealthSource(createPersistentState('health', INITIAL_HEALTH_STATE)),
+    hrPeripheral: createFakeHrPeripheral(),
     reminderScheduler: createFakeReminderScheduler(
       clock,
       createPersistentState<PermissionStatus>('notificationPermission', 'undetermined'),

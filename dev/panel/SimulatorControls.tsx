@@ -1,6 +1,7 @@
 import type { Runtime } from '@cycling/mobile/src/use-cases/runtime';
 import type { ReactNode } from 'react';
 import type { StandIns } from '../standIns';
+import { BroadcastControls } from './BroadcastControls';
 import { ClockControls } from './ClockControls';
 import { DemoRiderControls } from './DemoRiderControls';
 import { HealthControls } from './HealthControls';
@@ -21,6 +22,7 @@ export function SimulatorControls({ runtime, standIns }: SimulatorProps): ReactN
       <ClockControls clock={standIns.clock} />
       <RideControls runtime={runtime} standIns={standIns} />
       <TrainerControls controlPoint={standIns.rideSimulator.trainerControlPoint} />
+      <BroadcastControls peripheral={standIns.hrPeripheral} />
       <HealthControls runtime={runtime} source={standIns.healthSource} />
       <StoreControls store={standIns.entitlementSource} />
       <SpotifyControls spotify={standIns.spotify} />

@@ -10,14 +10,17 @@ import { openDatabase } from './database';
 import { createEntitlementSource } from './entitlementSource';
 import { filePicker, fileSharer } from './files';
 import { createHealthSource } from './healthSource';
+import { createHrPeripheral } from './hrPeripheral';
 import { keepScreenAwake } from './keepAwake';
 import { lifecycle } from './lifecycle';
 import { createLocationSource } from './locationSource';
+import { createLockScreen } from './lock-screen/lockScreen';
 import { createReminderScheduler } from './reminderScheduler';
 import { printer } from './printer';
 import { secrets } from './secrets';
 import { createSensorSource } from './sensorSource';
 import { createSpotifyGateway } from './spotifyGateway';
+import { createWidgetPublisher } from './widgets/widgetPublisher';
 
 /** The real implementation of every service on this platform. None starts work until it is called. */
 export function createDeviceServices(apiUrl: string): Services {
@@ -32,9 +35,11 @@ export function createDeviceServices(apiUrl: string): Services {
     generateId: randomUUID,
     haptics,
     healthSource: createHealthSource(),
+    hrPeripheral: createHrPeripheral(),
     keepScreenAwake,
     lifecycle,
     locationSource: createLocationSource(),
+    lockScreen: createLockScreen(),
     openDatabase,
     preferences: AsyncStorage,
     printer,
@@ -44,5 +49,6 @@ export function createDeviceServices(apiUrl: string): Services {
     sensorSource: createSensorSource(AsyncStorage),
     speech,
     spotify: createSpotifyGateway(),
+    widgetPublisher: createWidgetPublisher(),
   };
 }

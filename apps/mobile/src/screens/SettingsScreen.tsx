@@ -14,6 +14,7 @@ import { AccountSection } from '../features/account/AccountSection';
 import { PersonalRow } from '../features/account/PersonalRow';
 import { UnitChoices } from '../features/account/UnitChoices';
 import { RecordsSection } from '../features/backup/RecordsSection';
+import { BroadcastRow } from '../features/broadcast/BroadcastRow';
 import { MedicationSwitch } from '../features/medication/MedicationSwitch';
 import { CurrentWeightRow } from '../features/weight/AddWeight';
 import { ListRow } from '../ui/ListRow';
@@ -49,6 +50,7 @@ export function SettingsScreen(): ReactNode {
           subtitle="Straps, power meters, trainers and wheel size"
           onPress={() => navigate('Sensors')}
         />
+        <BroadcastRow />
         <ListRow
           icon={Plug}
           title="Connected platforms"

@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '@cycling/core/observable';
 import type { AuthorizationBrowser } from './authorization';
+import type { HrPeripheral } from './broadcast';
 import type { Clock } from './clock';
 import type { AudioDucker, HapticOutput, SpeechOutput } from './coaching';
 import type { SqlConnection } from './database';
@@ -9,10 +10,12 @@ import type { HealthSource } from './health';
 import type { KeyValueStore } from './keyValueStore';
 import type { AppLifecycle } from './lifecycle';
 import type { LocationSource } from './location';
+import type { LockScreen } from './lockScreen';
 import type { ReminderScheduler } from './reminders';
 import type { Printer } from './printer';
 import type { SensorSource } from './sensors';
 import type { SpotifyGateway } from './spotify';
+import type { WidgetPublisher } from './widgets';
 
 /** Everything that an entry hands to `createRuntime`. Null: the platform lacks the capability. */
 export interface Services {
@@ -26,10 +29,12 @@ export interface Services {
   readonly generateId: () => string;
   readonly haptics: HapticOutput;
   readonly healthSource: HealthSource | null;
+  readonly hrPeripheral: HrPeripheral | null;
   /** Keeps the screen on until the returned function is called. */
   readonly keepScreenAwake: () => Unsubscribe;
   readonly lifecycle: AppLifecycle;
   readonly locationSource: LocationSource;
+  readonly lockScreen: LockScreen | null;
   readonly openDatabase: () => Promise<SqlConnection>;
   readonly preferences: KeyValueStore;
   readonly printer: Printer;
@@ -40,4 +45,5 @@ export interface Services {
   readonly sensorSource: SensorSource | null;
   readonly speech: SpeechOutput;
   readonly spotify: SpotifyGateway | null;
+  readonly widgetPublisher: WidgetPublisher | null;
 }

@@ -1,8 +1,10 @@
 import { startDoseReminders } from '../use-cases/medication/doseReminders';
+import { createHrBroadcast } from '../use-cases/broadcast/hrBroadcast';
 import { startCoach } from '../use-cases/coaching/coach';
 import { createMusicPlayer } from '../use-cases/music/musicPlayer';
 import { startHealthSync } from '../use-cases/health/healthSync';
 import { createRideImporter } from '../use-cases/import/rideImporter';
+import { startLockScreenSync } from '../use-cases/lock-screen/lockScreenSync';
 import { startRecorder } from '../use-cases/recording/recorder';
 import type { RiderContext } from '../use-cases/riderContext';
 import type { RiderSession } from '../use-cases/riderSession';
@@ -11,6 +13,7 @@ import { startSensorManager } from '../use-cases/sensors/sensorManager';
 import { startStrengthLog } from '../use-cases/strength/strengthLog';
 import { startEntitlementMonitor } from '../use-cases/subscription/entitlementMonitor';
 import { startUploadQueue } from '../use-cases/uploads/uploadQueue';
+import { startWidgetSync } from '../use-cases/widgets/widgetSync';
 import { startWorkoutRunner } from '../use-cases/workouts/workoutRunner';
 
 export async function createRiderSession(context: RiderContext): Promise<RiderSession> {
@@ -19,6 +22,8 @@ export async function createRiderSession(context: RiderContext): Promise<RiderSe
   const recorder = await startRecorder({ ...context, sensors });
   const workoutRunner = await startWorkoutRunner({ ...context, sensors }, recorder);
   const coach = startCoach(context, recorder, workoutRunner);
+  const hrBroadcast = createHrBroadcast(context, sensors);
+  const widgets = startWidgetSync(context, entitlement);
   const strengthLog = await startStrengthLog(context);
   const music = createMusicPlayer(context.services);
   const healthSync = startHealthSync(context);
@@ -33,6 +38,9 @@ export async function createRiderSession(context: RiderContext): Promise<RiderSe
     recorder,
     workoutRunner,
     coach,
+    hrBroadcast,
+    widgets,
+    startLockScreenSync(context, { recorder, hrBroadcast }),
     strengthLog,
     startRideRecalculation(context),
     doseReminders,
@@ -49,6 +57,8 @@ export async function createRiderSession(context: RiderContext): Promise<RiderSe
     recorder,
     workoutRunner,
     coach,
+    hrBroadcast,
+    widgets,
     strengthLog,
     music,
     doseReminders,

@@ -1,4 +1,5 @@
 import type { BackgroundJob } from './backgroundJob';
+import type { HrBroadcast } from './broadcast/hrBroadcast';
 import type { Coach } from './coaching/coach';
 import type { MusicPlayer } from './music/musicPlayer';
 import type { HealthSync } from './health/healthSync';
@@ -9,6 +10,7 @@ import type { SensorManager } from './sensors/sensorManager';
 import type { StrengthLog } from './strength/strengthLog';
 import type { EntitlementMonitor } from './subscription/entitlementMonitor';
 import type { UploadQueue } from './uploads/uploadQueue';
+import type { WidgetSync } from './widgets/widgetSync';
 import type { WorkoutRunner } from './workouts/workoutRunner';
 
 /** The long-lived objects of a signed-in rider. They exist without any mounted component. */
@@ -18,6 +20,8 @@ export interface RiderSession extends RiderContext {
   readonly recorder: Recorder;
   readonly workoutRunner: WorkoutRunner;
   readonly coach: Coach;
+  readonly hrBroadcast: HrBroadcast;
+  readonly widgets: WidgetSync;
   readonly strengthLog: StrengthLog;
   readonly music: MusicPlayer | null;
   readonly healthSync: HealthSync;
