@@ -40,7 +40,7 @@ export const PERMISSIONS: readonly Permission[] = [
   },
   {
     name: 'Notifications',
-    purpose: 'Dose reminders, and the end of a rest between gym sets.',
+    purpose: 'A ride in progress, dose reminders, and the end of a rest between gym sets.',
     icon: Bell,
     getSource: (services) => services.reminderScheduler,
     request: requestReminderPermission,
