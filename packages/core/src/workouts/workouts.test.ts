@@ -1,3 +1,4 @@
+import { TEST_THRESHOLDS } from '@cycling/test/support/rideStreams';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { createRideStreams } from '../rides/samples';
@@ -17,19 +18,11 @@ import {
 import { resolveTarget } from './targets';
 import { assertValidBlocks, requiresFtp } from './workout';
 
-const THRESHOLDS = {
-  ftpW: 200,
-  maxHr: 190,
-  restingHr: 50,
-  lthr: 169,
-  sex: 'male',
-  hrZoneMethod: 'max',
-};
-const WITHOUT_FTP = { ...THRESHOLDS, ftpW: null };
+const WITHOUT_FTP = { ...TEST_THRESHOLDS, ftpW: null };
 
 const createBlocks = (repeatCount, ...steps) => [{ repeatCount, steps }];
 const createRun = (...block) =>
-  createWorkoutRun({ id: 'a', name: 'A', blocks: createBlocks(...block) }, THRESHOLDS, true);
+  createWorkoutRun({ id: 'a', name: 'A', blocks: createBlocks(...block) }, TEST_THRESHOLDS, true);
 
 test('every built-in workout is valid and has its own id', () => {
   for (const { blocks } of BUILT_IN_WORKOUTS) expect(() => assertValidBlocks(blocks)).not.toThrow();
@@ -39,7 +32,7 @@ test('every built-in workout is valid and has its own id', () => {
 test.each([200, null])('suggested workouts rise in TSS and suit ftpW %s', (ftpW) => {
   const workouts = ['easy', 'moderate', 'hard'].map((effort) => getSuggestedWorkout(effort, ftpW));
   const [easyTss, moderateTss, hardTss] = workouts.map(({ blocks }) =>
-    estimateTss(blocks, THRESHOLDS),
+    estimateTss(blocks, TEST_THRESHOLDS),
   );
   expect(moderateTss).toBeGreaterThan(easyTss);
   expect(hardTss).toBeGreaterThan(moderateTss);
@@ -65,7 +58,7 @@ describe('resolveTarget', () => {
       { kind: 'hr', range: { min: 171, max: Infinity } },
     ],
   ])('resolves %j', (target, expected) => {
-    expect(resolveTarget(target, 0.5, THRESHOLDS)).toMatchObject(expected);
+    expect(resolveTarget(target, 0.5, TEST_THRESHOLDS)).toMatchObject(expected);
   });
 
   test('resolves only absolute watts without an FTP', () => {
@@ -79,17 +72,17 @@ describe('resolveTarget', () => {
 
 describe('estimateTss', () => {
   test('returns 100 for an hour at 100 % whether or not an FTP is set', () => {
-    for (const thresholds of [THRESHOLDS, WITHOUT_FTP])
+    for (const thresholds of [TEST_THRESHOLDS, WITHOUT_FTP])
       expect(estimateTss(createBlocks(1, createPowerStep(60, 100)), thresholds)).toBeCloseTo(100);
   });
 
   test('returns 100 for an hour in the HR zone whose middle is LTHR', () => {
     const step = { durationSec: 3600, target: { type: 'hrZone', zoneIndex: 3 } };
-    expect(estimateTss(createBlocks(1, step), { ...THRESHOLDS, lthr: 161 })).toBeCloseTo(100);
+    expect(estimateTss(createBlocks(1, step), { ...TEST_THRESHOLDS, lthr: 161 })).toBeCloseTo(100);
   });
 
   test('matches the integral of a ramp from 0 to 100 %', () => {
-    expect(estimateTss(createBlocks(1, createPowerStep(60, 0, 100)), THRESHOLDS)).toBeCloseTo(
+    expect(estimateTss(createBlocks(1, createPowerStep(60, 0, 100)), TEST_THRESHOLDS)).toBeCloseTo(
       100 / Math.sqrt(5),
       0,
     );

@@ -1,10 +1,8 @@
 import { RIDE_TYPES, type RideType } from '@cycling/core/rides/streams';
-import { requiresFtp } from '@cycling/core/workouts/workout';
 import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useSession } from '../../context/runtimeContext';
 import { useObservable } from '../../context/useObservable';
-import { useCurrentThresholds } from '../../context/useRider';
 import { ThresholdSheet } from '../../features/account/ThresholdSheet';
 import { RideSetup } from '../../features/recording/RideSetup';
 import { renderFtpReader } from '../../features/recovery/health/FtpReader';
@@ -19,7 +17,6 @@ type RideSetupScreenProps = StaticScreenProps<{ type?: RideType; workoutId?: str
 
 export function RideSetupScreen({ route: { params } }: RideSetupScreenProps): ReactNode {
   const navigation = useNavigation();
-  const { ftpW } = useCurrentThresholds();
   const savedSensors = useObservable(useSession().sensors.savedSensors);
   const [isEnteringFtp, setIsEnteringFtp] = useState(false);
   const workoutId = params?.workoutId ?? null;
@@ -29,11 +26,9 @@ export function RideSetupScreen({ route: { params } }: RideSetupScreenProps): Re
   async function startRide(session: RiderSession, options: RideOptions): Promise<string | null> {
     const workout = await loadWorkout(session, workoutId);
     if (!workout) return session.recorder.startRide(options);
-    if (ftpW === null && requiresFtp(workout)) {
-      setIsEnteringFtp(true);
-      return null;
-    }
-    return session.workoutRunner.startWorkout(workout, options.type);
+    const rideId = await session.workoutRunner.startWorkout(workout, options.type);
+    setIsEnteringFtp(rideId === null);
+    return rideId;
   }
 
   return (

@@ -176,11 +176,9 @@ test('the ramp test cools down when the rider fails, and proposes 75 % of the be
   expect(ride.ftpW).toBe(200);
 });
 
-test('without an FTP, a power workout asks for one and a heart rate workout runs', async () => {
+test('without an FTP, a power workout does not start and a heart rate workout runs', async () => {
   const { session, rideSeconds } = await createFixture({ rider: { ftpW: null } });
-  await expect(startTestWorkout(session, INTERVALS)).rejects.toMatchObject({
-    userMessage: 'Enter your FTP to ride this workout.',
-  });
+  expect(await session.workoutRunner.startWorkout(INTERVALS, 'indoor')).toBeNull();
   await startTestWorkout(session, findBuiltInWorkout('threshold-hr'));
   expect(await rideSeconds(5)).toEqual([]);
   expect(session.workoutRunner.liveWorkout.getSnapshot().target.range).toEqual({

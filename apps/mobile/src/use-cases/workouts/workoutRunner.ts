@@ -1,4 +1,3 @@
-import { UserFacingError } from '@cycling/core/errors';
 import { createObservable, type Observable } from '@cycling/core/observable';
 import type { RecordedSample } from '@cycling/core/recording/sample';
 import type { RideProgress } from '@cycling/core/recording/timeline';
@@ -34,7 +33,7 @@ export interface WorkoutRunner {
   /** Null unless the ride in progress has a workout. */
   readonly liveWorkout: Observable<LiveWorkout | null>;
   readonly trainerFailure: Observable<string | null>;
-  /** Starts a ride that follows `workout`, and resolves to its id. */
+  /** Resolves to the started ride's id, or to null where the rider must first enter an FTP. */
   startWorkout(workout: Workout, type: RideType): Promise<string>;
   /** In the ramp test, skips the whole ramp. */
   skipStep(): void;
@@ -143,12 +142,7 @@ export async function startWorkoutRunner(
     trainerFailure: trainer.failureMessage,
     async startWorkout(workout, type) {
       const thresholds = resolveThresholds(await getRider(store), getToday(dependencies));
-      if (thresholds.ftpW === null && requiresFtp(workout)) {
-        throw new UserFacingError(
-          `workout ${workout.id} requires ftpW, received null`,
-          'Enter your FTP to ride this workout.',
-        );
-      }
+      if (thresholds.ftpW === null && requiresFtp(workout)) return null;
       const rideId = services.generateId();
       const isErgEnabled =
         type !== 'outdoor' && hasPowerTargets(workout) && (await readSetting(store, ERG_SETTING));
