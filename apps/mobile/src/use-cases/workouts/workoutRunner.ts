@@ -34,7 +34,7 @@ export interface WorkoutRunner {
   readonly liveWorkout: Observable<LiveWorkout | null>;
   readonly trainerFailure: Observable<string | null>;
   /** Resolves to the started ride's id, or to null where the rider must first enter an FTP. */
-  startWorkout(workout: Workout, type: RideType): Promise<string>;
+  startWorkout(workout: Workout, type: RideType): Promise<string | null>;
   /** In the ramp test, skips the whole ramp. */
   skipStep(): void;
   extendStep(extensionSec: number): void;
