@@ -1,4 +1,5 @@
 import {
+  createEmitter,
   createObservable,
   type Observable,
   type Unsubscribe,
@@ -13,6 +14,7 @@ import {
   attachTrainerControlPoint,
   type FakeTrainerControlPoint,
 } from '@cycling/test/fakes/trainerControlPoint';
+import type { StartWatchSensors } from '@cycling/test/fakes/watch';
 import { advanceRider, type RideFrame, type RiderControls, type RiderState } from './riderModel';
 import {
   getAdvertisement,
@@ -41,6 +43,8 @@ export interface RideSimulator {
   readonly peripherals: Record<SimulatedSensorId, FakePeripheral>;
   readonly trainerControlPoint: FakeTrainerControlPoint;
   readonly isReplaying: Observable<boolean>;
+  /** What a watch or earbuds measure on the rider. */
+  readonly startWearable: StartWatchSensors;
   updateControls(changes: Partial<RideControls>): void;
   /** Plays one sample a second in place of the generated ride, then stops the rider. Null cancels. */
   replayRide(streams: RideStreams | null): void;
@@ -71,6 +75,8 @@ export function createRideSimulator(
   const controls = createState('rideControls', INITIAL_CONTROLS);
   const riderState = createState<RiderState>('rider', { courseAngleRad: 0, speedMs: 7, hr: null });
   const isReplaying = createObservable(false);
+  const frames = createEmitter<RideFrame>();
+  const wearableCount = createObservable(0);
   const sensors = SIMULATED_SENSOR_IDS.map((id) => {
     const { characteristic, batteryPercent, createEncoder } = SIMULATED_SENSORS[id];
     const peripheral = sensorSource.addPeripheral({ ...getAdvertisement(id), batteryPercent });
@@ -108,6 +114,7 @@ export function createRideSimulator(
 
   function emitFrame(): void {
     const frame = takeNextFrame();
+    frames.emit(frame);
     for (const { peripheral, characteristic, encodeFrame } of sensors) {
       const bytes = peripheral.isConnected.getSnapshot() && encodeFrame(frame);
       if (bytes) peripheral.notify(characteristic, bytes);
@@ -123,6 +130,7 @@ export function createRideSimulator(
   // The ticker runs only while the app listens, so that moving the clock by days stays cheap.
   const listenerFlags = [
     locationSource.isUpdating,
+    wearableCount,
     ...sensors.map(({ peripheral }) => peripheral.isConnected),
   ];
   function updateTicker(): void {
@@ -143,6 +151,19 @@ export function createRideSimulator(
       sensors.map(({ id, peripheral }) => [id, peripheral]),
     ) as RideSimulator['peripherals'],
     isReplaying,
+    startWearable(onSample) {
+      let distanceM = 0;
+      const unsubscribe = frames.subscribe(({ hr, powerW, cadenceRpm, speedMs }) => {
+        distanceM += speedMs ?? 0;
+        const atMs = Math.round(clock.getNowMs() / 1000) * 1000;
+        onSample({ atMs, hr, powerW, cadenceRpm, distanceM });
+      });
+      wearableCount.setValue(wearableCount.getSnapshot() + 1);
+      return () => {
+        unsubscribe();
+        wearableCount.setValue(wearableCount.getSnapshot() - 1);
+      };
+    },
     updateControls,
     trainerControlPoint: attachTrainerControlPoint(
       sensors.find(({ id }) => id === 'trainer')!.peripheral,

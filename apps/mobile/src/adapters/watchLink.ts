@@ -1,0 +1,4 @@
+import type { WatchLink } from '../services/watch';
+
+/** The watch app needs an iPhone. */
+export const watchLink: WatchLink | null = null;
