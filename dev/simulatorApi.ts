@@ -3,6 +3,7 @@ import { addManualRide } from '@cycling/mobile/src/use-cases/rides/manualRide';
 import type { Runtime } from '@cycling/mobile/src/use-cases/runtime';
 import { addHealthNights, addHealthRide } from './demo/fillHealthStore';
 import { loadDemoRider } from './demo/loadDemoRider';
+import { loadLatestRideChannels } from './simulator/loadLatestRideChannels';
 import { pairSimulatedSensors } from './simulator/simulatedSensors';
 import type { StandIns } from './standIns';
 
@@ -13,6 +14,7 @@ const USE_CASES = {
   addHealthRide,
   completeOnboarding,
   loadDemoRider,
+  loadLatestRideChannels,
   pairSimulatedSensors,
 };
 

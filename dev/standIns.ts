@@ -4,6 +4,10 @@ import type { PermissionStatus } from '@cycling/mobile/src/services/permission';
 import { createFakeClock, type FakeClock } from '@cycling/test/fakes/clock';
 import { type CoachingFakes, createCoachingFakes } from '@cycling/test/fakes/coaching';
 import {
+  createFakeEarbudHrSource,
+  type FakeEarbudHrSource,
+} from '@cycling/test/fakes/earbudHrSource';
+import {
   createFakeEntitlementSource,
   type FakeEntitlementSource,
   INITIAL_STORE_STATE,
@@ -27,6 +31,7 @@ import {
   type FakeSpotify,
   INITIAL_SPOTIFY_STATE,
 } from '@cycling/test/fakes/spotify';
+import { createFakeWatch, type FakeWatch, INITIAL_WATCH_CONTROLS } from '@cycling/test/fakes/watch';
 import { createFakeHrPeripheral, type FakeHrPeripheral } from '@cycling/test/fakes/hrPeripheral';
 import { createPersistentState } from './persistentState';
 import { createRideSimulator, type RideSimulator } from './simulator/rideSimulator';
@@ -43,6 +48,8 @@ export interface StandIns extends CoachingFakes {
   readonly hrPeripheral: FakeHrPeripheral;
   readonly reminderScheduler: FakeReminderScheduler;
   readonly spotify: FakeSpotify;
+  readonly watchLink: FakeWatch;
+  readonly earbudHrSource: FakeEarbudHrSource;
 }
 
 export function createStandIns(): StandIns {
@@ -75,5 +82,11 @@ export function createStandIns(): StandIns {
       createPersistentState<PermissionStatus>('notificationPermission', 'undetermined'),
     ),
     spotify: createFakeSpotify(hashText, createPersistentState('spotify', INITIAL_SPOTIFY_STATE)),
+    watchLink: createFakeWatch(
+      clock,
+      rideSimulator.startWearable,
+      createPersistentState('watch', INITIAL_WATCH_CONTROLS),
+    ),
+    earbudHrSource: createFakeEarbudHrSource(rideSimulator.startWearable),
   };
 }

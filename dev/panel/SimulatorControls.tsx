@@ -9,6 +9,7 @@ import { RideControls } from './RideControls';
 import { SpotifyControls } from './SpotifyControls';
 import { StoreControls } from './StoreControls';
 import { TrainerControls } from './TrainerControls';
+import { WatchControls } from './WatchControls';
 
 export interface SimulatorProps {
   readonly runtime: Runtime;
@@ -23,6 +24,7 @@ export function SimulatorControls({ runtime, standIns }: SimulatorProps): ReactN
       <RideControls runtime={runtime} standIns={standIns} />
       <TrainerControls controlPoint={standIns.rideSimulator.trainerControlPoint} />
       <BroadcastControls peripheral={standIns.hrPeripheral} />
+      <WatchControls watch={standIns.watchLink} />
       <HealthControls runtime={runtime} source={standIns.healthSource} />
       <StoreControls store={standIns.entitlementSource} />
       <SpotifyControls spotify={standIns.spotify} />

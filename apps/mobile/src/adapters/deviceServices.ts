@@ -7,6 +7,7 @@ import { audioDucker } from './audioDucker';
 import { systemClock } from './clock';
 import { haptics, speech } from './coaching';
 import { openDatabase } from './database';
+import { createEarbudHrSource } from './earbudHrSource';
 import { createEntitlementSource } from './entitlementSource';
 import { filePicker, fileSharer } from './files';
 import { createHealthSource } from './healthSource';
@@ -20,6 +21,7 @@ import { printer } from './printer';
 import { secrets } from './secrets';
 import { createSensorSource } from './sensorSource';
 import { createSpotifyGateway } from './spotifyGateway';
+import { watchLink } from './watchLink';
 import { createWidgetPublisher } from './widgets/widgetPublisher';
 
 /** The real implementation of every service on this platform. None starts work until it is called. */
@@ -29,6 +31,7 @@ export function createDeviceServices(apiUrl: string): Services {
     authorizationBrowser,
     audioDucker,
     clock: systemClock,
+    earbudHrSource: createEarbudHrSource(),
     entitlementSource: createEntitlementSource(),
     filePicker,
     fileSharer,
@@ -49,6 +52,7 @@ export function createDeviceServices(apiUrl: string): Services {
     sensorSource: createSensorSource(AsyncStorage),
     speech,
     spotify: createSpotifyGateway(),
+    watchLink,
     widgetPublisher: createWidgetPublisher(),
   };
 }

@@ -4,6 +4,7 @@ import type { HrPeripheral } from './broadcast';
 import type { Clock } from './clock';
 import type { AudioDucker, HapticOutput, SpeechOutput } from './coaching';
 import type { SqlConnection } from './database';
+import type { EarbudHrSource } from './earbuds';
 import type { EntitlementSource } from './entitlement';
 import type { FilePicker, FileSharer } from './files';
 import type { HealthSource } from './health';
@@ -15,6 +16,7 @@ import type { ReminderScheduler } from './reminders';
 import type { Printer } from './printer';
 import type { SensorSource } from './sensors';
 import type { SpotifyGateway } from './spotify';
+import type { WatchLink } from './watch';
 import type { WidgetPublisher } from './widgets';
 
 /** Everything that an entry hands to `createRuntime`. Null: the platform lacks the capability. */
@@ -23,6 +25,7 @@ export interface Services {
   readonly authorizationBrowser: AuthorizationBrowser;
   readonly audioDucker: AudioDucker | null;
   readonly clock: Clock;
+  readonly earbudHrSource: EarbudHrSource | null;
   readonly entitlementSource: EntitlementSource | null;
   readonly filePicker: FilePicker;
   readonly fileSharer: FileSharer;
@@ -45,5 +48,6 @@ export interface Services {
   readonly sensorSource: SensorSource | null;
   readonly speech: SpeechOutput;
   readonly spotify: SpotifyGateway | null;
+  readonly watchLink: WatchLink | null;
   readonly widgetPublisher: WidgetPublisher | null;
 }

@@ -9,10 +9,12 @@ import { startRecorder } from '../use-cases/recording/recorder';
 import type { RiderContext } from '../use-cases/riderContext';
 import type { RiderSession } from '../use-cases/riderSession';
 import { startRideRecalculation } from '../use-cases/rides/rideRecalculation';
+import { startEarbudHr } from '../use-cases/sensors/earbudHr';
 import { startSensorManager } from '../use-cases/sensors/sensorManager';
 import { startStrengthLog } from '../use-cases/strength/strengthLog';
 import { startEntitlementMonitor } from '../use-cases/subscription/entitlementMonitor';
 import { startUploadQueue } from '../use-cases/uploads/uploadQueue';
+import { startWatchSync } from '../use-cases/watch/watchSync';
 import { startWidgetSync } from '../use-cases/widgets/widgetSync';
 import { startWorkoutRunner } from '../use-cases/workouts/workoutRunner';
 
@@ -24,6 +26,8 @@ export async function createRiderSession(context: RiderContext): Promise<RiderSe
   const coach = startCoach(context, recorder, workoutRunner);
   const hrBroadcast = createHrBroadcast(context, sensors);
   const widgets = startWidgetSync(context, entitlement);
+  const watch = await startWatchSync({ ...context, sensors }, { recorder, hrBroadcast, widgets });
+  const earbuds = startEarbudHr({ ...context, sensors }, { recorder, hrBroadcast });
   const strengthLog = await startStrengthLog(context);
   const music = createMusicPlayer(context.services);
   const healthSync = startHealthSync(context);
@@ -41,6 +45,8 @@ export async function createRiderSession(context: RiderContext): Promise<RiderSe
     hrBroadcast,
     widgets,
     startLockScreenSync(context, { recorder, hrBroadcast }),
+    ...(watch ? [watch] : []),
+    earbuds,
     strengthLog,
     startRideRecalculation(context),
     doseReminders,
@@ -59,6 +65,8 @@ export async function createRiderSession(context: RiderContext): Promise<RiderSe
     coach,
     hrBroadcast,
     widgets,
+    watch,
+    earbuds,
     strengthLog,
     music,
     doseReminders,

@@ -6,10 +6,12 @@ import type { HealthSync } from './health/healthSync';
 import type { RideImporter } from './import/rideImporter';
 import type { Recorder } from './recording/recorder';
 import type { RiderContext } from './riderContext';
+import type { EarbudHr } from './sensors/earbudHr';
 import type { SensorManager } from './sensors/sensorManager';
 import type { StrengthLog } from './strength/strengthLog';
 import type { EntitlementMonitor } from './subscription/entitlementMonitor';
 import type { UploadQueue } from './uploads/uploadQueue';
+import type { WatchSync } from './watch/watchSync';
 import type { WidgetSync } from './widgets/widgetSync';
 import type { WorkoutRunner } from './workouts/workoutRunner';
 
@@ -22,6 +24,8 @@ export interface RiderSession extends RiderContext {
   readonly coach: Coach;
   readonly hrBroadcast: HrBroadcast;
   readonly widgets: WidgetSync;
+  readonly watch: WatchSync | null;
+  readonly earbuds: EarbudHr;
   readonly strengthLog: StrengthLog;
   readonly music: MusicPlayer | null;
   readonly healthSync: HealthSync;
