@@ -8,9 +8,7 @@ import { assertIosProject } from './native/iosProject';
 import { APP_DIRECTORY, listNativeSources } from './native/sourceFiles';
 import { listSyntaxErrors } from './native/syntax';
 
-const SOURCE_DIRECTORIES = ['modules', 'targets'].filter((name) =>
-  existsSync(join(APP_DIRECTORY, name)),
-);
+const SOURCE_DIRECTORIES = ['modules', 'targets'];
 const PREBUILD_INPUTS = [
   ...SOURCE_DIRECTORIES,
   'app.config.ts',

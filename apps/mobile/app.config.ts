@@ -135,6 +135,7 @@ const config: ExpoConfig = {
         ],
       },
     ],
+    '@bacons/apple-targets',
     [
       'react-native-android-widget',
       {

@@ -7,18 +7,20 @@ import { IOSConfig } from 'expo/config-plugins';
 type PropertyList = Record<string, unknown>;
 
 interface Target {
-  readonly name: string;
   readonly settings: Record<string, string | undefined>;
   readonly info: PropertyList;
   readonly entitlements: PropertyList;
+  /** File names, such as CyclingWatch.app, sorted. */
+  readonly embeddedProducts: readonly string[];
 }
+
+type CopyPhases = Record<string, { readonly files: readonly { readonly comment: string }[] }>;
 
 const APP_GROUPS_KEY = 'com.apple.security.application-groups';
 const WIDGET_EXTENSION = { NSExtensionPointIdentifier: 'com.apple.widgetkit-extension' };
 const BACKGROUND_MODES = ['audio', 'bluetooth-central', 'bluetooth-peripheral', 'location'];
 const HEALTH_USAGE_KEYS = ['NSHealthShareUsageDescription', 'NSHealthUpdateUsageDescription'];
 const APP_INFO_KEYS = [
-  ...HEALTH_USAGE_KEYS,
   'NSBluetoothAlwaysUsageDescription',
   'NSLocationWhenInUseUsageDescription',
   'NSSupportsLiveActivities',
@@ -28,6 +30,7 @@ const APP_INFO_KEYS = [
 function readTargets(projectDirectory: string): Target[] {
   const { getPbxproj, getBuildConfigurationForListIdAndName, unquote } = IOSConfig.XcodeUtils;
   const project = getPbxproj(projectDirectory);
+  const copyPhases: CopyPhases = project.hash.project.objects.PBXCopyFilesBuildPhase;
   const readPropertyList = (path?: string): PropertyList =>
     path
       ? structuredClone(plist.parse(readFileSync(join(projectDirectory, 'ios', path), 'utf8')))
@@ -41,17 +44,19 @@ function readTargets(projectDirectory: string): Target[] {
       Object.entries(buildSettings).map(([key, value]) => [key, unquote(String(value))]),
     );
     return {
-      name: unquote(target.name),
       settings,
       info: readPropertyList(settings.INFOPLIST_FILE),
       entitlements: readPropertyList(settings.CODE_SIGN_ENTITLEMENTS),
+      embeddedProducts: (target.buildPhases as { value: string }[])
+        .flatMap(({ value }) => copyPhases[value]?.files ?? [])
+        .map(({ comment }) => comment.replace(/ in .*/, ''))
+        .sort(),
     };
   });
 }
 
 export function assertIosProject(projectDirectory: string, applicationId: string): void {
   const targets = readTargets(projectDirectory);
-  const appGroups = [`group.${applicationId}`];
 
   function getTarget(bundleId: string): Target {
     const target = targets.find(({ settings }) => settings.PRODUCT_BUNDLE_IDENTIFIER === bundleId);
@@ -66,10 +71,22 @@ export function assertIosProject(projectDirectory: string, applicationId: string
       `UIBackgroundModes lacks ${mode}`,
     );
   for (const key of APP_INFO_KEYS) assert.ok(app.info[key], `Info.plist lacks ${key}`);
-  assert.equal(app.entitlements['com.apple.developer.healthkit'], true);
-  assert.deepEqual(app.entitlements[APP_GROUPS_KEY], appGroups);
+  assert.deepEqual(app.embeddedProducts, ['CyclingWatch.app', 'ExpoWidgetsTarget.appex']);
+
+  const watchApp = getTarget(`${applicationId}.watchkitapp`);
+  assert.equal(watchApp.settings.INFOPLIST_KEY_WKCompanionAppBundleIdentifier, applicationId);
+  assert.deepEqual(watchApp.info.WKBackgroundModes, ['workout-processing']);
+  assert.deepEqual(watchApp.embeddedProducts, ['CyclingComplications.appex']);
 
   const widgets = getTarget(`${applicationId}.widgets`);
-  assert.deepEqual(widgets.info.NSExtension, WIDGET_EXTENSION);
-  assert.deepEqual(widgets.entitlements[APP_GROUPS_KEY], appGroups);
+  const complications = getTarget(`${applicationId}.watchkitapp.complications`);
+  for (const { info } of [widgets, complications])
+    assert.deepEqual(info.NSExtension, WIDGET_EXTENSION);
+  for (const { settings } of [watchApp, complications]) assert.equal(settings.SDKROOT, 'watchos');
+  for (const { info, entitlements } of [app, watchApp]) {
+    assert.equal(entitlements['com.apple.developer.healthkit'], true);
+    for (const key of HEALTH_USAGE_KEYS) assert.ok(info[key], `Info.plist lacks ${key}`);
+  }
+  for (const { entitlements } of targets)
+    assert.deepEqual(entitlements[APP_GROUPS_KEY], [`group.${applicationId}`]);
 }

@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { NativeModules } from 'react-native';
 
 // React Native defines these globals at launch; ECharts reads them at import.
 Object.assign(globalThis, {
@@ -38,11 +39,21 @@ jest.mock('@cycling/mobile/src/adapters/nativeModules', () => {
   };
   return { getNativeModule: (name) => nativeModules[name] };
 });
-jest.mock('react-native-ble-manager', () => ({ onCentralManagerWillRestoreState: jest.fn() }));
+jest.mock('react-native-ble-manager', () => ({
+  BleState: { Unknown: 'unknown', Unauthorized: 'unauthorized' },
+  onCentralManagerWillRestoreState: jest.fn(),
+}));
 jest.mock('react-native-health-connect', () =>
   jest.requireActual('react-native-health-connect/lib/commonjs/constants'),
 );
 jest.mock('react-native-share', () => ({}));
+jest.mock('react-native-watch-connectivity', () => ({
+  watchEvents: { on: () => () => {} },
+  updateApplicationContext() {},
+  getIsPaired: async () => false,
+  getIsWatchAppInstalled: async () => false,
+}));
+NativeModules.AndroidWidget = { getWidgetInfo: async () => [], drawWidgetById: jest.fn() };
 
 jest.mock('react-native-maps', () => {
   const { Component } = jest.requireActual('react');
