@@ -1,5 +1,6 @@
 import { requireNativeModule } from 'expo';
 import type { PeripheralState } from '../services/broadcast';
+import type { HrMeasurement } from '../services/earbuds';
 
 export interface NotificationContent {
   readonly title: string;
@@ -20,6 +21,16 @@ interface NativeModules {
   /** iOS only. */
   BackupExclusion: {
     excludeDirectory(path: string): Promise<void>;
+  };
+  /** iOS only. */
+  EarbudHeartRate: {
+    startSession(isIndoor: boolean): Promise<void>;
+    stopSession(): Promise<void>;
+    addListener(
+      event: 'onMeasurement',
+      listener: (value: HrMeasurement) => void,
+    ): { remove(): void };
+    addListener(event: 'onFailure', listener: (error: unknown) => void): { remove(): void };
   };
   HrPeripheral: {
     startAdvertising(name: string): Promise<void>;

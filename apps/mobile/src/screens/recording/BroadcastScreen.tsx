@@ -6,6 +6,7 @@ import {
   BroadcastUnavailable,
 } from '../../features/broadcast/BroadcastPanel';
 import { SensorsSection } from '../../features/sensors/SensorsSection';
+import { WearablesSection } from '../../features/wearables/WearablesSection';
 import { Screen } from '../../ui/Screen';
 
 const SENSOR_KINDS = ['hr'] as const;
@@ -16,6 +17,7 @@ export function BroadcastScreen(): ReactNode {
     <Screen title="Broadcast HR" footer={isAvailable ? <BroadcastButton /> : undefined}>
       {isAvailable ? <BroadcastPanel /> : <BroadcastUnavailable />}
       {isAvailable && <SensorsSection title="Sensors" kinds={SENSOR_KINDS} />}
+      {isAvailable && <WearablesSection />}
     </Screen>
   );
 }
