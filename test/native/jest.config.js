@@ -27,6 +27,7 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     rootDir: resolve(require.resolve('../../package.json'), '..'),
     roots: ['<rootDir>/test/native'],
+    testPathIgnorePatterns: [`\\.${platform === 'ios' ? 'android' : 'ios'}\\.test\\.`],
     setupFilesAfterEnv: ['<rootDir>/test/native/mockNativeLibraries.ts'],
     transform: {
       '\\.[jt]sx?$': [
