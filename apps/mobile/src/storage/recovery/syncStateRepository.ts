@@ -4,7 +4,7 @@ import type { DateRange } from '@cycling/core/time/localDate';
 import { sql } from 'kysely';
 import { selectRides } from '../rides/rideRepository';
 import type { RideSummary } from '../rides/schema';
-import { splitIntoBatches, type Store } from '../store';
+import type { Store } from '../store';
 import type { PendingHealthDay } from './schema';
 
 /** Summaries of the oldest synced day need the samples of the days before it. */
@@ -41,13 +41,11 @@ export async function addPendingDays(
   { db, userId }: Store,
   days: readonly PendingHealthDay[],
 ): Promise<void> {
-  for (const batch of splitIntoBatches(days)) {
-    await db
-      .insertInto('pendingHealthDay')
-      .values(batch.map((day) => ({ ...day, userId })))
-      .onConflict((conflict) => conflict.doUpdateSet({ cause: sql`max(cause, excluded.cause)` }))
-      .execute();
-  }
+  // Without a where clause, SQLite would parse "on conflict" as a join condition.
+  await sql`insert into pendingHealthDay (userId, type, epochDay, cause)
+    select ${userId}, value ->> 'type', value ->> 'epochDay', value ->> 'cause'
+    from json_each(${JSON.stringify(days)}) where true
+    on conflict do update set cause = max(cause, excluded.cause)`.execute(db);
 }
 
 /** Newest first. */

@@ -108,23 +108,22 @@ export async function collectChanges(context: SyncContext): Promise<void> {
     ...RIDE_ONLY_TYPES,
     ...(await listLatestHealthDays(store)).map(({ type }) => type),
   ];
+  const changesByType = new Map<HealthSampleType, Changes>();
   for (const type of readableTypes) {
     if (UNWATCHED_TYPES.includes(type)) continue;
     const storedToken = tokens.get(type);
     const needsFullRead =
       !storedToken || (!knownTypes.includes(type) && (await hasSamples(context, type)));
-    const {
-      token,
-      days,
-      deletedWeightIds = [],
-    } = needsFullRead
+    const changes = needsFullRead
       ? await startFullRead(context, type, PENDING_CAUSES.addition)
       : await readChanges(context, type, storedToken);
-    if (token === storedToken && days.length === 0) continue;
-    await runTransaction(store, async (transaction) => {
+    if (changes.token !== storedToken || changes.days.length > 0) changesByType.set(type, changes);
+  }
+  await runTransaction(store, async (transaction) => {
+    for (const [type, { token, days, deletedWeightIds = [] }] of changesByType) {
       await addPendingDays(transaction, days);
       await removeHealthWeights(transaction, deletedWeightIds);
       await saveChangeToken(transaction, { installationId, type, token });
-    });
-  }
+    }
+  });
 }

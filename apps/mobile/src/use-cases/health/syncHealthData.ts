@@ -1,8 +1,8 @@
 import { groupBy } from '@cycling/core/collections';
-import type { HealthSample, HealthSampleType } from '@cycling/core/recovery/healthSample';
+import type { HealthSampleType } from '@cycling/core/recovery/healthSample';
 import { summarizeDays } from '@cycling/core/recovery/summarizeDays';
 import type { TimeInterval } from '@cycling/core/rides/segments';
-import { createInstant } from '@cycling/core/time/instant';
+import { createInstant, type Instant } from '@cycling/core/time/instant';
 import { fromEpochDay, MS_PER_DAY } from '@cycling/core/time/localDate';
 import {
   deleteHealthDays,
@@ -40,6 +40,14 @@ interface SyncOptions {
   readonly onProgress: (fraction: number) => void;
 }
 
+/** What the store holds of one type in one batch. */
+interface TypeContents {
+  readonly type: HealthSampleType;
+  readonly readDays: readonly HealthDay[];
+  readonly emptyDays: readonly number[];
+  readonly weights: (Instant & { id: string; weightKg: number })[];
+}
+
 /** `days` are newest first. */
 function getSpan(days: readonly PendingHealthDay[]): TimeInterval {
   return {
@@ -63,36 +71,37 @@ function isConfirmedEmpty(
   );
 }
 
-async function copyDays(
+async function readType(
   context: SyncContext,
   type: HealthSampleType,
   days: readonly PendingHealthDay[],
-): Promise<void> {
+): Promise<TypeContents> {
   const { clock } = context.services;
   const collector = createDayCollector(type, clock);
-  const weights: HealthSample[] = [];
+  const weights: TypeContents['weights'] = [];
   await forEachSample(context, type, getSpan(days), (sample) => {
     collector.addSample(sample);
-    if (type === 'weight') weights.push(sample);
+    if (type !== 'weight') return;
+    const { id, startAtMs, utcOffsetMin, value } = sample;
+    const instant = createInstant(startAtMs, utcOffsetMin ?? clock.getUtcOffsetMin(startAtMs));
+    weights.push({ ...instant, id, weightKg: value });
   });
   const readDays = collector.listDays();
   const emptyDays = days
     .filter((day) => isConfirmedEmpty(day, readDays))
     .map(({ epochDay }) => epochDay);
-  if (readDays.length + emptyDays.length === 0) return;
-  await runTransaction(context.store, async (transaction) => {
-    await deleteHealthDays(transaction, type, emptyDays);
-    await saveHealthDays(transaction, readDays);
-    if (type !== 'weight') return;
-    await mergeHealthWeights(
-      transaction,
-      weights.map(({ id, startAtMs, utcOffsetMin, value }) => ({
-        ...createInstant(startAtMs, utcOffsetMin ?? clock.getUtcOffsetMin(startAtMs)),
-        id,
-        weightKg: value,
-      })),
-    );
-  });
+  return { type, readDays, emptyDays, weights };
+}
+
+async function saveContents(transaction: Store, contents: readonly TypeContents[]): Promise<void> {
+  for (const { type, emptyDays, weights } of contents) {
+    if (emptyDays.length > 0) await deleteHealthDays(transaction, type, emptyDays);
+    if (weights.length > 0) await mergeHealthWeights(transaction, weights);
+  }
+  await saveHealthDays(
+    transaction,
+    contents.flatMap(({ readDays }) => readDays),
+  );
 }
 
 /** A sample affects the local dates from the day before its UTC day to the wake date two days after. */
@@ -109,13 +118,15 @@ async function updateSummaries(store: Store, firstDay: number, lastDay: number):
 /** Days stay pending until the last step, and every step is idempotent, so an interruption loses nothing. */
 async function syncBatch(context: SyncContext, days: readonly PendingHealthDay[]): Promise<void> {
   const daysByType = groupBy(days, ({ type }) => type);
+  const contents: TypeContents[] = [];
   for (const [type, typeDays] of daysByType)
-    if (!RIDE_ONLY_TYPES.includes(type)) await copyDays(context, type, typeDays);
+    if (!RIDE_ONLY_TYPES.includes(type)) contents.push(await readType(context, type, typeDays));
   const powerDays = daysByType.get('power');
   if (powerDays) await joinPower(context, getSpan(powerDays));
   const workoutDays = days.filter(({ type }) => WORKOUT_TYPES.includes(type));
   if (workoutDays[0]) await importWorkouts(context, getSpan(workoutDays));
   await runTransaction(context.store, async (transaction) => {
+    await saveContents(transaction, contents);
     await updateSummaries(transaction, days.at(-1)!.epochDay, days[0]!.epochDay);
     await deletePendingDaysFrom(transaction, days.at(-1)!.epochDay);
   });
