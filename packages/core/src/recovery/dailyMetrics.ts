@@ -40,7 +40,7 @@ export const EMPTY_METRICS: Omit<DailyMetrics, 'localDate'> = {
   proteinG: null,
 };
 
-export const MORNING_READING_SOURCE = 'Morning reading';
+const MORNING_READING_SOURCE = 'Morning reading';
 
 export interface MorningReading {
   readonly rmssdMs: number;

@@ -6,7 +6,7 @@ import type { DailyMetrics } from './dailyMetrics';
 export const REQUIRED_NIGHT_COUNT = 7;
 export const REQUIRED_STRESS_DAY_COUNT = 7;
 export const SLEEP_TARGET_MIN = 480;
-export const PENALTY_TSB = -20;
+const PENALTY_TSB = -20;
 export const LOAD_PER_WORKING_SET = 2;
 const MAX_FORM_PENALTY = 20;
 const INPUT_WEIGHTS = { hrvMs: 0.4, restingHr: 0.3, sleepMin: 0.3 } as const;

@@ -27,7 +27,7 @@ function getEffortIndex(value: number, bounds: readonly number[]): number {
   return bounds.filter((bound) => Math.round(value) >= bound).length;
 }
 
-export function getReadinessEffort(readiness: number): Effort {
+function getReadinessEffort(readiness: number): Effort {
   return EFFORTS[getEffortIndex(readiness, READINESS_BOUNDS)]!;
 }
 

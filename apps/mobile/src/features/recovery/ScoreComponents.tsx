@@ -15,6 +15,8 @@ import { Figure } from '../../ui/Stat';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import type { RecoveryDay } from '../../use-cases/recovery/recoveryDays';
+import { ConnectHealthButton } from './health/ConnectHealthButton';
+import { MorningReadingButton } from './ManualEntryButtons';
 import { METRICS } from './metrics';
 import { describeFormPenalty, describeRecovery, getEffect } from './scoreText';
 import { useMetricFormatter } from './useMetricFormatter';
@@ -97,6 +99,8 @@ export function ScoreComponents({
           />
         )}
       </Stack>
+      {recovery.score === null && <ConnectHealthButton />}
+      {day.hrvMs === null && <MorningReadingButton />}
       <Text variant="caption" color="muted">
         A guide for training, not a medical measure. If you feel unwell, rest.
       </Text>

@@ -8,11 +8,21 @@ import { type Effort, getFormEffort, type Suggestion } from '@cycling/core/recov
 import { formatDurationWords, formatNumber, formatSigned } from '../../ui/format/numbers';
 import type { RecoveryDay } from '../../use-cases/recovery/recoveryDays';
 
-/** The scores of HRV and resting heart rate at the two ends of their normal range. */
-const LOW_VITAL_SCORE = 50;
+/** HRV or resting heart rate half a standard deviation worse than its baseline, and a whole one. */
+const LOW_VITAL_SCORE = 62.5;
+const MIN_NORMAL_VITAL_SCORE = 50;
 const FULL_SCORE = 100;
 /** Seven hours. */
 const LOW_SLEEP_SCORE = 87.5;
+
+const VITAL_CAUSES = {
+  hrvMs: { good: 'high HRV', marginal: 'HRV at the low end of normal', poor: 'low HRV' },
+  restingHr: {
+    good: 'a low resting heart rate',
+    marginal: 'a resting heart rate at the high end of normal',
+    poor: 'a raised resting heart rate',
+  },
+};
 
 const FORM_MEANINGS: Record<Effort, string> = {
   rest: 'fatigue is far ahead of your fitness',
@@ -31,12 +41,13 @@ export function getEffect({ input, score }: RecoveryComponent): 'lowers' | 'lift
   return score >= FULL_SCORE ? 'lifts' : 'neutral';
 }
 
-function describeCause(component: RecoveryComponent): string {
-  const { input, value } = component;
-  const isGood = getEffect(component) === 'lifts';
-  if (input === 'hrvMs') return `${isGood ? 'higher' : 'lower'} HRV than usual`;
-  if (input === 'restingHr') return `a ${isGood ? 'low' : 'raised'} resting heart rate`;
-  return isGood ? "a full night's sleep" : `only ${formatDurationWords(value! * 60)} of sleep`;
+function describeCause({ input, value, score }: RecoveryComponent): string {
+  const isFull = score === FULL_SCORE;
+  if (input === 'sleepMin')
+    return isFull ? "a full night's sleep" : `only ${formatDurationWords(value! * 60)} of sleep`;
+  return VITAL_CAUSES[input][
+    isFull ? 'good' : score! < MIN_NORMAL_VITAL_SCORE ? 'poor' : 'marginal'
+  ];
 }
 
 /** What moved the score, or why there is none. */
