@@ -22,6 +22,7 @@ jest.mock('@kingstinct/react-native-healthkit', () => ({
 }));
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-widgets', () => ({
+  widgetsDirectory: 'file:///App%20Group/ExpoWidgets/',
   createWidget: jest.fn(() => ({ updateSnapshot: jest.fn(), updateTimeline: jest.fn() })),
   createLiveActivity: jest.fn(() => ({ start: jest.fn(), getInstances: jest.fn(() => []) })),
 }));

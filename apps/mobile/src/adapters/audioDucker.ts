@@ -1,4 +1,4 @@
 import type { AudioDucker } from '../services/coaching';
 
-/** A web page cannot lower other apps, and expo-audio takes Android's audio focus only for a player. */
+/** A web page cannot lower other apps. */
 export const audioDucker: AudioDucker | null = null;

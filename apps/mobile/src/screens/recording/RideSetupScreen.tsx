@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { useSession } from '../../context/runtimeContext';
 import { useObservable } from '../../context/useObservable';
 import { ThresholdSheet } from '../../features/account/ThresholdSheet';
+import { BroadcastRow } from '../../features/broadcast/BroadcastRow';
 import { RideSetup } from '../../features/recording/RideSetup';
 import { renderFtpReader } from '../../features/recovery/health/FtpReader';
 import { SensorsSection } from '../../features/sensors/SensorsSection';
@@ -18,6 +19,7 @@ type RideSetupScreenProps = StaticScreenProps<{ type?: RideType; workoutId?: str
 export function RideSetupScreen({ route: { params } }: RideSetupScreenProps): ReactNode {
   const navigation = useNavigation();
   const savedSensors = useObservable(useSession().sensors.savedSensors);
+  const canBroadcast = useSession().services.hrPeripheral !== null;
   const [isEnteringFtp, setIsEnteringFtp] = useState(false);
   const workoutId = params?.workoutId ?? null;
   const isTrainerWorkout =
@@ -48,6 +50,7 @@ export function RideSetupScreen({ route: { params } }: RideSetupScreenProps): Re
             onEnterFtp={() => setIsEnteringFtp(true)}
           />
           <SensorsSection title="Sensors" kinds={RIDE_SENSOR_KINDS[rideType]} />
+          {canBroadcast && rideType !== 'outdoor' && <BroadcastRow />}
           {isEnteringFtp && (
             <ThresholdSheet
               kind="ftpW"
