@@ -27,7 +27,7 @@ const LAYOUTS = {
   'a unit column and days without a weight':
     'date,weight,unit\n2026-03-12,--,\n2026-03-13 18:30,71,kg\n2026-03-14 07:05,155.2,lb',
   'a second table below':
-    'Date,Weight kg\n2026-03-13 18:30,71\n2026-03-14 07:05,70.4\nFoods\nDate,Calories In\n2026-03-15,250',
+    'Date,Weight kg\n2026-03-13 18:30,71\n2026-03-14 07:05,70.4\nFoods\nLogged,Calories In\n2026-03-15,250\nDate,Floors\n2026-03-16,45',
   'spreadsheet serial numbers': 'Date,Time,weight_kg\n46094,0.7708333,71\n46095,0.2951389,70.4',
 };
 

@@ -48,17 +48,24 @@ export function hasRequiredColumns({ date, weight }: WeightColumns): boolean {
   return date >= 0 && weight >= 0;
 }
 
+/** The non-empty cells of a row without any digit; 0 for other rows. */
+function countLabels({ cells }: CsvRow): number {
+  return cells.some((cell) => /\d/.test(cell)) ? 0 : cells.filter(Boolean).length;
+}
+
 /** Fitbit puts further tables, each with a title and a header, below the weights. */
 function omitOtherTables({ headers, rows }: CsvTable, columns: WeightColumns): CsvRow[] {
   const ownRows: CsvRow[] = [];
   let isOwnTable = true;
-  for (const row of rows) {
-    const dateText = row.cells[columns.date] ?? '';
-    if (/\d/.test(dateText) || normalizeHeader(dateText) !== headers[columns.date]) {
+  for (const [index, row] of rows.entries()) {
+    const followsTitle = index > 1 && countLabels(rows[index - 1]!) === 1;
+    const repeatsDateHeader = (): boolean =>
+      normalizeHeader(row.cells[columns.date] ?? '') === headers[columns.date];
+    if (countLabels(row) < 2 || !(followsTitle || repeatsDateHeader())) {
       if (isOwnTable) ownRows.push(row);
       continue;
     }
-    if (isOwnTable && !/\d/.test(ownRows.at(-1)?.cells.join('') ?? '')) ownRows.pop();
+    if (isOwnTable && followsTitle) ownRows.pop();
     isOwnTable = normalizeHeader(row.cells[columns.weight] ?? '') === headers[columns.weight];
     if (!isOwnTable && hasRequiredColumns(detectColumns(row.cells.map(normalizeHeader)))) {
       throw new UserFacingError(

@@ -24,9 +24,8 @@ export async function pickWeightFile(context: RiderContext): Promise<WeightFile 
     import('@cycling/formats/weight/weightTable'),
     import('@cycling/formats/weight/weightCsv'),
   ]);
-  const text = decodeText(await readWholeFile(file));
-  const table = text.includes('\0') ? null : readWeightTable(text);
-  if (!table) {
+  const table = readWeightTable(decodeText(await readWholeFile(file)));
+  if (!table || table.headers.some((header) => header.includes('\0'))) {
     throw new UserFacingError(
       'file holds no UTF-8 CSV table',
       'This file is not a CSV table. Export your weights as CSV (UTF-8), with a date column and a weight column.',
