@@ -65,14 +65,19 @@ export function indexRollingBest(
     );
 
   const days = listDays(baselines.flatMap(({ samples }) => samples));
+  const countRecentDays = (toDay: number): number =>
+    days.filter((day) => day <= toDay && day > toDay - BEST_WINDOW_DAY_COUNT).length;
   const laterDays = days.filter((day) => day > baselineDay);
   const points: [number, number | null][] = [[Math.max(firstDay, startDay), 100]];
   for (const day of laterDays) {
-    if (day - points.at(-1)![0] > BEST_WINDOW_DAY_COUNT) points.push([day - 1, null]);
-    points.push([day, 100 * calculateRatio(day)]);
+    const [previousDay, previousIndex] = points.at(-1)!;
+    const index = 100 * calculateRatio(day);
+    if (index < previousIndex! && countRecentDays(day) < MIN_DECLINE_DAY_COUNT) continue;
+    if (day - previousDay > BEST_WINDOW_DAY_COUNT) points.push([day - 1, null]);
+    points.push([day, index]);
   }
   const series = { ...EMPTY_SERIES, points, sampleCount: days.length };
-  const recentDayCount = days.filter((day) => day > today - BEST_WINDOW_DAY_COUNT).length;
+  const recentDayCount = countRecentDays(today);
   if (recentDayCount === 0) return { ...series, status: 'stale' };
   const ratio = calculateRatio(today);
   const overlapsBaseline = recentDayCount > laterDays.length;

@@ -50,7 +50,9 @@ export function listScheduledDoses(
   const doses: ScheduledDose[] = [];
   for (let day = firstDay + skippedCycleCount * intervalDays; day <= lastDay; day += intervalDays) {
     const scheduledDate = fromEpochDay(day);
-    if (findInterruption(schedule, scheduledDate)) continue;
+    const interruption = findInterruption(schedule, scheduledDate);
+    if (interruption?.resumeDate === null) break;
+    if (interruption) continue;
     doses.push({ scheduledDate, doseMg: getStepDoseMg(schedule, scheduledDate) });
   }
   return doses;

@@ -1,3 +1,4 @@
+import { groupBy } from '@cycling/core/collections';
 import { SEVERITY_NAMES, SYMPTOM_NAMES } from '@cycling/core/medication/symptoms';
 import { formatDose, formatFrequency } from '@cycling/core/medication/timeline';
 import type { TrendChange } from '@cycling/core/weight/trend';
@@ -21,7 +22,7 @@ export const REPORT_COLUMNS = [
 ] as const;
 
 export const REPORT_NOTE =
-  'Recorded by the patient, and not verified. Side effects give the days on which each was reported and its worst rating. Weight is a smoothed trend that trails the scale by about ten days. Resting heart rate is a mean from consumer devices. Training is riding and gym time.';
+  'Recorded by the patient, and not verified. Side effects give the days on which each was reported, grouped by its worst rating. Weight is a smoothed trend that trails the scale by about ten days. Resting heart rate is a mean from consumer devices. Training is riding and gym time.';
 
 export interface ReportCell {
   readonly figure: string;
@@ -56,12 +57,15 @@ function describeDoses({
 }
 
 function describeSymptoms({ checkInCount, symptoms }: ReportStep): ReportCell {
-  const detail = symptoms
-    .map(
-      ({ symptom, dayCount, maxSeverity }) =>
-        `${SYMPTOM_NAMES[symptom]} ${dayCount}\u00A0d (${SEVERITY_NAMES[maxSeverity]?.toLowerCase()})`,
-    )
-    .join(', ');
+  const detail = [...groupBy(symptoms, ({ maxSeverity }) => maxSeverity)]
+    .sort(([first], [second]) => second - first)
+    .map(([maxSeverity, group]) => {
+      const dayCounts = group.map(
+        ({ symptom, dayCount }) => `${SYMPTOM_NAMES[symptom]} ${dayCount}\u00A0d`,
+      );
+      return `Up to ${`${SEVERITY_NAMES[maxSeverity]}: ${dayCounts.join(', ')}`.toLowerCase()}.`;
+    })
+    .join(' ');
   return {
     figure: formatCount(checkInCount, 'check-in'),
     detail: detail || (checkInCount > 0 ? 'None reported' : ''),

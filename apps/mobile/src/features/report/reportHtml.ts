@@ -16,9 +16,10 @@ svg { display: block; width: 100%; }
 table { width: 100%; margin: 6pt 0; border-collapse: collapse; table-layout: fixed; }
 th { border-bottom: 1.5pt solid; text-align: left; }
 th, td { padding: 3pt 6pt 3pt 0; vertical-align: top; overflow-wrap: anywhere; }
-th:nth-child(1) { width: 24%; }
-th:nth-child(3) { width: 26%; }
-th:nth-child(4) { width: 12%; }
+th:nth-child(1) { width: 23%; }
+th:nth-child(2) { width: 13%; }
+th:nth-child(4) { width: 11%; }
+th:nth-child(5) { width: 9%; }
 th:nth-child(6) { width: 7%; }
 td { border-bottom: 0.5pt solid #bbb; }
 td b { display: block; }

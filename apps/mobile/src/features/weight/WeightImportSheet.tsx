@@ -4,6 +4,7 @@ import { useUnits } from '../../context/useRider';
 import { useRiderMutation } from '../../context/useRiderMutation';
 import { Banner, ErrorBanner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { ExpandableList } from '../../ui/ExpandableList';
 import { formatDate, formatTime } from '../../ui/format/dates';
 import { formatCount } from '../../ui/format/numbers';
 import { Stack } from '../../ui/layout';
@@ -16,7 +17,6 @@ import { importWeights, type WeightFile } from '../../use-cases/weight/weightFil
 import { ImportChoices } from './ImportChoices';
 
 const PREVIEW_ROW_COUNT = 5;
-const SKIPPED_PAGE_ROW_COUNT = 100;
 
 function ImportPreview({
   result: { readings, skippedRows },
@@ -24,7 +24,6 @@ function ImportPreview({
   readonly result: WeightCsvResult;
 }): ReactNode {
   const { weight } = useUnits();
-  const [skippedRowLimit, setSkippedRowLimit] = useState(PREVIEW_ROW_COUNT);
   return (
     <>
       {readings.length === 0 ? (
@@ -44,20 +43,21 @@ function ImportPreview({
         </Stack>
       )}
       {skippedRows.length > 0 && (
-        <Banner
-          title={`${formatCount(skippedRows.length, 'row')} will be skipped`}
-          message={skippedRows
-            .slice(0, skippedRowLimit)
-            .map(({ rowNumber, cause }) => `Row ${rowNumber}: ${cause}`)
-            .join('\n')}
-        />
-      )}
-      {skippedRows.length > skippedRowLimit && (
-        <Button
-          variant="quiet"
-          label="Show more skipped rows"
-          onPress={() => setSkippedRowLimit(skippedRowLimit + SKIPPED_PAGE_ROW_COUNT)}
-        />
+        <Stack gap="xs">
+          <Text
+            variant="strong"
+            color="warning"
+          >{`${formatCount(skippedRows.length, 'row')} will be skipped`}</Text>
+          <ExpandableList initialCount={PREVIEW_ROW_COUNT}>
+            {skippedRows.map(({ rowNumber, cause }) => (
+              <Text
+                key={rowNumber}
+                variant="caption"
+                numberOfLines={3}
+              >{`Row ${rowNumber}: ${cause}`}</Text>
+            ))}
+          </ExpandableList>
+        </Stack>
       )}
     </>
   );
