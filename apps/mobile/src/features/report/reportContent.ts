@@ -63,7 +63,9 @@ function describeSymptoms({ checkInCount, symptoms }: ReportStep): ReportCell {
       const dayCounts = group.map(
         ({ symptom, dayCount }) => `${SYMPTOM_NAMES[symptom]} ${dayCount}\u00A0d`,
       );
-      return `Up to ${`${SEVERITY_NAMES[maxSeverity]}: ${dayCounts.join(', ')}`.toLowerCase()}.`;
+      const severityName = SEVERITY_NAMES[maxSeverity]!;
+      const heading = maxSeverity > 1 ? `Up to ${severityName.toLowerCase()}` : severityName;
+      return `${heading}: ${dayCounts.join(', ').toLowerCase()}.`;
     })
     .join(' ');
   return {

@@ -27,6 +27,7 @@ footer { color: #555; font-size: 7.5pt; }`;
 
 const PLOT = { left: 34, right: 696, top: 18, bottom: 130 };
 const MIN_LABEL_WIDTH = 44;
+const MAX_FULL_SIZE_ROW_COUNT = 6;
 
 function renderWeightChart({ trend, steps, today }: Report, weight: UnitFormatter): string {
   if (trend.length < 2) return '';
@@ -76,7 +77,7 @@ export function renderReportHtml(report: Report, weight: UnitFormatter): string 
 <h1>Treatment report</h1>
 <p>${escapeXml(summary)}</p>
 ${renderWeightChart(report, weight)}
-<table>
+<table style="font-size: ${rows.length > MAX_FULL_SIZE_ROW_COUNT ? 7.5 : 8.5}pt">
 <tr>${['Dose step', ...REPORT_COLUMNS].map((title) => `<th>${title}</th>`).join('')}</tr>
 ${rows.map(({ step, cells }) => `<tr>${[step, ...cells].map(renderCell).join('')}</tr>`).join('\n')}
 </table>

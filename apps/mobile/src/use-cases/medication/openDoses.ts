@@ -65,7 +65,7 @@ export interface DoseAgenda {
   readonly nextDose: ScheduledDose | null;
 }
 
-export async function readDoseAgenda(
+async function readDoseAgenda(
   store: Store,
   medication: Medication,
   today: LocalDate,
