@@ -6,6 +6,7 @@ import { ClockControls } from './ClockControls';
 import { DemoRiderControls } from './DemoRiderControls';
 import { HealthControls } from './HealthControls';
 import { RideControls } from './RideControls';
+import { SignInHint } from './SignInHint';
 import { SpotifyControls } from './SpotifyControls';
 import { StoreControls } from './StoreControls';
 import { TrainerControls } from './TrainerControls';
@@ -19,6 +20,7 @@ export interface SimulatorProps {
 export function SimulatorControls({ runtime, standIns }: SimulatorProps): ReactNode {
   return (
     <>
+      <SignInHint runtime={runtime} />
       <DemoRiderControls runtime={runtime} />
       <ClockControls clock={standIns.clock} />
       <RideControls runtime={runtime} standIns={standIns} />

@@ -1,5 +1,6 @@
 import { getUserMessage } from '@cycling/core/errors';
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useShowToast } from '../ui/Toast';
 import type { UseCase } from './riderQueries';
 import { useSession } from './runtimeContext';
@@ -20,10 +21,20 @@ export function useRiderMutation<Args extends unknown[], Result>(
 ): RiderMutation<Args> {
   const session = useSession();
   const showToast = useShowToast();
-  const { mutate, isPending, error } = useMutation({
+  // useMutation reports isPending from a timer, which is too late for the second press of a double tap.
+  const [pendingCount, setPendingCount] = useState(0);
+  const { mutate, error } = useMutation({
     mutationFn: (args: Args) => runUseCase(session, ...args),
     onSuccess: (result) => onSuccess?.(result),
     onError: (failure) => showToast({ message: getUserMessage(failure) }),
+    onSettled: () => setPendingCount((count) => count - 1),
   });
-  return { run: (...args) => mutate(args), isPending, error };
+  return {
+    run(...args) {
+      setPendingCount((count) => count + 1);
+      mutate(args);
+    },
+    isPending: pendingCount > 0,
+    error,
+  };
 }
