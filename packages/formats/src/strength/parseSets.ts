@@ -17,6 +17,11 @@ const WARM_UP_PATTERN = /^(w|warm[ _-]?up)$/i;
 
 type ParsedSet = StrengthSet | { readonly cause: string };
 
+/** True for text such as "n/a", which a spreadsheet or a person writes where there is no value. */
+export function isPlaceholder(text: string): boolean {
+  return text !== '' && ABSENT_VALUE_PATTERN.test(text);
+}
+
 /** 0 for an absent value and NaN for an unreadable one. */
 function parseAmounts(texts: readonly string[], delimiter: string): number[] {
   return parseNumberColumn(texts, delimiter).map(

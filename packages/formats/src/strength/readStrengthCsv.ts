@@ -27,7 +27,7 @@ import {
 } from '../csv/dateColumn';
 import { unescapeFormula } from '../csv/writeCsv';
 import { inferExercise } from './inferExercise';
-import { parseSets } from './parseSets';
+import { isPlaceholder, parseSets } from './parseSets';
 import { readStrengthTable, type StrengthColumn } from './strengthTable';
 
 const MAX_WORKOUT_SET_COUNT = 1000;
@@ -61,6 +61,7 @@ type StrengthCsv =
     };
 
 interface ParsedRow {
+  readonly rowNumber: number;
   readonly start: ParsedDateTime;
   readonly end: ParsedDateTime | null;
   readonly exerciseKey: string;
@@ -71,6 +72,10 @@ interface ParsedRow {
 
 function groupRows(rows: readonly ParsedRow[], getKey: (row: ParsedRow) => string): ParsedRow[][] {
   return [...groupBy(rows, getKey).values()].filter((group) => group.some(({ set }) => set));
+}
+
+function groupByExercise(rows: readonly ParsedRow[]): ParsedRow[][] {
+  return groupRows(rows, ({ exerciseKey }) => exerciseKey);
 }
 
 function collectSets(rows: readonly ParsedRow[]): StrengthSet[] {
@@ -114,12 +119,11 @@ function createExerciseFromRows(rows: readonly ParsedRow[]): Exercise {
   );
 }
 
-function createWorkouts(allRows: readonly ParsedRow[], timeZone: TimeZone): ImportedWorkout[] {
-  const groupByExercise = (rows: readonly ParsedRow[]): ParsedRow[][] =>
-    groupRows(rows, ({ exerciseKey }) => exerciseKey);
-  const exercises = new Map(
-    groupByExercise(allRows).map((rows) => [rows[0]!.exerciseKey, createExerciseFromRows(rows)]),
-  );
+function createWorkouts(
+  allRows: readonly ParsedRow[],
+  exercises: ReadonlyMap<string, Exercise>,
+  timeZone: TimeZone,
+): ImportedWorkout[] {
   const getWorkoutKey = ({ start, getText }: ParsedRow): string =>
     [
       start.localDate,
@@ -172,8 +176,9 @@ export function readStrengthCsv(
 
   const skippedRows: SkippedRow[] = [];
   const rows = sets.flatMap((set, index): ParsedRow[] => {
+    const rowNumber = rowNumbers[index]!;
     const skipRow = (cause: string): ParsedRow[] => {
-      skippedRows.push({ rowNumber: rowNumbers[index]!, cause });
+      skippedRows.push({ rowNumber, cause });
       return [];
     };
     const getText = (column: StrengthColumn): string => unescapeFormula(columns[column][index]!);
@@ -184,12 +189,26 @@ export function readStrengthCsv(
         getText('start') ? `“${getText('start')}” is not a date.` : 'The date is missing.',
       );
     if (!exerciseKey) return skipRow('The exercise name is missing.');
-    const row = { start, end: dates.values[sets.length + index] ?? null, exerciseKey, getText };
+    const end = dates.values[sets.length + index] ?? null;
+    const row = { rowNumber, start, end, exerciseKey, getText };
     if (ANNOTATION_PATTERN.test(getText('setType'))) return [{ ...row, set: null }];
     return 'cause' in set ? skipRow(set.cause) : [{ ...row, set }];
   });
 
-  const workouts = createWorkouts(rows, timeZone);
+  const exercises = new Map(
+    groupByExercise(rows).map((group) => [group[0]!.exerciseKey, createExerciseFromRows(group)]),
+  );
+  // A placeholder means no added weight, except in a weighted exercise, where the load is unknown.
+  const validRows = rows.filter(({ rowNumber, set, exerciseKey, getText }) => {
+    if (!set || !isPlaceholder(getText('weight'))) return true;
+    const { kind, name } = exercises.get(exerciseKey)!;
+    if (kind !== 'weighted') return true;
+    skippedRows.push({ rowNumber, cause: `“${getText('weight')}” is not a weight for ${name}.` });
+    return false;
+  });
+  skippedRows.sort((first, second) => first.rowNumber - second.rowNumber);
+
+  const workouts = createWorkouts(validRows, exercises, timeZone);
   if (workouts.length > 0) return { status: 'parsed', workouts, skippedRows };
   const detail = skippedRows[0] ? ` Row ${skippedRows[0].rowNumber}: ${skippedRows[0].cause}` : '';
   throw new UserFacingError(

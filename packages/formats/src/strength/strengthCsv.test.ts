@@ -67,6 +67,7 @@ test.each([
   ['an upper-case header', STRONG_CSV.replace(/.*/, (header) => header.toUpperCase())],
   ['a repeated header', STRONG_CSV + STRONG_CSV.split('\n')[0]],
   ['a month name', STRONG_CSV.replaceAll('2026-03-02 18:30:10', 'Mar 2 2026 6:30:10 PM')],
+  ['NA for an absent weight', STRONG_CSV.replaceAll(',0,0,', ',NA,NA,')],
   ['a clock duration', STRONG_CSV.replaceAll('1h 5m', '1:05:00')],
   ['grouped seconds', STRONG_CSV.replaceAll('1h 5m', '"3,900"')],
 ])('a file with %s equals the original', (_, text) => {
@@ -82,6 +83,8 @@ test('asks for an unstated unit and an ambiguous date order', () => {
 
 test.each([
   ['heavy,5', '“heavy” is not a weight'],
+  ['n/a,5', '“n/a” is not a weight for Squat (barbell)'],
+  ['NaN,5', '“NaN” is not a weight for Squat (barbell)'],
   ['9000,5', '“9000” is not a weight'],
   ['8 st,5', '“st” is not kg or lb'],
   ['80,5.5', '“5.5” is not a whole number'],
