@@ -1,6 +1,7 @@
 import { UserFacingError } from '../errors';
 import type { Instant } from '../time/instant';
 import type { Exercise } from './exercise';
+import type { WeightSuggestion } from './overload';
 import {
   DEFAULT_TARGET,
   type ExerciseTarget,
@@ -101,14 +102,16 @@ export function removeSet(entry: DraftEntry, setId: number): DraftEntry {
   return { ...entry, sets: entry.sets.filter(({ id }) => id !== setId) };
 }
 
-/** Gives `weightKg` to each open working set that is easier than that. */
-export function applySuggestedWeight(entry: DraftEntry, weightKg: number): DraftEntry {
-  const selectHarder = entry.exercise.kind === 'assisted' ? Math.min : Math.max;
-  const sets = entry.sets.map((set) => {
-    if (set.isCompleted || set.isWarmUp) return set;
-    const nextWeightKg = selectHarder(weightKg, set.weightKg ?? weightKg);
-    return { ...set, weightKg: nextWeightKg, prefilledWeightKg: nextWeightKg };
-  });
+/** Changes only the open working sets at `fromWeightKg`, so back-off sets keep their weight. */
+export function applySuggestedWeight(
+  entry: DraftEntry,
+  { fromWeightKg, toWeightKg }: WeightSuggestion,
+): DraftEntry {
+  const sets = entry.sets.map((set) =>
+    set.isCompleted || set.isWarmUp || set.weightKg !== fromWeightKg
+      ? set
+      : { ...set, weightKg: toWeightKg, prefilledWeightKg: toWeightKg },
+  );
   return { ...entry, sets };
 }
 

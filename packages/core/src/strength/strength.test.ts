@@ -11,8 +11,8 @@ import {
 } from './draft';
 import { normalizeName, searchExercises } from './exercise';
 import { findPersonalRecord, findRepRecords, summarizeEntry } from './metrics';
-import { suggestNextWeightKg } from './overload';
-import { createTemplateItems } from './workout';
+import { suggestNextWeight } from './overload';
+import { createTemplateItems, DEFAULT_TARGET } from './workout';
 
 const TARGET = { setCount: 2, repRange: { min: 5, max: 8 }, restSec: 120 };
 const createSet = (weightKg, repCount, changes) => ({
@@ -83,7 +83,7 @@ describe('metrics', () => {
   });
 });
 
-describe('suggestNextWeightKg', () => {
+describe('suggestNextWeight', () => {
   const poundSet = createSet(convertToKg(225, 'lb'), 8);
   test.each([
     [
@@ -117,7 +117,18 @@ describe('suggestNextWeightKg', () => {
       22,
     ],
   ])('with %s', (_, entry, unit, expected) => {
-    expect(suggestNextWeightKg(entry, entry.sets, unit)).toEqual(expected);
+    expect(suggestNextWeight(entry, entry.sets, unit)?.toWeightKg ?? null).toEqual(expected);
+  });
+
+  test.each([
+    ['misses after the default setCount', [100, 100, 100, 100, 100], [5, 5, 5, 3, 2], null],
+    ['a pyramid', [80, 90, 100], [8, 5, 1], null],
+    ['fewer sets than the default setCount', [100, 100], [5, 5], 102.5],
+    ['a back-off set', [100, 100, 60], [5, 5, 12], 102.5],
+  ])('with DEFAULT_TARGET and %s', (_, weightsKg, repCounts, expected) => {
+    const sets = weightsKg.map((weightKg, index) => createSet(weightKg, repCounts[index]));
+    const entry = createEntry(sets, 'Squat (barbell)', DEFAULT_TARGET);
+    expect(suggestNextWeight(entry, sets, 'kg')?.toWeightKg ?? null).toBe(expected);
   });
 });
 
@@ -143,8 +154,9 @@ describe('draft', () => {
     ]);
   });
 
-  test('applySuggestedWeight never lowers a set', () => {
-    expect(getWeights(applySuggestedWeight(entry, 82.5))).toEqual([200, 100, 100, 82.5]);
+  test('applySuggestedWeight keeps warm-up and back-off sets', () => {
+    const suggestion = { fromWeightKg: 100, toWeightKg: 102.5 };
+    expect(getWeights(applySuggestedWeight(entry, suggestion))).toEqual([200, 102.5, 102.5, 80]);
   });
 
   test('finalizeEntries drops open sets and rejects a completed set without a value', () => {

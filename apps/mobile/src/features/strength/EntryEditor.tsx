@@ -7,7 +7,7 @@ import {
   updateSet,
 } from '@cycling/core/strength/draft';
 import { findPersonalRecord } from '@cycling/core/strength/metrics';
-import { suggestNextWeightKg } from '@cycling/core/strength/overload';
+import { suggestNextWeight } from '@cycling/core/strength/overload';
 import {
   selectWorkingSets,
   type StrengthSet,
@@ -45,10 +45,10 @@ function WeightSuggestion({
   readonly previousSets: readonly StrengthSet[];
 }): ReactNode {
   const { weight } = useUnits();
-  const weightKg = suggestNextWeightKg(entry, previousSets, useRider().weightUnit);
-  if (weightKg === null || selectWorkingSets(entry.sets).some(({ isCompleted }) => isCompleted))
+  const suggestion = suggestNextWeight(entry, previousSets, useRider().weightUnit);
+  if (!suggestion || selectWorkingSets(entry.sets).some(({ isCompleted }) => isCompleted))
     return null;
-  const suggestedEntry = applySuggestedWeight(entry, weightKg);
+  const suggestedEntry = applySuggestedWeight(entry, suggestion);
   if (suggestedEntry.sets.every((set, index) => set.weightKg === entry.sets[index]!.weightKg))
     return null;
   return (
@@ -56,7 +56,7 @@ function WeightSuggestion({
       icon={TrendingUp}
       message="You reached every target rep last time."
       action={{
-        label: `Try ${WEIGHT_SIGNS[entry.exercise.kind]}${weight.format(weightKg, WEIGHT_DIGITS)}`,
+        label: `Try ${WEIGHT_SIGNS[entry.exercise.kind]}${weight.format(suggestion.toWeightKg, WEIGHT_DIGITS)}`,
         onPress: () => onChange(() => suggestedEntry),
       }}
     />
