@@ -36,6 +36,8 @@ export interface WorkoutDraft extends Instant {
   readonly title: string;
   readonly entries: readonly DraftEntry[];
   readonly lastSetAtMs: number;
+  /** The sum of the idle intervals between sets, which the duration excludes. */
+  readonly idleDurationMs: number;
   readonly rest: RestPeriod | null;
 }
 
@@ -147,6 +149,10 @@ export function toStrengthSet({
 
 export function isSetLogged(set: DraftSet): boolean {
   return set.isCompleted && toStrengthSet(set) !== null;
+}
+
+export function hasLoggedSet({ entries }: WorkoutDraft): boolean {
+  return entries.some(({ sets }) => sets.some(isSetLogged));
 }
 
 export function toLoggedEntry(entry: DraftEntry): WorkoutEntry {

@@ -1,4 +1,4 @@
-import { isSetLogged, toLoggedEntry, type WorkoutDraft } from '@cycling/core/strength/draft';
+import { hasLoggedSet, toLoggedEntry, type WorkoutDraft } from '@cycling/core/strength/draft';
 import { useNavigation } from '@react-navigation/native';
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -24,7 +24,7 @@ function LiveStats({ draft }: { readonly draft: WorkoutDraft }): ReactNode {
   const { data: bodyWeightKg } = useRiderQuery(loadBodyWeightKg, [draft.localDate]);
   return (
     <WorkoutStats
-      durationSec={useElapsedSec(draft.atMs)}
+      durationSec={useElapsedSec(draft.atMs + draft.idleDurationMs)}
       entries={draft.entries.map(toLoggedEntry)}
       bodyWeightKg={bodyWeightKg}
     />
@@ -48,13 +48,12 @@ export function LiveLog({
     }),
     [session],
   );
-  const hasLoggedSet = draft.entries.some(({ sets }) => sets.some(isSetLogged));
   const finishButton = (
     <Stack style={{ marginRight: SPACE.md }}>
       <Button
         size="small"
         label="Finish"
-        isDisabled={!hasLoggedSet}
+        isDisabled={!hasLoggedSet(draft)}
         onPress={() => setIsFinishing(true)}
       />
     </Stack>

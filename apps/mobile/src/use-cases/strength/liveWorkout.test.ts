@@ -168,6 +168,23 @@ test('a workout finished a day later ends with its last set', async () => {
   expect(await finishWorkout(session)).toMatchObject({ durationSec: 180, localDate: '2026-06-15' });
 });
 
+test('a workout opened two days before its first set starts with that set', async () => {
+  const session = await createTestSession();
+  const { entries } = await logWorkout(session, 100, 5);
+  await startStrengthWorkout(session, { name: 'Push', items: entries });
+  session.services.clock.jump(2 * 86_400_000);
+  await logSet(session, getDraft(session).entries[0], 0);
+  expect(await finishWorkout(session)).toMatchObject({ durationSec: 600, localDate: '2026-06-17' });
+});
+
+test('a set completed a day late adds no idle time to durationSec', async () => {
+  const session = await createTestSession();
+  await startWithSet(session, 100, 5);
+  session.services.clock.jump(86_400_000);
+  await logSet(session, getDraft(session).entries[0], 1);
+  expect(await finishWorkout(session)).toMatchObject({ durationSec: 600, localDate: '2026-06-15' });
+});
+
 test('a failed write is reported and loses no set', async () => {
   const warning = vi.spyOn(console, 'warn').mockImplementation(() => {});
   const session = await createTestSession();

@@ -5,6 +5,7 @@ import {
   createDraftEntry,
   type DraftEntry,
   finalizeEntries,
+  hasLoggedSet,
   updateEntry,
   type WorkoutDraft,
 } from '@cycling/core/strength/draft';
@@ -16,13 +17,14 @@ import {
   type StrengthTemplate,
   type StrengthWorkout,
 } from '@cycling/core/strength/workout';
+import type { Instant } from '@cycling/core/time/instant';
 import { MS_PER_HOUR } from '@cycling/core/time/localDate';
 import { findExerciseBaseline } from '../../storage/strength/entryRepository';
 import { saveStrengthWorkouts } from '../../storage/strength/workoutRepository';
 import { getCurrentInstant, type RiderContext } from '../riderContext';
 import type { RiderSession } from '../riderSession';
 
-/** A workout that is finished later than this after its last set ended with that set. */
+/** A longer interval without a set is not part of the workout. */
 const IDLE_TIMEOUT_MS = MS_PER_HOUR;
 
 /** Entries with the sets of the last time before `workout`. */
@@ -56,6 +58,7 @@ export async function startStrengthWorkout(
     title: template?.name ?? DEFAULT_WORKOUT_TITLE,
     entries,
     lastSetAtMs: workout.atMs,
+    idleDurationMs: 0,
     rest: null,
   });
 }
@@ -76,15 +79,30 @@ export function changeDraftEntries(
   return changeDraft(session, ({ entries }) => ({ entries: change(entries) }));
 }
 
+/** The time since `lastSetAtMs` if it exceeds `IDLE_TIMEOUT_MS`, otherwise 0. */
+function getIdleIntervalMs({ lastSetAtMs }: WorkoutDraft, nowMs: number): number {
+  return nowMs - lastSetAtMs > IDLE_TIMEOUT_MS ? nowMs - lastSetAtMs : 0;
+}
+
+/** An idle interval before the first set moves the start to `now`, which may be on a later date. */
+function excludeIdleInterval(draft: WorkoutDraft, now: Instant): Partial<WorkoutDraft> {
+  const intervalMs = getIdleIntervalMs(draft, now.atMs);
+  return intervalMs > 0 && !hasLoggedSet(draft)
+    ? { ...now, idleDurationMs: 0 }
+    : { idleDurationMs: draft.idleDurationMs + intervalMs };
+}
+
 /** Completes a set and starts its exercise's rest. */
 export function logSet(
   session: RiderSession,
   { exercise, target }: DraftEntry,
   setId: number,
 ): Promise<void> {
-  const nowMs = session.services.clock.getNowMs();
-  return changeDraft(session, ({ entries }) => ({
-    entries: updateEntry(entries, exercise.key, (entry) => completeSet(entry, setId)),
+  const now = getCurrentInstant(session);
+  const nowMs = now.atMs;
+  return changeDraft(session, (draft) => ({
+    ...excludeIdleInterval(draft, now),
+    entries: updateEntry(draft.entries, exercise.key, (entry) => completeSet(entry, setId)),
     lastSetAtMs: nowMs,
     rest: target.restSec > 0 ? { startAtMs: nowMs, endAtMs: nowMs + target.restSec * 1000 } : null,
   }));
@@ -117,11 +135,11 @@ export async function finishStrengthWorkout(
   const { draft } = session.strengthLog.getSnapshot();
   if (!draft) throw new UserFacingError('draft is null', 'This workout has already ended.');
   const nowMs = session.services.clock.getNowMs();
-  const endAtMs = nowMs - draft.lastSetAtMs > IDLE_TIMEOUT_MS ? draft.lastSetAtMs : nowMs;
+  const durationMs = nowMs - draft.atMs - draft.idleDurationMs - getIdleIntervalMs(draft, nowMs);
   const workout = {
     ...draft,
     ...details,
-    durationSec: clamp(Math.round((endAtMs - draft.atMs) / 1000), 0, DURATION_RANGE_SEC.max),
+    durationSec: clamp(Math.round(durationMs / 1000), 0, DURATION_RANGE_SEC.max),
     entries: finalizeEntries(draft.entries),
   };
   await session.strengthLog.closeDraft((store) => saveStrengthWorkouts(store, [workout]));
