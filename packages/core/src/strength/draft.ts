@@ -21,6 +21,8 @@ export interface DraftSet extends SetValues {
   readonly id: number;
   readonly isCompleted: boolean;
   readonly prefilledWeightKg: number | null;
+  /** The `id` of the set that `weightKg` was copied from. */
+  readonly weightSourceId: number | null;
 }
 
 export type DraftEntry = WorkoutEntry<DraftSet>;
@@ -42,7 +44,14 @@ export interface WorkoutDraft extends Instant {
 }
 
 function createDraftSet(values: SetValues, id: number): DraftSet {
-  return { ...values, id, rpe: null, isCompleted: false, prefilledWeightKg: values.weightKg };
+  return {
+    ...values,
+    id,
+    rpe: null,
+    isCompleted: false,
+    prefilledWeightKg: values.weightKg,
+    weightSourceId: null,
+  };
 }
 
 function createBlankSet(exercise: Exercise, target: ExerciseTarget): SetValues {
@@ -89,15 +98,20 @@ export function appendSet(entry: DraftEntry): DraftEntry {
   return { ...entry, sets: [...entry.sets, createDraftSet({ ...values, isWarmUp: false }, id)] };
 }
 
+/** A corrected `weightKg` also reaches the open sets that copied it. */
 export function updateSet(
   entry: DraftEntry,
   setId: number,
   changes: Partial<DraftSet>,
 ): DraftEntry {
-  return {
-    ...entry,
-    sets: entry.sets.map((set) => (set.id === setId ? { ...set, ...changes } : set)),
-  };
+  const { weightKg } = changes;
+  const sets = entry.sets.map((set) => {
+    if (weightKg === undefined) return set.id === setId ? { ...set, ...changes } : set;
+    if (set.id === setId) return { ...set, ...changes, weightSourceId: null };
+    const isCopy = set.weightSourceId === setId && !set.isCompleted;
+    return isCopy ? { ...set, weightKg, prefilledWeightKg: weightKg } : set;
+  });
+  return { ...entry, sets };
 }
 
 export function removeSet(entry: DraftEntry, setId: number): DraftEntry {
@@ -127,7 +141,11 @@ export function completeSet(entry: DraftEntry, setId: number): DraftEntry {
     const followsWeight = set.weightKg === null || set.weightKg === source.prefilledWeightKg;
     return {
       ...set,
-      ...(followsWeight && { weightKg: source.weightKg, prefilledWeightKg: source.weightKg }),
+      ...(followsWeight && {
+        weightKg: source.weightKg,
+        prefilledWeightKg: source.weightKg,
+        weightSourceId: setId,
+      }),
       repCount: set.repCount ?? source.repCount,
       durationSec: set.durationSec ?? source.durationSec,
     };

@@ -154,6 +154,16 @@ describe('draft', () => {
     ]);
   });
 
+  test('updateSet corrects a mistyped weight in the open sets that copied it', () => {
+    const mistypedEntry = completeSet(updateSet(entry, 1, { weightKg: 1050 }), 1);
+    const correctWeight = (current) => getWeights(updateSet(current, 1, { weightKg: 105 }));
+    expect(correctWeight(mistypedEntry)).toEqual([200, 105, 105, 80]);
+    expect(correctWeight(updateSet(mistypedEntry, 2, { weightKg: 90 }))).toEqual([
+      200, 105, 90, 80,
+    ]);
+    expect(correctWeight(completeSet(mistypedEntry, 2))).toEqual([200, 105, 1050, 80]);
+  });
+
   test('applySuggestedWeight keeps warm-up and back-off sets', () => {
     const suggestion = { fromWeightKg: 100, toWeightKg: 102.5 };
     expect(getWeights(applySuggestedWeight(entry, suggestion))).toEqual([200, 102.5, 102.5, 80]);

@@ -55,7 +55,7 @@ async function logWorkout(session, ...setValues) {
   return finishWorkout(session);
 }
 
-function editWorkout(session, workout, changes, setChanges) {
+function editWorkout(session, workout, changes, setChanges = {}) {
   const entries = [updateSet(reopenEntry(workout.entries[0]), 0, setChanges)];
   return saveStrengthWorkout(session, {
     ...workout,
