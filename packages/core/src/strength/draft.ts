@@ -65,6 +65,12 @@ function createBlankSet(exercise: Exercise, target: ExerciseTarget): SetValues {
   };
 }
 
+/** An import or a changed `kind` can leave an amount in the field for which the row has no input. */
+function copyVisibleValues(exercise: Exercise, set: StrengthSet): SetValues {
+  const amountField = getAmountField(exercise);
+  return { ...set, repCount: 0, durationSec: 0, [amountField]: set[amountField] || null };
+}
+
 /** Repeats the sets of `previousEntry`; `templateTarget` overrides their count. */
 export function createDraftEntry(
   exercise: Exercise,
@@ -72,7 +78,7 @@ export function createDraftEntry(
   templateTarget?: ExerciseTarget,
 ): DraftEntry {
   const target = templateTarget ?? previousEntry?.target ?? DEFAULT_TARGET;
-  const previousSets = previousEntry?.sets ?? [];
+  const previousSets = previousEntry?.sets.map((set) => copyVisibleValues(exercise, set)) ?? [];
   const workingSets = selectWorkingSets(previousSets);
   const setCount = templateTarget?.setCount ?? (workingSets.length || target.setCount);
   const sets = [

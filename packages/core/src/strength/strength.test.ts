@@ -148,6 +148,13 @@ describe('draft', () => {
     ).toEqual([200, 100, 100, 80, 80]);
   });
 
+  test('createDraftEntry copies no repCount into a timed exercise', () => {
+    const importedEntry = createEntry([createSet(10, 12)], 'Side plank');
+    expect(createDraftEntry(importedEntry.exercise, importedEntry).sets).toMatchObject([
+      { weightKg: 10, repCount: 0, durationSec: null },
+    ]);
+  });
+
   test('completeSet carries a changed weight only to sets that shared the prefilled one', () => {
     expect(getWeights(completeSet(updateSet(entry, 1, { weightKg: 105 }), 1))).toEqual([
       200, 105, 105, 80,
