@@ -39,12 +39,12 @@ export interface Exercise extends ExerciseDefinition {
   readonly key: string;
 }
 
-/** Equal for names that differ only in letter case, spacing or hyphens. */
+/** Equal for names that differ only in letter case, spacing, hyphens or apostrophes. */
 export function normalizeName(name: string): string {
   return name
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/[\s\u200b\u2010-\u2015-]+/g, '');
+    .replace(/[\s\u200b'\u2018\u2019\u2010-\u2015-]+/g, '');
 }
 
 export function createExercise({
@@ -62,9 +62,11 @@ export function createExercise({
   };
 }
 
-/** The exercises whose name, muscle group or equipment contain every word of `query`. */
+const PLURAL_PATTERN = /^(.{2,}?)e?s$/;
+
+/** The exercises whose name, muscle group or equipment contain the stem of every word of `query`. */
 export function searchExercises<T extends Exercise>(exercises: readonly T[], query: string): T[] {
-  const words = query.split(/\s+/).map(normalizeName);
+  const words = query.split(/\s+/).map((word) => normalizeName(word).replace(PLURAL_PATTERN, '$1'));
   return exercises.filter(({ key, muscleGroup, equipment }) => {
     const text = `${key} ${muscleGroup.toLowerCase()} ${equipment}`;
     return words.every((word) => text.includes(word));

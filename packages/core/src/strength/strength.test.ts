@@ -42,6 +42,18 @@ describe('exercises', () => {
     expect(matches.map(({ name }) => name)).toEqual(['Incline bench press (barbell)']);
   });
 
+  test.each([
+    ['hack squats', 'Hack squat'],
+    ['push ups', 'Push-up'],
+    ['cable crunches', 'Cable crunch'],
+    ['biceps curls barbell', 'Bicep curl (barbell)'],
+    ['farmer’s', "Farmer's walk"],
+  ])('searchExercises matches the spelling %s', (query, expectedName) => {
+    expect(searchExercises([...EXERCISE_CATALOGUE.values()], query)).toMatchObject([
+      { name: expectedName },
+    ]);
+  });
+
   test('built-in templates refer to catalogue exercises', () => {
     expect(
       BUILT_IN_TEMPLATES.flatMap(({ items }) => items.map(({ exercise }) => exercise)),
