@@ -13,22 +13,23 @@ import type { StrengthSet } from '@cycling/core/strength/workout';
 /** Matched against an exercise's key in this order, so "leg curl" is decided before "curl". */
 const MUSCLE_GROUP_PATTERNS: readonly (readonly [MuscleGroup, RegExp])[] = [
   ['calves', /calf|calves/],
-  ['hamstrings', /legcurl|hamstring|deadlift|rdl$/],
+  ['hamstrings', /legcurl|hamstring|deadlift|nordic|goodmorning|rdl\b/],
   ['glutes', /glute|hip|bridge/],
   ['core', /crunch|plank|situp|legraise|kneeraise|rollout|twist/],
   ['quads', /squat|lunge|legpress|legextension|stepup/],
   ['arms', /curl|tricep|bicep|skullcrusher/],
   ['shoulders', /shoulder|overheadpress|lateralraise|frontraise|delt|reversefly|uprightrow/],
+  ['shoulders', /(arnold|military|push)press|facepull/],
   ['fullBody', /clean|snatch|burpee|rowing|thruster/],
-  ['back', /row|pullup|chinup|pulldown|backextension|shrug/],
-  ['chest', /bench|chest|pecdeck|fly|pushup|dip/],
+  ['back', /(?<!nar)row|pullup|chinup|pulldown|backextension|shrug/],
+  ['chest', /bench|chest|pecdeck|fly|pushup|dip|crossover/],
 ];
 
 function inferKind(key: string, sets: readonly StrengthSet[]): ExerciseKind {
   if (sets.every(({ repCount }) => repCount === 0)) return 'timed';
   if (key.includes('assisted')) return 'assisted';
   const isBodyWeight =
-    /pullup|chinup|pushup|dips?\b|bodyweight/.test(key) ||
+    (/pullup|chinup|pushup|dips?\b|bodyweight/.test(key) && !key.includes('machine')) ||
     sets.every(({ weightKg }) => weightKg === 0);
   return isBodyWeight ? 'bodyWeight' : 'weighted';
 }

@@ -74,6 +74,17 @@ test.each([
   expect(readCsv(text)).toEqual(readCsv(STRONG_CSV));
 });
 
+test.each([
+  ['Bench Press - Narrow Grip', 'chest'],
+  ['Nordic Curl', 'hamstrings'],
+  ['RDL (Barbell)', 'hamstrings'],
+  ['Face Pull (Cable)', 'shoulders'],
+  ['Seated Dip (Machine)', 'chest'],
+])('infers that %s is a weighted exercise of muscleGroup %s', (name, muscleGroup) => {
+  const [workout] = readCsv(HEVY_CSV.replace('Pull Up (Weighted)', name)).workouts;
+  expect(workout.entries[0].exercise).toMatchObject({ kind: 'weighted', muscleGroup });
+});
+
 test('asks for an unstated unit and an ambiguous date order', () => {
   expect(readCsv(STRONG_CSV, {})).toEqual({ status: 'needsWeightUnit' });
   const text = STRONG_CSV.replaceAll('2026-03-02', '02/03/2026');
