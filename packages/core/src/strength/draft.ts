@@ -27,7 +27,10 @@ export interface DraftSet extends SetValues {
 
 export type DraftEntry = WorkoutEntry<DraftSet>;
 
+/** Follows the set `setId` of the entry `exerciseKey`. */
 export interface RestPeriod {
+  readonly exerciseKey: string;
+  readonly setId: number;
   readonly startAtMs: number;
   readonly endAtMs: number;
 }

@@ -148,12 +148,18 @@ test('a relaunch resumes the draft and its rest for the same account only', asyn
 
 test.each([
   ['endRest', endRest],
+  [
+    'reopening its set',
+    (session) =>
+      changeDraftEntries(session, ([entry]) => [updateSet(entry, 0, { isCompleted: false })]),
+  ],
   ['finishing', finishWorkout],
   ['sign-out', (session) => session.runtime.signOut()],
 ])('the rest reminder follows extendRest and is cancelled by %s', async (_, cancelRest) => {
   const session = await createTestSession();
   await startWithSet(session, 100, 5);
   await extendRest(session, 900);
+  await changeDraftEntries(session, ([entry]) => [updateSet(entry, 0, { rpe: 8 })]);
   expect(getRestTimes(session)).toEqual([session.services.clock.getNowMs() + 990_000]);
   await cancelRest(session);
   expect(getRestTimes(session)).toEqual([]);

@@ -72,11 +72,18 @@ async function changeDraft(
   if (draft) await strengthLog.setDraft({ ...draft, ...getChanges(draft) });
 }
 
+/** Also ends the rest if `change` reopens or removes the set that started it. */
 export function changeDraftEntries(
   session: RiderSession,
   change: (entries: readonly DraftEntry[]) => readonly DraftEntry[],
 ): Promise<void> {
-  return changeDraft(session, ({ entries }) => ({ entries: change(entries) }));
+  return changeDraft(session, ({ entries: previousEntries, rest }) => {
+    const entries = change(previousEntries);
+    const restSet = entries
+      .find(({ exercise }) => exercise.key === rest?.exerciseKey)
+      ?.sets.find(({ id }) => id === rest?.setId);
+    return { entries, rest: restSet?.isCompleted ? rest : null };
+  });
 }
 
 /** The time since `lastSetAtMs` if it exceeds `IDLE_TIMEOUT_MS`, otherwise 0. */
@@ -104,7 +111,15 @@ export function logSet(
     ...excludeIdleInterval(draft, now),
     entries: updateEntry(draft.entries, exercise.key, (entry) => completeSet(entry, setId)),
     lastSetAtMs: nowMs,
-    rest: target.restSec > 0 ? { startAtMs: nowMs, endAtMs: nowMs + target.restSec * 1000 } : null,
+    rest:
+      target.restSec > 0
+        ? {
+            exerciseKey: exercise.key,
+            setId,
+            startAtMs: nowMs,
+            endAtMs: nowMs + target.restSec * 1000,
+          }
+        : null,
   }));
 }
 
