@@ -181,9 +181,10 @@ test("the gym builder is paid, and the rider's own exercise is planned, logged a
   await app.press('Log a past workout');
   await addExercise(app, page, 'Sled push');
   await app.fill('Set 1 seconds', '45');
+  await app.fill('Set 2 weight', '20');
   await app.press('Save workout');
   await expect(page.getByRole('alert')).toContainText('A set of Sled push is missing a value');
-  for (const setNumber of [2, 3]) await app.fill(`Set ${setNumber} seconds`, '30');
+  await app.fill('Set 2 seconds', '30');
   await app.press('Save workout');
   await app.press('Records of Sled push');
   await app.press('Edit exercise');

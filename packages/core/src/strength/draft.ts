@@ -174,6 +174,10 @@ export function toStrengthSet({
   return repCount + durationSec > 0 ? { isWarmUp, weightKg, repCount, durationSec, rpe } : null;
 }
 
+export function isSetBlank({ weightKg, repCount, durationSec }: DraftSet): boolean {
+  return !weightKg && !repCount && !durationSec;
+}
+
 export function isSetLogged(set: DraftSet): boolean {
   return set.isCompleted && toStrengthSet(set) !== null;
 }

@@ -1,5 +1,5 @@
 import { EXERCISE_CATALOGUE } from '@cycling/core/strength/catalogue';
-import { reopenEntry, updateSet } from '@cycling/core/strength/draft';
+import { createDraftEntry, reopenEntry, updateSet } from '@cycling/core/strength/draft';
 import { DEFAULT_TARGET } from '@cycling/core/strength/workout';
 import { getWallClockTime } from '@cycling/core/time/instant';
 import { convertFromKg, convertToKg } from '@cycling/core/units';
@@ -112,6 +112,19 @@ test('backdating and deleting a workout update every summary', async () => {
   ).toEqual([[{ muscleGroup: 'chest', workingSetCount: 1, volumeKg: 900 }], []]);
   await removeStrengthWorkout(session, workout.id);
   expect(await listDailyWorkingSetCounts(session.store, JUNE)).toEqual([]);
+});
+
+test('saveStrengthWorkout drops blank new rows and rejects an incomplete one', async () => {
+  const session = await createTestSession();
+  const workout = await logWorkout(session, 90, 10);
+  const entry = updateSet(createDraftEntry(BENCH_PRESS, null), 0, { weightKg: 60, repCount: 8 });
+  await editWorkout(session, workout, { entries: [entry] });
+  expect((await loadStrengthWorkout(session, workout.id)).entries[0].sets).toMatchObject([
+    { weightKg: 60 },
+  ]);
+  await expect(
+    editWorkout(session, workout, { entries: [updateSet(entry, 1, { weightKg: 60 })] }),
+  ).rejects.toThrow('null value');
 });
 
 test('a working set adds a load of 2 to the strain of its day', async () => {

@@ -1,4 +1,4 @@
-import { type DraftEntry, finalizeEntries } from '@cycling/core/strength/draft';
+import { type DraftEntry, finalizeEntries, isSetBlank } from '@cycling/core/strength/draft';
 import { findPersonalRecord, type PersonalRecord } from '@cycling/core/strength/metrics';
 import { DEFAULT_WORKOUT_TITLE, type StrengthWorkout } from '@cycling/core/strength/workout';
 import { createInstantInZone, type WallClockTime } from '@cycling/core/time/instant';
@@ -19,7 +19,7 @@ export interface WorkoutDetail extends StoredWorkout {
 
 interface WorkoutEdit
   extends WallClockTime, Pick<StrengthWorkout, 'id' | 'title' | 'note' | 'durationSec'> {
-  /** Every set counts as completed. */
+  /** Every set counts as completed, except a new one that is blank. */
   readonly entries: readonly DraftEntry[];
 }
 
@@ -62,7 +62,9 @@ export async function saveStrengthWorkout(context: RiderContext, edit: WorkoutEd
   const entries = finalizeEntries(
     edit.entries.map((entry) => ({
       ...entry,
-      sets: entry.sets.map((set) => ({ ...set, isCompleted: true })),
+      sets: entry.sets
+        .filter((set) => set.isCompleted || !isSetBlank(set))
+        .map((set) => ({ ...set, isCompleted: true })),
     })),
   );
   await saveStrengthWorkouts(store, [
