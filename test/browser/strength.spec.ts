@@ -33,6 +33,8 @@ test('acceptance 07: bench 100 kg × 5 after a best of 100 × 3 shows the PR ban
   await getCheckbox(page, 1).click();
   await expect(page.getByRole('alert')).toHaveText('Enter a weight between 0 and 1500 kg.');
   await app.fill('Set 1 weight', '100');
+  await page.keyboard.press('Enter');
+  await expect(page.getByLabel('Set 1 reps')).toBeFocused();
   await app.fill('Set 1 reps', '3');
   await getCheckbox(page, 1).click();
   await expect(app.getStat('Volume')).toContainText('300 kg');

@@ -12,6 +12,8 @@ interface SetInputProps {
   readonly isLogged: boolean;
   readonly isInvalid: boolean;
   readonly ref: Ref<TextInput>;
+  /** Makes the return key "Next". Without it, that key closes the keyboard. */
+  readonly onSubmitEditing?: () => void;
 }
 
 export function SetInput({ label, cell, isLogged, isInvalid, ...props }: SetInputProps): ReactNode {
@@ -22,6 +24,8 @@ export function SetInput({ label, cell, isLogged, isInvalid, ...props }: SetInpu
       aria-label={label}
       value={cell.text}
       onChangeText={cell.setText}
+      enterKeyHint={props.onSubmitEditing ? 'next' : 'done'}
+      submitBehavior={props.onSubmitEditing ? 'submit' : 'blurAndSubmit'}
       selectTextOnFocus
       maxLength={7}
       maxFontSizeMultiplier={1.2}

@@ -139,6 +139,7 @@ export function SetRow({
           cell={weightCell}
           isLogged={isLogged}
           isInvalid={!!weightError}
+          onSubmitEditing={() => amountInput.current?.focus()}
         />
         <SetInput
           ref={amountInput}
