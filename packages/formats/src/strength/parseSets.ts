@@ -43,7 +43,11 @@ export function parseSets(
     ({ unit }, index) => unit || columns.weightUnit[index]!.replace(ABSENT_VALUE_PATTERN, ''),
   );
   const columnUnit = findWeightUnit(weightHeader) ?? defaultUnit;
-  if (!columnUnit && weights.some((weight, index) => weight > 0 && !unitTexts[index])) return null;
+  // A row without an exercise, such as a total, is left out whatever its unit.
+  const lacksUnit = weights.some(
+    (weight, index) => weight > 0 && !unitTexts[index] && columns.exercise[index],
+  );
+  if (!columnUnit && lacksUnit) return null;
 
   const repCounts = parseAmounts(columns.reps, delimiter);
   const durationsSec = parseAmounts(columns.seconds, delimiter);

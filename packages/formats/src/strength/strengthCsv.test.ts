@@ -85,6 +85,11 @@ test.each([
   expect(workout.entries[0].exercise).toMatchObject({ kind: 'weighted', muscleGroup });
 });
 
+test('a total row without a unit is skipped without a question', () => {
+  const text = 'Date,Exercise Name,Weight,Weight Unit,Reps\n2026-03-02,Squat,80,kg,5\nTotal,,80,,5';
+  expect(readCsv(text, {})).toMatchObject({ status: 'parsed', skippedRows: [{ rowNumber: 3 }] });
+});
+
 test('asks for an unstated unit and an ambiguous date order', () => {
   expect(readCsv(STRONG_CSV, {})).toEqual({ status: 'needsWeightUnit' });
   const text = STRONG_CSV.replaceAll('2026-03-02', '02/03/2026');
