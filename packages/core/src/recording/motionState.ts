@@ -7,6 +7,7 @@ import {
 import { isPlausibleStep } from '../rides/geo';
 import { addFix, type GpsState, type LocationFix } from './gpsFilter';
 import { isFresh, READING_LIFETIME_MS } from './readings';
+import type { RecordedSample } from './sample';
 
 const AUTO_PAUSE_SPEED_MS = 1;
 const AUTO_PAUSE_DELAY_SEC = 5;
@@ -20,6 +21,7 @@ export interface MotionInput {
   readonly fixes: readonly LocationFix[];
   readonly sensorSpeedMs: number | null;
   readonly odometerM: number | null;
+  readonly sample: Pick<RecordedSample, 'powerW' | 'cadenceRpm'>;
 }
 
 /** The state at the end of a second. */
@@ -86,6 +88,13 @@ function getGpsStepM(state: MotionState, gps: GpsState | null, speedMs: number):
   return Math.max(0, gps.odometerM - state.gps.odometerM - state.sensorDistanceSinceFixM);
 }
 
+/** Without a speed, as in a tunnel after a red light, pedalling shows that the ride goes on. */
+function endsAutoPause(speedMs: number | null, { sample }: MotionInput): boolean {
+  return speedMs === null
+    ? Boolean(sample.powerW || sample.cadenceRpm)
+    : speedMs > AUTO_RESUME_SPEED_MS;
+}
+
 export function advanceMotion(
   previousState: MotionState,
   input: MotionInput,
@@ -101,7 +110,7 @@ export function advanceMotion(
   // A wheel sensor at 0 yields to the fixes: a slipped magnet must not pause the ride.
   const usesSensor = Boolean(input.sensorSpeedMs);
   const speedMs = usesSensor ? input.sensorSpeedMs : (position?.speedMs ?? input.sensorSpeedMs);
-  const isRecorded = !state.isAutoPaused || (speedMs ?? 0) > AUTO_RESUME_SPEED_MS;
+  const isRecorded = !state.isAutoPaused || endsAutoPause(speedMs, input);
   const slowSec = speedMs !== null && speedMs < AUTO_PAUSE_SPEED_MS ? state.slowSec + 1 : 0;
 
   let stepM: number | null = null;

@@ -47,6 +47,26 @@ test('auto-pause starts after 5 s below 1 m/s and ends above 1.5 m/s', async () 
   expect(eventTypes).toEqual(['paused', 'resumed']);
 });
 
+test.each([{ powerW: 200 }, { cadenceRpm: 85 }])(
+  'without usable fixes, %o ends an auto-pause and standing still does not',
+  async (values) => {
+    const { clock, sensors, recorder, rideNorth, finishRide } = await startOutdoorRide();
+    await rideNorth(10, 8);
+    await rideNorth(10, 0);
+    await rideNorth(30, 0, { accuracyM: 100 });
+    expect(recorder.getState().status).toBe('autoPaused');
+    for (let second = 0; second < 100; second++) {
+      sensors.addReadings([{ sourceId: 'crank', priority: 0, atMs: clock.getNowMs(), ...values }]);
+      await rideNorth(1, 8, { accuracyM: 100 });
+    }
+    await rideNorth(10, 8);
+    expect((await finishRide()).ride).toMatchObject({
+      movingSec: 125,
+      distanceM: expect.closeTo(960, 0),
+    });
+  },
+);
+
 test('with auto-pause off, a stop is recorded and its jitter adds no distance', async () => {
   const { recorder, rideNorth } = await startOutdoorRide(({ store }) =>
     writeSetting(store, AUTO_PAUSE_SETTING, false),
