@@ -51,6 +51,20 @@ test('a reset of the wheel count adds no distance', () => {
   ]);
 });
 
+test('the first revolution after a stop that outlasts the event time gives no speed spike', () => {
+  const encodeWheelEvent = (wheelRevolutions, eventSec) =>
+    encodePacket(CSC_LAYOUT, { wheelRevolutions, wheelEventTicks: eventSec * 1024 });
+  const packets = [
+    ...Array(65).fill(encodeWheelEvent(10, 0)),
+    encodeWheelEvent(11, 64.1),
+    encodeWheelEvent(13, 65.1),
+  ];
+  expect(readAtOneHz(CSC_MEASUREMENT, packets).slice(-2)).toEqual([
+    { speedMs: expect.closeTo(2.135 / 64.1), odometerM: 2.135 },
+    { speedMs: expect.closeTo(4.27), odometerM: expect.closeTo(6.405) },
+  ]);
+});
+
 test('decodeBatteryPercent rejects a value above 100', () => {
   expect(decodeBatteryPercent(Uint8Array.of(100))).toBe(100);
   expect(() => decodeBatteryPercent(Uint8Array.of(101))).toThrow('received 101');

@@ -32,6 +32,8 @@ export function createRevolutionTracker({
   let baseline: RevolutionEvent | null = null;
   /** Null until the first revolution: some cadence sensors also flag a wheel that never turns. */
   let lastRevolutionAtMs: number | null = null;
+  /** When the current count was first received, which is at or after its event time. */
+  let countReceivedAtMs = 0;
   let ratePerSec: number | null = null;
   let totalCount = 0;
 
@@ -40,13 +42,18 @@ export function createRevolutionTracker({
     baseline = event;
     if (!previous || event.receivedAtMs - previous.receivedAtMs > BASELINE_TIMEOUT_MS) {
       ratePerSec = lastRevolutionAtMs = null;
+      countReceivedAtMs = event.receivedAtMs;
       return { ratePerSec, totalCount };
     }
     const countStep = (event.count - previous.count + countModulus) % countModulus;
     const tickStep = (event.eventTicks - previous.eventTicks + TICK_MODULUS) % TICK_MODULUS;
     if (countStep > 0 && tickStep > 0) {
-      ratePerSec = (countStep * ticksPerSec) / tickStep;
-      lastRevolutionAtMs = event.receivedAtMs;
+      const idleMs = event.receivedAtMs - countReceivedAtMs;
+      ratePerSec =
+        idleMs > BASELINE_TIMEOUT_MS
+          ? (countStep * 1000) / idleMs
+          : (countStep * ticksPerSec) / tickStep;
+      lastRevolutionAtMs = countReceivedAtMs = event.receivedAtMs;
       if (ratePerSec > maxRatePerSec) ratePerSec = null;
       else totalCount += countStep;
     } else if (
