@@ -105,7 +105,9 @@ test('acceptance 05: with location denied, an outdoor ride records without a map
   await expect(page.getByRole('group', { name: 'Route map' })).toHaveCount(0);
   await expect(app.getStat('Duration')).toContainText('1:30');
   await app.checkScreen('live-location-denied');
-  await holdFinishButton(page);
+  await page.getByRole('button', { name: 'Hold to finish' }).press('Enter');
+  await app.press('Finish');
+  await expect(page.getByRole('button', { name: 'Edit ride' })).toBeVisible();
   await expect(app.getText('1:30').first()).toBeVisible();
 });
 

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Animated, Easing, StyleSheet } from 'react-native';
+import { Animated, Easing, type GestureResponderEvent, StyleSheet } from 'react-native';
 import { Text } from '../../ui/Text';
 import { RADIUS, SPACE, useColors } from '../../ui/theme';
 import { useShowToast } from '../../ui/Toast';
@@ -11,10 +11,22 @@ interface HoldButtonProps {
   readonly label: string;
   readonly isDisabled: boolean;
   readonly onHold: () => void;
+  /** A browser's keyboard and screen reader can only click, never hold. */
+  readonly onPressWithoutPointer: () => void;
+}
+
+/** `detail` is the click count of a DOM event, and is absent on phones. */
+function isPressWithoutPointer({ nativeEvent }: GestureResponderEvent): boolean {
+  return 'detail' in nativeEvent && nativeEvent.detail === 0;
 }
 
 /** Acts after a long press, so that a bump or a drop of sweat cannot trigger it. */
-export function HoldButton({ label, isDisabled, onHold }: HoldButtonProps): ReactNode {
+export function HoldButton({
+  label,
+  isDisabled,
+  onHold,
+  onPressWithoutPointer,
+}: HoldButtonProps): ReactNode {
   const { danger } = useColors();
   const showToast = useShowToast();
   const [progress] = useState(() => new Animated.Value(0));
@@ -25,7 +37,11 @@ export function HoldButton({ label, isDisabled, onHold }: HoldButtonProps): Reac
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={onHold}
       onLongPress={onHold}
-      onPress={() => showToast({ message: 'Keep the button pressed for a second.' })}
+      onPress={(event) =>
+        isPressWithoutPointer(event)
+          ? onPressWithoutPointer()
+          : showToast({ message: 'Keep the button pressed for a second.' })
+      }
       onPressIn={() =>
         Animated.timing(progress, {
           toValue: 1,

@@ -9,6 +9,7 @@ import { useRecorderState } from '../../context/useRecorderState';
 import { useUnits } from '../../context/useRider';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { formatDurationWords } from '../../ui/format/numbers';
 import { Row } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
@@ -48,6 +49,7 @@ export function RideControls(): ReactNode {
   const { recorder } = useSession();
   const status = useRecorderState((state) => state.status);
   const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const ending = useMutation({ mutationFn: async (method: EndMethod) => recorder[method]() });
   const isDisabled = status === 'finishing';
   const isInterrupted = status === 'interrupted';
@@ -93,9 +95,23 @@ export function RideControls(): ReactNode {
         {isInterrupted ? (
           <Button fill size="large" variant="secondary" label="Save ride" onPress={requestFinish} />
         ) : (
-          <HoldButton label="Hold to finish" isDisabled={isDisabled} onHold={requestFinish} />
+          <HoldButton
+            label="Hold to finish"
+            isDisabled={isDisabled}
+            onHold={requestFinish}
+            onPressWithoutPointer={() => setIsConfirming(true)}
+          />
         )}
       </Row>
+      {isConfirming && (
+        <ConfirmDialog
+          title="Finish the ride?"
+          message="Recording ends, and the ride goes to your history."
+          confirmLabel="Finish"
+          onConfirm={requestFinish}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
       {isAsking && <ShortRideSheet onChoose={endRide} onClose={() => setIsAsking(false)} />}
     </>
   );
