@@ -1,18 +1,13 @@
-import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import type { ReactNode } from 'react';
-import { useSession } from '../../context/runtimeContext';
-import { useObservable } from '../../context/useObservable';
 import { useRecorderState } from '../../context/useRecorderState';
 import { Banner } from '../../ui/Banner';
 import { LocationNotice } from './LocationNotice';
+import { SensorNotice } from './SensorNotice';
 
 export function RideNotices(): ReactNode {
   const isInterrupted = useRecorderState(({ status }) => status === 'interrupted');
   const locationProblem = useRecorderState((state) => state.locationProblem);
   const hasStorageFailure = useRecorderState((state) => state.hasStorageFailure);
-  const lostSensorNames = useObservable(useSession().sensors.savedSensors)
-    .filter(({ status }) => status === 'lost')
-    .map(({ name }) => name);
   return (
     <>
       {isInterrupted && (
@@ -24,13 +19,7 @@ export function RideNotices(): ReactNode {
           message="Still recording, but the ride can't be stored. Free up some space and keep the app running."
         />
       )}
-      {lostSensorNames.length > 0 && (
-        <Banner
-          tone="warning"
-          icon={BluetoothOff}
-          message={`No signal from ${lostSensorNames.join(' and ')}. Reconnecting…`}
-        />
-      )}
+      <SensorNotice />
       {locationProblem && <LocationNotice problem={locationProblem} />}
     </>
   );
