@@ -168,7 +168,8 @@ test('a ride continues behind other screens, blocks sign-out, and is recovered a
   await expect(getRideStatus(page, 'Recovered')).toBeVisible();
   await app.advanceClock(300);
   await app.checkScreen('live-recovered');
-  await app.press('Continue');
+  // The second tap lands on Pause.
+  await page.getByRole('button', { name: 'Continue' }).dblclick();
   await app.advanceClock(10);
   await holdFinishButton(page, app.getText('It lasted 50 s'));
   await app.press('Keep');

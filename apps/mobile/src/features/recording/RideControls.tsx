@@ -3,7 +3,6 @@ import { useMutation } from '@tanstack/react-query';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { useSession } from '../../context/runtimeContext';
 import { useRecorderState } from '../../context/useRecorderState';
 import { useUnits } from '../../context/useRider';
@@ -14,6 +13,7 @@ import { formatDurationWords } from '../../ui/format/numbers';
 import { Row } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { HoldButton } from './HoldButton';
 
 type EndMethod = 'finishRide' | 'discardRide';
@@ -89,9 +89,9 @@ export function RideControls(): ReactNode {
             onPress={recorder.startLap}
           />
         )}
-        <View style={{ flex: isInterrupted ? 1.3 : 2 }}>
+        <DoubleTapGuard actionName={mainAction.label} style={{ flex: isInterrupted ? 1.3 : 2 }}>
           <Button size="large" isDisabled={isDisabled} {...mainAction} />
-        </View>
+        </DoubleTapGuard>
         {isInterrupted ? (
           <Button fill size="large" variant="secondary" label="Save ride" onPress={requestFinish} />
         ) : (
