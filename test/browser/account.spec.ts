@@ -34,6 +34,12 @@ test('sign-in survives a failed request, a cancel and a wrong code, then onboard
   await app.press('Continue');
 
   await expect(page.getByRole('textbox', { name: 'Max heart rate' })).toHaveValue('180');
+  await app.fill('FTP', '215');
+  await app.press('Back');
+  await app.fill('Birth year', String(new Date().getFullYear() - 30));
+  await app.press('Continue');
+  await expect(page.getByRole('textbox', { name: 'Max heart rate' })).toHaveValue('187');
+  await expect(page.getByRole('textbox', { name: 'FTP' })).toHaveValue('215');
   await app.fill('Max heart rate', '190');
   await expect(page.getByRole('row', { name: /Z5/ })).toContainText('171+');
   await app.choose('Reserve');

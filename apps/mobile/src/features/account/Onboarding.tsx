@@ -24,16 +24,25 @@ export function Onboarding({ renderFtpReader, children }: OnboardingProps): Reac
   const [personalValues, setPersonalValues] = useState<PersonalValues | null>(null);
   const [thresholdValues, setThresholdValues] = useState<ThresholdValues | null>(null);
 
+  function submitPersonalStep(values: PersonalValues): void {
+    // A max HR that is still the suggestion follows a corrected birth year.
+    if (
+      personalValues &&
+      thresholdValues?.thresholds.maxHr === estimateMaxHr(personalValues.birthYear, today)
+    ) {
+      const maxHr = estimateMaxHr(values.birthYear, today);
+      setThresholdValues({
+        ...thresholdValues,
+        thresholds: { ...thresholdValues.thresholds, maxHr },
+      });
+    }
+    setPersonalValues(values);
+    setStepNumber(2);
+  }
+
   if (stepNumber === 1 || !personalValues) {
     return (
-      <PersonalStep
-        today={today}
-        initialValues={personalValues}
-        onSubmit={(values) => {
-          setPersonalValues(values);
-          setStepNumber(2);
-        }}
-      >
+      <PersonalStep today={today} initialValues={personalValues} onSubmit={submitPersonalStep}>
         {children}
       </PersonalStep>
     );
@@ -52,7 +61,10 @@ export function Onboarding({ renderFtpReader, children }: OnboardingProps): Reac
           thresholdValues ?? { thresholds: suggestions, hrZoneMethod: 'max', ftpSource: 'manual' }
         }
         renderFtpReader={renderFtpReader}
-        onBack={() => setStepNumber(1)}
+        onBack={(values) => {
+          setThresholdValues(values ?? thresholdValues);
+          setStepNumber(1);
+        }}
         onSubmit={(values) => {
           setThresholdValues(values);
           setStepNumber(3);

@@ -58,7 +58,8 @@ interface ThresholdsStepProps {
   readonly initialValues: ThresholdValues;
   readonly renderFtpReader?: RenderFtpReader;
   readonly onSubmit: (values: ThresholdValues) => void;
-  readonly onBack: () => void;
+  /** `values` is null while a field is invalid. */
+  readonly onBack: (values: ThresholdValues | null) => void;
 }
 
 export function ThresholdsStep({
@@ -71,17 +72,17 @@ export function ThresholdsStep({
   const [healthFtpW, setHealthFtpW] = useState(
     initialValues.ftpSource === 'health' ? initialValues.thresholds.ftpW : undefined,
   );
+  const createValues = (thresholds: ThresholdValues['thresholds']): ThresholdValues => ({
+    thresholds,
+    hrZoneMethod,
+    ftpSource: thresholds.ftpW === healthFtpW ? 'health' : 'manual',
+  });
   const form = useZodForm({
     schema,
     defaultValues: Object.fromEntries(
       FIELD_HINTS.map(([kind]) => [kind, String(initialValues.thresholds[kind] ?? '')]),
     ),
-    onSubmit: (thresholds) =>
-      onSubmit({
-        thresholds,
-        hrZoneMethod,
-        ftpSource: thresholds.ftpW === healthFtpW ? 'health' : 'manual',
-      }),
+    onSubmit: (thresholds) => onSubmit(createValues(thresholds)),
   });
   const preview = previewSchema.safeParse(useWatch({ control: form.control }));
 
@@ -90,7 +91,10 @@ export function ThresholdsStep({
       stepNumber={2}
       title="Your zones"
       mainAction={<SubmitButton form={form} label="Continue" />}
-      onBack={onBack}
+      onBack={() => {
+        const thresholds = schema.safeParse(form.getValues()).data;
+        onBack(thresholds ? createValues(thresholds) : null);
+      }}
     >
       <Stack>
         <Grid columnCount={2} gap="lg">
