@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { exitWithError, startDevServer } from './server/startDevServer';
+import { warmUpBundler } from './warmUpBundler';
 
 async function runDevEntries(): Promise<void> {
   const appPort = process.env.APP_PORT ?? '8081';
@@ -23,7 +24,10 @@ async function runDevEntries(): Promise<void> {
       },
     },
   );
-  console.log(`App:    http://localhost:${appPort}`);
+  const appUrl = `http://localhost:${appPort}`;
+  warmUpBundler(appUrl, () => console.log(`App:    ${appUrl}`)).catch((error: unknown) => {
+    if (!expo.killed) console.warn(error);
+  });
   for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill(signal));
   const [exitCode] = await once(expo, 'exit');
   await server.close();
