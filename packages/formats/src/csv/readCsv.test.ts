@@ -67,3 +67,10 @@ test('mutated CSV gives a result or a UserFacingError', () =>
       parseNumberColumn(getColumnTexts(rows, 1), delimiter);
     },
   ));
+
+test('readCsvTable reads semicolon rows below a quoted, comma-separated header line', () => {
+  const table = readCsvTable('"Date,""Weight (kg)"",Note"\n2026-01-01;70,5;\n', (headers) =>
+    headers.includes('date'),
+  );
+  expect(table).toMatchObject({ delimiter: ';', rows: [{ cells: ['2026-01-01', '70,5', ''] }] });
+});

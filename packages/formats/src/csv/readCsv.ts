@@ -68,6 +68,24 @@ function unwrapQuotedLine(cells: string[], delimiter: string, minCellCount: numb
   return innerCells.length >= minCellCount ? innerCells : cells;
 }
 
+/** A header that is one quoted cell keeps its own delimiter when a spreadsheet saves the rows with another. */
+function findRowDelimiter(
+  opening: string,
+  headerDelimiter: string,
+  headerIndex: number,
+  columnCount: number,
+): string {
+  const parseOpening = (delimiter: string): string[][] =>
+    parseCells(opening, delimiter, HEADER_SEARCH_ROW_COUNT);
+  if (parseOpening(headerDelimiter)[headerIndex]!.slice(1).some(Boolean)) return headerDelimiter;
+  const countFullRows = (delimiter: string): number =>
+    parseOpening(delimiter).filter((cells) => cells.length === columnCount).length;
+  return DELIMITERS.reduce(
+    (best, delimiter) => (countFullRows(delimiter) > countFullRows(best) ? delimiter : best),
+    headerDelimiter,
+  );
+}
+
 function createRows(cellRows: string[][], firstRowNumber: number): CsvRow[] {
   return cellRows.flatMap((cells, index) => {
     const isContent = cells.some(Boolean) && !/^(```\w*|sep=.?)$/i.test(cells[0]!);
@@ -95,7 +113,8 @@ export function readCsvTable(
   }).sort((first, second) => second.headers.length - first.headers.length);
   if (!match) return null;
 
-  const { delimiter, headerIndex, headers } = match;
+  const { headerIndex, headers } = match;
+  const delimiter = findRowDelimiter(opening, match.delimiter, headerIndex, headers.length);
   assertSeparatorCount(csvText, '\n', MAX_ROW_COUNT);
   assertSeparatorCount(csvText, '\r', MAX_ROW_COUNT);
   assertSeparatorCount(csvText, delimiter, MAX_CELL_COUNT);
