@@ -1,12 +1,12 @@
-import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
+import { defaultDatabaseDirectory } from 'expo-sqlite';
 import type { SqlConnection } from '../services/database';
 import { getNativeModule } from './nativeModules';
-import { createSqlConnection, DATABASE_NAME } from './sqlConnection';
+import { openSqlConnection } from './sqlConnection';
 
 export async function openDatabase(): Promise<SqlConnection> {
   // A full disk can refuse the attribute. That must not block the records, and every launch sets it again.
   await getNativeModule('BackupExclusion')
     .excludeDirectory(defaultDatabaseDirectory)
     .catch(console.error);
-  return createSqlConnection(await openDatabaseAsync(DATABASE_NAME));
+  return openSqlConnection();
 }

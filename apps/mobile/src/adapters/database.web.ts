@@ -1,11 +1,22 @@
 import { UserFacingError } from '@cycling/core/errors';
-import { openDatabaseAsync } from 'expo-sqlite';
 import type { SqlConnection } from '../services/database';
 import { readBlobsAsHex } from './hexBlobConnection';
-import { createSqlConnection, DATABASE_NAME } from './sqlConnection';
+import { DATABASE_NAME, openSqlConnection } from './sqlConnection';
 
 /** Covers a reload, during which the previous page still holds the lock. */
 const LOCK_TIMEOUT_MS = 3000;
+
+/**
+ * These minimize file system calls, each of which is an inter-process call in a private window.
+ * Exclusive locking removes the checks for another writer before each statement. Unlike WAL, a rollback
+ * journal writes a new page once, needs no replay at launch and keeps no deleted row. Every commit
+ * is still flushed. A negative cache_size is in KiB.
+ */
+const FILE_PRAGMAS = `
+  pragma locking_mode = exclusive;
+  pragma page_size = 32768;
+  pragma journal_mode = truncate;
+  pragma cache_size = -8192;`;
 
 let isLockHeld = false;
 
@@ -39,5 +50,5 @@ export async function openDatabase(): Promise<SqlConnection> {
   }
   if (!isLockHeld) await acquireTabLock();
   void navigator.storage.persist();
-  return readBlobsAsHex(createSqlConnection(await openDatabaseAsync(DATABASE_NAME)));
+  return readBlobsAsHex(await openSqlConnection(FILE_PRAGMAS));
 }

@@ -1,4 +1,4 @@
-import type { SQLiteDatabase, SQLiteStatement } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 import type { SqlConnection } from '../services/database';
 
 export const DATABASE_NAME = 'cycling.db';
@@ -6,7 +6,12 @@ export const DATABASE_NAME = 'cycling.db';
 /** Preparing and finalizing are two of a statement's round trips to the database thread. */
 const MAX_CACHED_STATEMENT_COUNT = 128;
 
-export function createSqlConnection(database: SQLiteDatabase): SqlConnection {
+/** `filePragmas` suit the platform's file system, and run before the first read. */
+export async function openSqlConnection(
+  filePragmas = 'pragma journal_mode = wal',
+): Promise<SqlConnection> {
+  const database = await openDatabaseAsync(DATABASE_NAME);
+  await database.execAsync(filePragmas);
   /** In order of last use. */
   const statements = new Map<string, SQLiteStatement>();
 

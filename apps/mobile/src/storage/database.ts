@@ -17,9 +17,7 @@ export interface Database {
 export async function initializeDatabase(connection: SqlConnection): Promise<Database> {
   await migrateDatabase(connection, MIGRATIONS);
   // secure_delete overwrites deleted rows, so deleted health records do not stay in free pages.
-  await connection.executeScript(
-    'pragma journal_mode = wal; pragma foreign_keys = on; pragma secure_delete = on;',
-  );
+  await connection.executeScript('pragma foreign_keys = on; pragma secure_delete = on;');
   const changes = createEmitter<ReadonlySet<string>>();
   const dialect = createDialect(connection, {
     getWrittenTables: await createWrittenTableResolver(connection),
