@@ -22,6 +22,11 @@ export function isEnding(command: RideCommand | undefined): boolean {
   return command?.action === 'finish' || command?.action === 'discard';
 }
 
+/** The first ending counts, so discarding the phone's part keeps a ride that the watch had saved. */
+export function isFinished(commands: readonly RideCommand[]): boolean {
+  return commands.slice(commands.findLastIndex(isRunning) + 1).find(isEnding)?.action === 'finish';
+}
+
 /** Returns `commands` itself if `incomingCommands` holds nothing new. */
 export function mergeCommands(
   commands: readonly ReceivedCommand[],

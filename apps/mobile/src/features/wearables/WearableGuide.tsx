@@ -8,7 +8,7 @@ import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 
 const BLUETOOTH_DEVICES = {
-  'Chest straps and armbands': 'Polar H10, OH1, Verity Sense and most others. Just put it on.',
+  'Chest straps and armbands': 'Polar H10, OH1, Verity Sense and most others.',
   'Garmin watches':
     'Turn on Broadcast Heart Rate. Older models that send only ANT+ cannot connect.',
   WHOOP: 'Turn on heart rate broadcast in the WHOOP app.',

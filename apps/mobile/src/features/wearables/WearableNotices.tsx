@@ -15,7 +15,7 @@ function WatchNotice({ watch }: { readonly watch: WatchSync }): ReactNode {
       <Banner
         tone="warning"
         icon={Watch}
-        message="No signal from your watch. It fills the gap when it is back."
+        message="No signal from your watch. It will fill the gap."
       />
     );
   if (missingSec === 0) return null;

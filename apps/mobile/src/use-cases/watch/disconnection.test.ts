@@ -4,7 +4,7 @@ import { createWatchTest, listWrongSampleIndexes } from '@cycling/test/support/t
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { connectHealthStore } from '../health/healthConnection';
-import { deleteRide } from '../rides/editRide';
+import { deleteRide, trimRide } from '../rides/editRide';
 
 /** Rides for 10 s with both devices, then takes the watch out of range. */
 async function startDisconnectedRide(type = 'indoor') {
@@ -187,6 +187,24 @@ test('rides started separately on both devices become one', async () => {
   await session.recorder.finishRide();
   await session.advanceSeconds(4);
   await expectOneCompleteRide(session, { movingSec: 105 });
+});
+
+test('a ride that was saved on the watch survives a later discard on the phone', async () => {
+  const session = await startDisconnectedRide();
+  await session.advanceSeconds(60);
+  session.watch.addCommand('finish');
+  await session.advanceSeconds(5);
+  await session.recorder.discardRide();
+  await reconnectWatch(session);
+  await expectOneCompleteRide(session, { movingSec: 70 });
+});
+
+test('a ride that was trimmed before the samples arrived is filled but not lengthened', async () => {
+  const session = await startDisconnectedRide();
+  await session.advanceSeconds(90);
+  await trimRide(session, await session.recorder.finishRide(), { startIndex: 20, endIndex: 90 });
+  await reconnectWatch(session);
+  await expectOneCompleteRide(session, { movingSec: 70 });
 });
 
 test.each([

@@ -1,3 +1,4 @@
+import { isFinished } from '@cycling/core/recording/rideCommands';
 import { applyWatchLog, createWatchStreams, type WatchLog } from '@cycling/core/recording/watchLog';
 import { runTransaction, type Store } from '../../storage/store';
 import type { RiderContext } from '../riderContext';
@@ -20,7 +21,7 @@ export function storeWatchLog(
 ): Promise<void> {
   return runTransaction(context.store, async (transaction) => {
     if (savedRideId !== null) return completeRide(transaction, savedRideId, log);
-    const streams = log.commands.at(-1)?.action === 'finish' && createWatchStreams(log);
+    const streams = isFinished(log.commands) && createWatchStreams(log);
     if (!streams) return;
     const result = await saveRide(
       { ...context, store: transaction },
