@@ -23,7 +23,8 @@ test('a broadcast explains refusals, and sends current heart rate with and witho
   await app.start();
   await app.runUseCase('pairSimulatedSensors', ['strap']);
   await updateControls(page, { hr: 140 });
-  await app.press('Settings');
+  await app.press('Start a ride');
+  await app.choose('Spin');
   await app.press(/Broadcast HR/);
 
   await startBroadcast({ app, page }, 'unsupported');
