@@ -112,6 +112,17 @@ test('a cached first fix and a 500 m outlier add no distance', async () => {
   expect(Math.max(...streams.channels.latitudeDeg)).toBeCloseTo(createFix(0, 480).latitudeDeg, 6);
 });
 
+test('first fixes that are current but 2 km away leave no trace in the route or the ascent', async () => {
+  const { rideNorth, finishRide } = await startOutdoorRide();
+  await rideNorth(2, 0, { latitudeDeg: createFix(0, -2000).latitudeDeg, altitudeM: 300 });
+  await rideNorth(60, 8);
+  const { ride, streams } = await finishRide();
+  const latitudesDeg = streams.channels.latitudeDeg.filter(Number.isFinite);
+  expect(latitudesDeg).toHaveLength(58);
+  expect(Math.min(...latitudesDeg)).toBeCloseTo(createFix(0, 24).latitudeDeg, 6);
+  expect(ride).toMatchObject({ movingSec: 62, ascentM: 0 });
+});
+
 test('600 fixes in one batch after 600 s of suspended timers give 600 s and 4.8 km', async () => {
   const { clock, locationSource, finishRide } = await startOutdoorRide();
   const startAtMs = clock.getNowMs();

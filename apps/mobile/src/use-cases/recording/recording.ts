@@ -3,6 +3,7 @@ import {
   type RecordedSamples,
   type SampleLog,
 } from '@cycling/core/recording/sampleLog';
+import { removeStartOutliers } from '@cycling/core/recording/startOutliers';
 import { createRideTimeline, type RideTimeline } from '@cycling/core/recording/timeline';
 import { createRideStreams } from '@cycling/core/rides/samples';
 import type { RideType } from '@cycling/core/rides/streams';
@@ -82,7 +83,7 @@ export function saveRecording(context: RiderContext, { ride, log }: Recording): 
   return runTransaction(context.store, async (transaction) => {
     const { id, type, title, utcOffsetMin } = ride;
     const streams = createRideStreams(
-      log.samples,
+      removeStartOutliers(log.samples),
       log.lapStartIndexes.flatMap((index) => log.samples[index]?.atMs ?? []),
     );
     // Deleting first frees the pages that the ride needs on a full disk.
