@@ -80,10 +80,11 @@ test('acceptance 04: 175 bpm with a max of 190 is shown as Z5', async ({ app, pa
   );
   await app.checkScreen('ride-setup');
 
-  await app.press('Start');
+  await page.getByRole('button', { name: 'Start', exact: true }).dblclick();
   await expect(getRideStatus(page, 'Recording')).toBeVisible();
   await app.advanceClock(10);
   await expect(app.getStat('Heart rate')).toContainText(/175.*Z5/);
+  expect(await app.getText('Something went wrong').count()).toBe(0);
   await expect(app.getStat('3 s power')).toContainText(/200.*Z4/);
   await checkLiveLayouts({ app, page }, 'live-trainer');
 
