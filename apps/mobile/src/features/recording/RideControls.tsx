@@ -46,7 +46,7 @@ function ShortRideSheet({
 }
 
 export function RideControls(): ReactNode {
-  const { recorder } = useSession();
+  const { recorder, watch } = useSession();
   const status = useRecorderState((state) => state.status);
   const [isAsking, setIsAsking] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -62,7 +62,12 @@ export function RideControls(): ReactNode {
   function requestFinish(): void {
     recorder.pauseRide();
     const { ride, progress } = recorder.getState();
-    if (ride && isShortRide(ride.type, progress)) setIsAsking(true);
+    // The watch may hold the rest of the ride.
+    const isPartial =
+      progress.movingSec > 0 &&
+      watch &&
+      (watch.isLost.getSnapshot() || watch.missingSec.getSnapshot() > 0);
+    if (ride && !isPartial && isShortRide(ride.type, progress)) setIsAsking(true);
     else endRide('finishRide');
   }
 
