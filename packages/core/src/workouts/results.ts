@@ -1,16 +1,19 @@
+import { clamp } from '../limits';
 import { getSampleTimeMs, type SampleRange } from '../rides/segments';
 import { sliceRideStreams } from '../rides/slice';
 import type { RideStreams } from '../rides/streams';
 import { calculateRideTotals } from '../rides/totals';
-import { getRunTarget, type RunStep, type FinishedRun } from './run';
+import { getRunTarget, type RunStep, type FinishedRun, type WorkoutRun } from './run';
 import { type Compliance, getCompliance, type ResolvedTarget } from './targets';
+
+type MeanTarget = Omit<ResolvedTarget, 'zoneIndex'>;
 
 /** The range is empty for a step that was not ridden. */
 export interface StepResult extends SampleRange {
   readonly stepIndex: number;
   readonly step: RunStep;
-  /** At the middle of the ridden part, which is the mean of a ramp. */
-  readonly target: ResolvedTarget | null;
+  /** The mean over the ridden part. */
+  readonly target: MeanTarget | null;
   /** The mean heart rate for a heart rate target, else the mean power. */
   readonly actualValue: number | null;
   readonly compliance: Compliance | null;
@@ -31,6 +34,46 @@ function findStepBoundaries(
   return boundaries.reverse();
 }
 
+/**
+ * The range is part of one step, in seconds of the run. The target is linear between the changes of
+ * intensity and `rampEndIndex`, so the two ends of each segment give its mean.
+ */
+function calculateMeanTarget(
+  run: WorkoutRun,
+  { startIndex, endIndex }: SampleRange,
+  rampEndIndex: number,
+): MeanTarget | null {
+  const firstTarget = getRunTarget(run, startIndex);
+  if (!firstTarget || endIndex === startIndex) return null;
+  const segmentStarts = [
+    ...new Set([
+      startIndex,
+      rampEndIndex,
+      ...run.intensityChanges.map(({ sampleIndex }) => sampleIndex),
+    ]),
+  ]
+    .filter((index) => index >= startIndex && index < endIndex)
+    .sort((first, second) => first - second);
+  const weightedTargets = segmentStarts.flatMap((segmentStart, segmentIndex) => {
+    const segmentEnd = segmentStarts[segmentIndex + 1] ?? endIndex;
+    const weight = (segmentEnd - segmentStart) / (endIndex - startIndex) / 2;
+    return [segmentStart, segmentEnd - 1].map((index) => ({
+      ...getRunTarget(run, index)!,
+      weight,
+    }));
+  });
+  const calculateMean = (getValue: (target: ResolvedTarget) => number): number =>
+    Math.round(weightedTargets.reduce((sum, target) => sum + target.weight * getValue(target), 0));
+  return {
+    kind: firstTarget.kind,
+    value: calculateMean(({ value }) => value),
+    range: {
+      min: calculateMean(({ range }) => range.min),
+      max: calculateMean(({ range }) => range.max),
+    },
+  };
+}
+
 export function calculateStepResults(run: FinishedRun, streams: RideStreams): StepResult[] {
   const boundaries = findStepBoundaries(run, streams);
   const { hr, powerW } = streams.channels;
@@ -39,7 +82,14 @@ export function calculateStepResults(run: FinishedRun, streams: RideStreams): St
   return run.steps.map((step, stepIndex) => {
     const range = { startIndex: boundaries[stepIndex]!, endIndex: boundaries[stepIndex + 1]! };
     const riddenSec = Math.min(step.adjustedSec, range.endIndex - range.startIndex);
-    const target = getRunTarget(run, startSec + Math.floor(riddenSec / 2));
+    const trimmedMs = streams.startAtMs - (run.boundariesAtMs[stepIndex] ?? Infinity);
+    const startIndex =
+      startSec + clamp(Math.round(trimmedMs / 1000), 0, step.adjustedSec - riddenSec);
+    const target = calculateMeanTarget(
+      run,
+      { startIndex, endIndex: startIndex + riddenSec },
+      startSec + step.durationSec,
+    );
     startSec += step.adjustedSec;
     const totals =
       riddenSec > 0 ? calculateRideTotals(sliceRideStreams(effortStreams, range)) : null;

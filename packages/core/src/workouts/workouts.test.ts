@@ -147,3 +147,31 @@ test('calculateStepResults follows a skipped step, a pause and a trim', () => {
     [60, 130, 'above'],
   ]);
 });
+
+describe('calculateStepResults for a rider who holds every target', () => {
+  const createSamples = (run, sampleCount) =>
+    Array.from({ length: sampleCount }, (_, index) => ({
+      atMs: 1e12 + 1000 * index,
+      powerW: getRunTarget(run, index).value,
+    }));
+  const listSampleTimes = (samples) => samples.map(({ atMs }) => atMs);
+  const RAMP = createRun(1, createPowerStep(10, 50, 100));
+
+  test.each([
+    [
+      'an intensity change',
+      changeIntensity(createRun(1, createPowerStep(10, 100)), 240, -25),
+      0,
+      600,
+      170,
+    ],
+    ['an extended ramp', extendStep(RAMP, 0, 600), 0, 1200, 175],
+    ['a ramp with a trimmed start', RAMP, 480, 600, 190],
+  ])('averages the target over %s', (_title, run, startIndex, endIndex, expectedW) => {
+    const samples = createSamples(run, endIndex);
+    const streams = sliceRideStreams(createRideStreams(samples), { startIndex, endIndex });
+    expect(calculateStepResults(finishRun(run, listSampleTimes(samples)), streams)).toMatchObject([
+      { target: { value: expectedW }, compliance: 'within' },
+    ]);
+  });
+});
