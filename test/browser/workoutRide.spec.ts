@@ -130,6 +130,8 @@ test('a power workout asks for an FTP, and continues when the trainer refuses co
   await app.checkScreen('workout-refused');
   await page.setViewportSize({ width: 640, height: 360 });
   await expect(page.getByRole('button', { name: 'Hold to finish' })).toBeInViewport({ ratio: 1 });
+  const lapTime = app.getText('Lap 2 · 0:30');
+  expect(await lapTime.evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
   await app.checkScreen('workout-landscape');
   await page.getByRole('switch', { name: 'ERG', exact: true }).click();
   await expect(app.getText(/The trainer refused control/)).toHaveCount(0);

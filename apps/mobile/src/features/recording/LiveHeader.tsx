@@ -7,7 +7,7 @@ import { IconButton } from '../../ui/Button';
 import { formatDuration } from '../../ui/format/numbers';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { RADIUS, useColors } from '../../ui/theme';
+import { RADIUS, SPACE, useColors } from '../../ui/theme';
 import { STATUS_LABELS } from './rideStatus';
 
 /** Inverted while the clock is stopped, so that a pause shows at a glance. */
@@ -31,19 +31,14 @@ export function LiveHeader(): ReactNode {
         label="Minimise ride"
         onPress={navigation.goBack}
       />
-      <Text
-        role="heading"
-        aria-live="polite"
-        variant="title"
-        color={color}
-        numberOfLines={1}
-        style={{ flexGrow: 1, flexShrink: 0 }}
-      >
-        {STATUS_LABELS[status]}
-      </Text>
-      <Text variant="numeralSmall" color={color} numberOfLines={1}>
-        {lapText}
-      </Text>
+      <Row fill wrap gap="none" justify="space-between" style={{ columnGap: SPACE.sm }}>
+        <Text role="heading" aria-live="polite" variant="title" color={color} numberOfLines={1}>
+          {STATUS_LABELS[status]}
+        </Text>
+        <Text variant="numeralSmall" color={color} numberOfLines={1}>
+          {lapText}
+        </Text>
+      </Row>
       <IconButton
         icon={Bluetooth}
         color={color}
