@@ -27,7 +27,7 @@ function findStepBoundaries(
   let sampleIndex = streams.offsetsSec.length;
   for (let stepIndex = steps.length; stepIndex >= 0; stepIndex--) {
     // Stored sample times are rounded to whole seconds from the start of the ride.
-    const earliestMs = (boundariesAtMs[stepIndex] ?? Infinity) - 500;
+    const earliestMs = boundariesAtMs[stepIndex]! - 500;
     while (sampleIndex > 0 && getSampleTimeMs(streams, sampleIndex - 1) > earliestMs) sampleIndex--;
     boundaries.push(sampleIndex);
   }
@@ -82,7 +82,7 @@ export function calculateStepResults(run: FinishedRun, streams: RideStreams): St
   return run.steps.map((step, stepIndex) => {
     const range = { startIndex: boundaries[stepIndex]!, endIndex: boundaries[stepIndex + 1]! };
     const riddenSec = Math.min(step.adjustedSec, range.endIndex - range.startIndex);
-    const trimmedMs = streams.startAtMs - (run.boundariesAtMs[stepIndex] ?? Infinity);
+    const trimmedMs = streams.startAtMs - run.boundariesAtMs[stepIndex]!;
     const startIndex =
       startSec + clamp(Math.round(trimmedMs / 1000), 0, step.adjustedSec - riddenSec);
     const target = calculateMeanTarget(

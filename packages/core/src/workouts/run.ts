@@ -21,7 +21,10 @@ export interface WorkoutRun {
 }
 
 export interface FinishedRun extends WorkoutRun {
-  /** The step boundaries that were reached. Times survive trimming and merging; indexes do not. */
+  /**
+   * Times survive trimming and merging; indexes do not. A boundary that was not reached is at the
+   * end of the recording.
+   */
   readonly boundariesAtMs: readonly number[];
 }
 
@@ -115,8 +118,9 @@ export function listStepBoundaries({ steps }: WorkoutRun): number[] {
 }
 
 export function finishRun(run: WorkoutRun, sampleTimesMs: readonly number[]): FinishedRun {
+  const endAtMs = (sampleTimesMs.at(-1) ?? 0) + 1000;
   return {
     ...run,
-    boundariesAtMs: listStepBoundaries(run).flatMap((index) => sampleTimesMs[index] ?? []),
+    boundariesAtMs: listStepBoundaries(run).map((index) => sampleTimesMs[index] ?? endAtMs),
   };
 }

@@ -174,4 +174,12 @@ describe('calculateStepResults for a rider who holds every target', () => {
       { target: { value: expectedW }, compliance: 'within' },
     ]);
   });
+
+  test('ends an unfinished step with its recording after a merge with a longer one', () => {
+    const samples = createSamples(RAMP, 600);
+    const run = finishRun(RAMP, listSampleTimes(samples.slice(0, 300)));
+    expect(calculateStepResults(run, createRideStreams(samples))).toMatchObject([
+      { startIndex: 0, endIndex: 300 },
+    ]);
+  });
 });
