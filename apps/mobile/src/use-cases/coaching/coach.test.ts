@@ -113,6 +113,27 @@ test('the HR alert fires after 30 s above the zone, and re-arms only once HR is 
   expect(playedPatterns).toEqual(['warning', 'warning']);
 });
 
+test('the HR alert ends when HR recovers in a pause, and then takes another 30 s', async () => {
+  const { session, rideSeconds } = await createFixture({ hrAlertZoneIndex: 2 });
+  await startTestRide(session, 'indoor');
+  await rideSeconds(30, { hr: 160 });
+  expect(session.coach.exceededZoneIndex.getSnapshot()).toBe(2);
+  session.recorder.pauseRide();
+  await rideSeconds(10, { hr: 120 });
+  expect(session.coach.exceededZoneIndex.getSnapshot()).toBeNull();
+  session.recorder.resumeRide();
+  expect(await rideSeconds(29, { hr: 160 })).toEqual([]);
+  expect(await rideSeconds(1, { hr: 160 })).toHaveLength(1);
+});
+
+test('the HR alert is not shown once HR is unknown', async () => {
+  const { session, rideSeconds } = await createFixture({ hrAlertZoneIndex: 2 });
+  await startTestRide(session, 'indoor');
+  expect(await rideSeconds(30, { hr: 160 })).toHaveLength(1);
+  await rideSeconds(70, { hr: null });
+  expect(session.coach.exceededZoneIndex.getSnapshot()).toBeNull();
+});
+
 test.each([
   [{ isVoiceEnabled: false }, [], 1],
   [{ speaksIntervals: false, hasHaptics: false }, ['1 kilometre in 50 seconds.'], 0],

@@ -17,7 +17,7 @@ import { HR_ALERT_DELAY_SEC, listRecentHeartRates } from './hrAlert';
 import { createSpeechQueue, type CueKind } from './speechQueue';
 
 export interface Coach {
-  /** The zone that the heart rate is above, from the alert until it is back. */
+  /** The zone that the heart rate is above, from the alert until it is back or unknown. */
   readonly exceededZoneIndex: Observable<number | null>;
   stop(): Promise<void>;
 }
@@ -33,6 +33,8 @@ export function startCoach(
   let preferences = COACHING_SETTING.defaultValue;
   let distanceUnit: DistanceUnit = 'km';
   let hrLowerBounds: readonly number[] = [];
+  let isHrAlertArmed = true;
+  let lastInZoneAtMs = 0;
   let announcedWorkout: LiveWorkout | null = null;
   let announcedDistanceM = recorder.getState().progress.distanceM ?? 0;
   const speechQueue = createSpeechQueue(services, () => preferences.ducksMusic);
@@ -64,23 +66,27 @@ export function startCoach(
     );
   }
 
-  function checkHr(samples: readonly RecordedSample[]): void {
+  /** `currentHr` keeps changing in a pause, which has no samples. */
+  function checkHr(samples: readonly RecordedSample[], currentHr: number | null): void {
     const zoneIndex = preferences.hrAlertZoneIndex;
     if (zoneIndex === null) return exceededZoneIndex.setValue(null);
     const isAboveZone = (hr: number): boolean => hr >= hrLowerBounds[zoneIndex]!;
-    const heartRates = listRecentHeartRates(samples);
-    const [latestHr] = heartRates;
-    if (latestHr === undefined) return;
-    if (!isAboveZone(latestHr)) return exceededZoneIndex.setValue(null);
+    const nowMs = services.clock.getNowMs();
+    if (currentHr !== null && !isAboveZone(currentHr)) lastInZoneAtMs = nowMs;
+    const heartRates = listRecentHeartRates(samples, nowMs, lastInZoneAtMs);
+    const latestHr = currentHr ?? heartRates[0];
+    if (latestHr === undefined) return exceededZoneIndex.setValue(null);
     const isDue = heartRates.length === HR_ALERT_DELAY_SEC && heartRates.every(isAboveZone);
-    if (!isDue || exceededZoneIndex.getSnapshot() !== null) return;
-    exceededZoneIndex.setValue(zoneIndex);
-    playCue('hr', createHrAlertCue(latestHr, zoneIndex), true, 'warning');
+    if (isDue && isHrAlertArmed)
+      playCue('hr', createHrAlertCue(latestHr, zoneIndex), true, 'warning');
+    isHrAlertArmed = !isAboveZone(latestHr) || (isHrAlertArmed && !isDue);
+    exceededZoneIndex.setValue(isHrAlertArmed ? null : zoneIndex);
   }
 
   function resetCues(): void {
     speechQueue.clearCues();
     exceededZoneIndex.setValue(null);
+    isHrAlertArmed = true;
     announcedWorkout = null;
     announcedDistanceM = 0;
   }
@@ -101,7 +107,7 @@ export function startCoach(
     recorder.actor.subscribe(({ context: { recording, progress } }) => {
       if (!recording) return resetCues();
       announceDistance(progress.distanceM ?? 0, progress.movingSec);
-      checkHr(recording.log.samples);
+      checkHr(recording.log.samples, progress.hr);
     }).unsubscribe,
   ];
 
