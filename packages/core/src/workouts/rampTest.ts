@@ -4,17 +4,29 @@ import { sliceRideStreams } from '../rides/slice';
 import type { RideStreams } from '../rides/streams';
 import { RAMP_TEST_ID } from './builtInWorkouts';
 import type { StepResult } from './results';
-import { findRunPosition, getRunTarget, type WorkoutRun } from './run';
+import { findRunPosition, getRunTarget, skipToStep, type WorkoutRun } from './run';
 
 const FAILURE_DURATION_SEC = 15;
 const FAILURE_FRACTION_OF_TARGET = 0.8;
 const FTP_FRACTION_OF_BEST_MINUTE = 0.75;
 /** A shorter ramp was abandoned, not ridden to exhaustion. */
 const MIN_RAMP_SEC = 300;
+const SKIP_DEBOUNCE_SEC = 2;
 
 /** True between the warm-up and the cool-down of the ramp test. */
 export function isRampStep({ workoutId, steps }: WorkoutRun, stepIndex: number): boolean {
   return workoutId === RAMP_TEST_ID && stepIndex > 0 && stepIndex < steps.length - 1;
+}
+
+/**
+ * Skips the warm-up, the whole ramp or the cool-down. It does nothing just after the ramp or the
+ * cool-down began, where a double tap would end the test.
+ */
+export function skipRampTestPhase(run: WorkoutRun, sampleIndex: number): WorkoutRun {
+  const { stepIndex, stepElapsedSec } = findRunPosition(run, sampleIndex);
+  const coolDownIndex = run.steps.length - 1;
+  if ([1, coolDownIndex].includes(stepIndex) && stepElapsedSec < SKIP_DEBOUNCE_SEC) return run;
+  return skipToStep(run, sampleIndex, isRampStep(run, stepIndex) ? coolDownIndex : stepIndex + 1);
 }
 
 /** A sensor dropout is no failure. */

@@ -176,6 +176,18 @@ test('the ramp test cools down when the rider fails, and proposes 75 % of the be
   expect(ride.ftpW).toBe(200);
 });
 
+test('a double tap on Skip or End test skips one phase of the ramp test', async () => {
+  const { session, rideSeconds } = await createFixture();
+  const { skipStep, liveWorkout } = session.workoutRunner;
+  await startTestWorkout(session, findBuiltInWorkout(RAMP_TEST_ID));
+  for (const expectedStepIndex of [1, 27]) {
+    await rideSeconds(5);
+    skipStep();
+    skipStep();
+    expect(liveWorkout.getSnapshot().stepIndex).toBe(expectedStepIndex);
+  }
+});
+
 test('without an FTP, a power workout does not start and a heart rate workout runs', async () => {
   const { session, rideSeconds } = await createFixture({ rider: { ftpW: null } });
   expect(await session.workoutRunner.startWorkout(INTERVALS, 'indoor')).toBeNull();

@@ -3,7 +3,8 @@ import type { RecordedSample } from '@cycling/core/recording/sample';
 import type { RideProgress } from '@cycling/core/recording/timeline';
 import { resolveThresholds } from '@cycling/core/rider/thresholds';
 import type { RideType } from '@cycling/core/rides/streams';
-import { hasFailedRamp, isRampStep } from '@cycling/core/workouts/rampTest';
+import { RAMP_TEST_ID } from '@cycling/core/workouts/builtInWorkouts';
+import { hasFailedRamp, skipRampTestPhase } from '@cycling/core/workouts/rampTest';
 import {
   changeIntensity,
   createWorkoutRun,
@@ -44,12 +45,9 @@ export interface WorkoutRunner {
 }
 
 function skipCurrentStep(run: WorkoutRun, sampleIndex: number): WorkoutRun {
-  const { stepIndex } = findRunPosition(run, sampleIndex);
-  return skipToStep(
-    run,
-    sampleIndex,
-    isRampStep(run, stepIndex) ? run.steps.length - 1 : stepIndex + 1,
-  );
+  return run.workoutId === RAMP_TEST_ID
+    ? skipRampTestPhase(run, sampleIndex)
+    : skipToStep(run, sampleIndex, findRunPosition(run, sampleIndex).stepIndex + 1);
 }
 
 export async function startWorkoutRunner(
