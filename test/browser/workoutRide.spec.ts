@@ -142,6 +142,8 @@ test('the ramp test proposes an FTP, which the rider adopts', async ({ app, page
   await app.runUseCase('pairSimulatedSensors', ['trainer']);
   await app.openTab('Workouts');
   await app.press(/^Ramp test/);
+  await expect(app.getStat('Total time')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Duplicate workout' })).toHaveCount(0);
   await app.press('Ride this workout');
   await app.press('Start');
   await app.press('Skip');

@@ -1,4 +1,4 @@
-import { findBuiltInWorkout } from '@cycling/core/workouts/builtInWorkouts';
+import { findBuiltInWorkout, RAMP_TEST_ID } from '@cycling/core/workouts/builtInWorkouts';
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import Bike from 'lucide-react-native/icons/bike';
 import Copy from 'lucide-react-native/icons/copy';
@@ -30,11 +30,13 @@ export function WorkoutDetailScreen({
 
   const actions = (
     <>
-      <IconButton
-        icon={Copy}
-        label="Duplicate workout"
-        onPress={() => openBuilder({ templateId: workoutId })}
-      />
+      {workoutId !== RAMP_TEST_ID && (
+        <IconButton
+          icon={Copy}
+          label="Duplicate workout"
+          onPress={() => openBuilder({ templateId: workoutId })}
+        />
+      )}
       {!findBuiltInWorkout(workoutId) && (
         <>
           <IconButton
