@@ -23,6 +23,9 @@ import {
 import { WorkoutProfile } from '../WorkoutProfile';
 import { IntervalControls } from './IntervalControls';
 
+/** Fits a range above its badge, so that the panel keeps one height in every step. */
+const TARGET_HEIGHT = 60;
+
 function LiveCompliance({ target }: { readonly target: ResolvedTarget }): ReactNode {
   const value = useRecorderState(({ progress }) =>
     target.kind === 'hr' ? progress.hr : progress.powerW,
@@ -86,11 +89,10 @@ function CurrentStep({
 }): ReactNode {
   const { run, stepIndex, stepElapsedSec, target, intensityPercent } = live;
   const nextStep = run.steps[stepIndex + 1];
-  const targetText = !target
-    ? 'Free'
-    : 'zoneIndex' in step.target
-      ? formatRange(target.range)
-      : String(target.value);
+  const isRange = 'zoneIndex' in step.target;
+  const targetText = !target ? 'Free' : isRange ? formatRange(target.range) : String(target.value);
+  const TargetLayout = isRange ? Stack : Row;
+  const remainingSec = step.adjustedSec - stepElapsedSec;
   return (
     <Stack gap="none">
       <Row justify="space-between" gap="sm">
@@ -108,16 +110,23 @@ function CurrentStep({
         </Text>
       </Row>
       <Row justify="space-between" gap="sm">
-        <View testID="step-target">
-          <Figure
-            size={targetText.length > 4 ? 'regular' : 'large'}
-            value={targetText}
-            unit={target ? TARGET_UNITS[target.kind] : undefined}
-          />
-        </View>
-        <Stack fill>{target && live.isRunning && <LiveCompliance target={target} />}</Stack>
+        <TargetLayout fill gap={isRange ? 'none' : 'sm'} style={{ minHeight: TARGET_HEIGHT }}>
+          <View testID="step-target">
+            <Figure
+              size={isRange ? 'regular' : 'large'}
+              value={targetText}
+              unit={target ? TARGET_UNITS[target.kind] : undefined}
+            />
+          </View>
+          <View style={{ flexShrink: 1 }}>
+            {target && live.isRunning && <LiveCompliance target={target} />}
+          </View>
+        </TargetLayout>
         <View role="timer" aria-label="Time left in step">
-          <Figure size="large" value={formatDuration(step.adjustedSec - stepElapsedSec)} />
+          <Figure
+            size={remainingSec < 3600 ? 'large' : 'regular'}
+            value={formatDuration(remainingSec)}
+          />
         </View>
       </Row>
     </Stack>
