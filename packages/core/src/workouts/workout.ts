@@ -87,11 +87,11 @@ export function hasTargetType(
   return blocks.some(({ steps }) => steps.some(({ target }) => types.includes(target.type)));
 }
 
-export function requiresFtp({ blocks }: WorkoutPlan): boolean {
+export function requiresFtp({ blocks }: Pick<WorkoutPlan, 'blocks'>): boolean {
   return hasTargetType(blocks, 'pctFtp', 'powerZone');
 }
 
-export function hasPowerTargets(plan: WorkoutPlan): boolean {
+export function hasPowerTargets(plan: Pick<WorkoutPlan, 'blocks'>): boolean {
   return requiresFtp(plan) || hasTargetType(plan.blocks, 'watts');
 }
 

@@ -1,6 +1,7 @@
 import { RAMP_TEST_ID } from '@cycling/core/workouts/builtInWorkouts';
 import { isRampStep } from '@cycling/core/workouts/rampTest';
 import { INTENSITY_RANGE_PERCENT } from '@cycling/core/workouts/run';
+import { hasPowerTargets } from '@cycling/core/workouts/workout';
 import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -59,9 +60,11 @@ export function IntervalControls({ live }: { readonly live: LiveWorkout }): Reac
   const hasTrainer = useObservable(sensors.trainer) !== null;
   const { run, stepIndex, intensityPercent, target } = live;
   const hasPowerTarget = target?.kind === 'power';
+  const hasPowerSteps = hasPowerTargets({ blocks: [{ repeatCount: 1, steps: run.steps }] });
+  const isAdjustable = run.workoutId !== RAMP_TEST_ID;
   return (
     <Row gap="xs">
-      {run.workoutId !== RAMP_TEST_ID && (
+      {isAdjustable && hasPowerSteps && (
         <>
           <Control
             icon={Minus}
@@ -75,19 +78,21 @@ export function IntervalControls({ live }: { readonly live: LiveWorkout }): Reac
             isDisabled={!hasPowerTarget || intensityPercent >= INTENSITY_RANGE_PERCENT.max}
             onPress={() => workoutRunner.changeIntensity(INTENSITY_STEP_PERCENT)}
           />
-          <Control
-            icon={ClockPlus}
-            label="+1 min"
-            onPress={() => workoutRunner.extendStep(EXTENSION_SEC)}
-          />
         </>
+      )}
+      {isAdjustable && (
+        <Control
+          icon={ClockPlus}
+          label="+1 min"
+          onPress={() => workoutRunner.extendStep(EXTENSION_SEC)}
+        />
       )}
       <Control
         icon={SkipForward}
         label={isRampStep(run, stepIndex) ? 'End test' : 'Skip'}
         onPress={workoutRunner.skipStep}
       />
-      {hasTrainer && (
+      {hasTrainer && hasPowerSteps && (
         <Control
           icon={run.isErgEnabled ? Zap : ZapOff}
           label="ERG"
