@@ -72,6 +72,7 @@ export function PlannedVersusActual({ rideId }: { readonly rideId: string }): Re
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   if (!data) return <ErrorBanner error={error} onRetry={refetch} />;
   const { run, results, proposedFtpW } = data;
+  const hasCompliance = results.some(({ compliance }) => compliance !== null);
   const onTargetCount = results.filter(({ compliance }) => compliance === 'within').length;
   return (
     <>
@@ -86,8 +87,8 @@ export function PlannedVersusActual({ rideId }: { readonly rideId: string }): Re
         <Stack gap="none">
           <Text variant="strong">{run.name}</Text>
           <Text variant="caption" color="muted">
-            You rode {results.length} of {formatCount(run.steps.length, 'step')}, {onTargetCount} on
-            target.
+            You rode {results.length} of {formatCount(run.steps.length, 'step')}
+            {hasCompliance && `, ${onTargetCount} on target`}.
           </Text>
         </Stack>
         <Table label="Workout steps" columns={COLUMNS} rows={results.slice(0, rowCount)} />
