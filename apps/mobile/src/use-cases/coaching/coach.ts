@@ -76,7 +76,8 @@ export function startCoach(
     const heartRates = listRecentHeartRates(samples, nowMs, lastInZoneAtMs);
     const latestHr = currentHr ?? heartRates[0];
     if (latestHr === undefined) return exceededZoneIndex.setValue(null);
-    const isDue = heartRates.length === HR_ALERT_DELAY_SEC && heartRates.every(isAboveZone);
+    const isDue =
+      heartRates.length === HR_ALERT_DELAY_SEC && [latestHr, ...heartRates].every(isAboveZone);
     if (isDue && isHrAlertArmed)
       playCue('hr', createHrAlertCue(latestHr, zoneIndex), true, 'warning');
     isHrAlertArmed = !isAboveZone(latestHr) || (isHrAlertArmed && !isDue);
