@@ -8,6 +8,7 @@ import { BroadcastRow } from '../../features/broadcast/BroadcastRow';
 import { RideSetup } from '../../features/recording/RideSetup';
 import { renderFtpReader } from '../../features/recovery/health/FtpReader';
 import { SensorsSection } from '../../features/sensors/SensorsSection';
+import { WearablesSection } from '../../features/wearables/WearablesSection';
 import type { RideOptions } from '../../use-cases/recording/recording';
 import { RIDE_SENSOR_KINDS } from '../../use-cases/recording/rideInputs';
 import type { RiderSession } from '../../use-cases/riderSession';
@@ -51,6 +52,7 @@ export function RideSetupScreen({ route: { params } }: RideSetupScreenProps): Re
           />
           <SensorsSection title="Sensors" kinds={RIDE_SENSOR_KINDS[rideType]} />
           {canBroadcast && rideType !== 'outdoor' && <BroadcastRow />}
+          <WearablesSection />
           {isEnteringFtp && (
             <ThresholdSheet
               kind="ftpW"
