@@ -21,6 +21,7 @@ jest.mock('@kingstinct/react-native-healthkit', () => ({
   isObjectTypeAvailable: () => true,
 }));
 jest.mock('expo-audio', () => ({}));
+jest.mock('expo-notifications', () => ({}));
 jest.mock('expo-widgets', () => ({
   widgetsDirectory: 'file:///App%20Group/ExpoWidgets/',
   createWidget: jest.fn(() => ({ updateSnapshot: jest.fn(), updateTimeline: jest.fn() })),
@@ -55,6 +56,13 @@ jest.mock('react-native-watch-connectivity', () => ({
   getIsWatchAppInstalled: async () => false,
 }));
 NativeModules.AndroidWidget = { getWidgetInfo: async () => [], drawWidgetById: jest.fn() };
+for (const name of [
+  'RNCDatePicker',
+  'RNCMaterialDatePicker',
+  'RNCMaterialTimePicker',
+  'RNCTimePicker',
+])
+  NativeModules[name] = { dismiss: async () => true };
 
 jest.mock('react-native-maps', () => {
   const { Component } = jest.requireActual('react');
