@@ -4,7 +4,7 @@ import { getRecordedIntervals, type TimeInterval } from '@cycling/core/rides/seg
 import type { RideStreams } from '@cycling/core/rides/streams';
 import { createInstant } from '@cycling/core/time/instant';
 import { deleteRideRow, listOverlappingRides } from '../../storage/rides/rideRepository';
-import type { RideAttributes, RideSummary } from '../../storage/rides/schema';
+import type { RideAttributes, RideSource, RideSummary } from '../../storage/rides/schema';
 import { findRideStreams } from '../../storage/rides/streamRepository';
 import { listDeletedIntervals } from '../../storage/rides/tombstoneRepository';
 import type { Store } from '../../storage/store';
@@ -17,6 +17,9 @@ interface Recording {
 }
 
 const OPTIONAL_ATTRIBUTES = ['rpe', 'loadOverride', 'hrRecovery', 'reportedDistanceM'] as const;
+
+/** Of two complete recordings, the higher rank is kept. A health workout has no laps, and often no pauses. */
+const SOURCE_RANKS: Record<RideSource, number> = { recorded: 2, import: 1, health: 0, manual: 0 };
 
 function getSpan(intervals: readonly TimeInterval[]): TimeInterval {
   return { startAtMs: intervals[0]!.startAtMs, endAtMs: intervals.at(-1)!.endAtMs };
@@ -65,7 +68,7 @@ function mergeRecordings(target: Recording, source: Recording): Recording {
 }
 
 function isPrimaryRecording(incoming: Recording, stored: StoredRide): boolean {
-  const isPreferred = incoming.ride.source === 'recorded' && stored.ride.source !== 'recorded';
+  const isPreferred = SOURCE_RANKS[incoming.ride.source] > SOURCE_RANKS[stored.ride.source];
   const primaryStreams = isPreferred
     ? selectPrimaryRecording(incoming.streams, stored.streams)
     : selectPrimaryRecording(stored.streams, incoming.streams);

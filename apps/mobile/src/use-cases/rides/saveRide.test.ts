@@ -117,6 +117,20 @@ describe('duplicates', () => {
     ]);
   });
 
+  test('a file keeps its pauses and laps when its health workout synced first', async () => {
+    const healthStreams = createStreams(0, 90, { hr: 130 });
+    await saveStreams(healthStreams, { source: 'health', reportedDistanceM: 28_800 });
+    const block = { durationSec: 1800, hr: 169, speedMs: 8 };
+    const { rideId } = await saveStreams(
+      createTestStreams([block, { ...block, pauseBeforeSec: 1800, startsLap: true }]),
+    );
+    expect((await saveStreams(healthStreams, { source: 'health' })).status).toBe('unchanged');
+    expect(await listRides(session.store, YEAR)).toMatchObject([
+      { movingSec: 3600, avgSpeedMs: 8, avgHr: 169 },
+    ]);
+    expect((await findRideStreams(session.store, rideId)).lapStartIndexes).toEqual([0, 1800]);
+  });
+
   test('a file gives its samples to the ride that was entered by hand', async () => {
     await saveStreams(createEmptyStreams(TEST_RIDE_START_MS, 3600), {
       source: 'manual',
