@@ -17,11 +17,13 @@ const RIDE_PATH_PATTERN = /\.((fit|gpx|tcx)(\.gz)?|zip)$/i;
 /** The resource forks that macOS adds to an archive. */
 const METADATA_PATH_PATTERN = /(^|\/)\._/;
 
+export type ImportedRide = (DecodedRide & Partial<Pick<StravaActivity, 'rpe'>>) | ManualActivity;
+
 /** A file, archive entry or index row. Nothing of it is in memory until it is read. */
 export interface ImportItem {
   readonly name: string;
   /** Rejects with a `UserFacingError` that names the cause when the item holds no ride. */
-  readRides(): Promise<readonly (DecodedRide | ManualActivity)[]>;
+  readRides(): Promise<readonly ImportedRide[]>;
 }
 
 function createFailedItem(name: string, error: unknown): ImportItem {
@@ -42,13 +44,16 @@ function createEntryItem(entry: ZipEntry): ImportItem {
 }
 
 function createActivityItem(activity: StravaActivity, entry: ZipEntry | undefined): ImportItem {
-  const { title, sport, filePath, rowNumber } = activity;
+  const { title, sport, filePath, rowNumber, rpe } = activity;
   const location = entry ? filePath : `activities.csv, row ${rowNumber}`;
   return {
     name: title ? `${title} (${location})` : location,
     async readRides() {
       if (sport?.isCycling === false) throw createOtherSportError(sport.name);
-      if (entry) return decodeRideFile(await entry.readContent(), activity);
+      if (entry) {
+        const rides = decodeRideFile(await entry.readContent(), activity);
+        return rides.map((ride) => ({ ...ride, rpe }));
+      }
       if (filePath === '') return [toManualActivity(activity)];
       throw new UserFacingError(
         `archive has no entry ${filePath}`,

@@ -48,6 +48,15 @@ test.each(['', 'export_123/'])(
   },
 );
 
+test('a ride with a file takes its perceived exertion from the index', async () => {
+  const session = await createTestSession();
+  await importZip(session, {
+    'activities/1.gpx': createRideFileBytes('gpx', 1),
+    'activities.csv': 'Activity Type,Filename,Perceived Exertion\nRide,activities/1.gpx,7.0',
+  });
+  expect(await listRides(session)).toMatchObject([{ source: 'import', rpe: 7 }]);
+});
+
 test('skips a sport that only the index names, and imports a row without a file by its totals', async () => {
   const session = await createTestSession();
   const { skippedItems } = await importZip(session, {

@@ -1,9 +1,7 @@
 import { UserFacingError } from '@cycling/core/errors';
 import { createEmptyStreams } from '@cycling/core/rides/primaryRecording';
 import type { InputFile } from '@cycling/formats/inputFile';
-import type { DecodedRide } from '@cycling/formats/rides/decodeRideFile';
-import type { ImportItem } from '@cycling/formats/rides/importItems';
-import type { ManualActivity } from '@cycling/formats/rides/stravaIndex';
+import type { ImportedRide, ImportItem } from '@cycling/formats/rides/importItems';
 import type { RiderContext } from '../riderContext';
 import { type RideInput, saveRide } from '../rides/saveRide';
 
@@ -34,7 +32,7 @@ export const EMPTY_IMPORT_REPORT: ImportReport = {
   skippedItems: [],
 };
 
-function toRideInput(ride: DecodedRide | ManualActivity): RideInput {
+function toRideInput(ride: ImportedRide): RideInput {
   if ('streams' in ride) return { source: 'import', ...ride };
   const { startAtMs, movingSec, distanceM, ...attributes } = ride;
   return {
