@@ -189,6 +189,17 @@ test('heart rate thresholds of the backup replace those of the device that contr
   ]);
 });
 
+test('a restore applies the trim and type of a ride that the device imported again', async () => {
+  const [source, target] = [await createTestSession(), await createRiderWithRides(1)];
+  const rideId = await addRide(source, 0);
+  await trimRide(source, rideId, { startIndex: 0, endIndex: 120 });
+  await editRide(source, rideId, { type: 'spin' });
+  await restoreBytes(target, await createBackupBytes(source));
+  expect(await executeSql(target, 'select movingSec, type, title from ride')).toEqual([
+    { movingSec: 120, type: 'spin', title: 'Morning spin class' },
+  ]);
+});
+
 test('damage in a late page and a cancellation each leave the device unchanged', async () => {
   const bytes = await createBackupBytes(await createRiderWithRides(3));
   const target = await createTestSession();

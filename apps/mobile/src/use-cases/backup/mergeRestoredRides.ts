@@ -6,12 +6,16 @@ import {
   listOverlappingRides,
   selectRides,
 } from '../../storage/rides/rideRepository';
+import type { RideSource } from '../../storage/rides/schema';
 import type { Store } from '../../storage/store';
+import { editRide } from '../rides/editRide';
 import { listDuplicates, mergeIntoDuplicates } from '../rides/mergeRides';
 import { getStoredRide } from '../rides/storedRide';
 
 /** A merge recalculates these from the surviving samples. */
 const DERIVED_TABLE: TableName = 'rideBestEffort';
+/** The rider did not choose the `type` of these rides, whereas the backup's may be a correction. */
+const INFERRED_TYPE_SOURCES: readonly RideSource[] = ['import', 'health'];
 
 export function listRideSpans(
   store: Store,
@@ -37,7 +41,8 @@ export async function mergeRestoredRides(
     );
     if (!duplicates[0]) continue;
 
-    const ids = { fromId: span.id, toId: duplicates[0].ride.id };
+    const deviceRide = duplicates[0].ride;
+    const ids = { fromId: span.id, toId: deviceRide.id };
     for (const table of tables) {
       const reference = table.parents.find(({ parentName }) => parentName === 'ride');
       if (reference && table.name !== DERIVED_TABLE)
@@ -45,6 +50,9 @@ export async function mergeRestoredRides(
     }
     await deleteRideRow(store, span.id);
     await mergeIntoDuplicates(store, restored, duplicates);
+    const { type } = restored.ride;
+    if (type !== deviceRide.type && INFERRED_TYPE_SOURCES.includes(deviceRide.source))
+      await editRide({ store }, deviceRide.id, { type });
     mergedCount++;
   }
   return mergedCount;

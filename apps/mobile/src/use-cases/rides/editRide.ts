@@ -17,7 +17,7 @@ export type RideEdits = Pick<RideAttributes, 'title' | 'type' | 'rpe' | 'loadOve
 
 /** An empty or default title becomes the default of the ride's new type. */
 export function editRide(
-  { store }: RiderContext,
+  { store }: Pick<RiderContext, 'store'>,
   rideId: string,
   edits: Partial<RideEdits>,
 ): Promise<void> {

@@ -68,6 +68,7 @@ function mergeRecordings(target: Recording, source: Recording): Recording {
 }
 
 function isPrimaryRecording(incoming: Recording, stored: StoredRide): boolean {
+  if (incoming.ride.isTrimmed) return true;
   const isPreferred = SOURCE_RANKS[incoming.ride.source] > SOURCE_RANKS[stored.ride.source];
   const primaryStreams = isPreferred
     ? selectPrimaryRecording(incoming.streams, stored.streams)
