@@ -1,3 +1,4 @@
+import { resolveThresholds } from '@cycling/core/rider/thresholds';
 import { MS_PER_DAY } from '@cycling/core/time/localDate';
 import { loadDemoRider } from '@cycling/dev/demo/loadDemoRider';
 import { createMemoryFile } from '@cycling/formats/inputFile';
@@ -7,6 +8,7 @@ import { createTestSession } from '@cycling/test/support/testSession';
 import { expect, test } from 'vitest';
 import { getRider } from '../../storage/account/profileRepository';
 import { readSetting } from '../../storage/account/settingRepository';
+import { changeProfile } from '../account/profile';
 import { loadCurrentForm } from '../load/trainingLoad';
 import { deleteRide, editRide, trimRide } from '../rides/editRide';
 import { saveRide } from '../rides/saveRide';
@@ -198,6 +200,30 @@ test('a restore applies the trim and type of a ride that the device imported aga
   expect(await executeSql(target, 'select movingSec, type, title from ride')).toEqual([
     { movingSec: 120, type: 'spin', title: 'Morning spin class' },
   ]);
+});
+
+test.each(['2025-01-01T12:00:00Z', '2026-06-15T06:00:00Z'])(
+  'a backup of %s replaces the defaults of a later onboarding, but not what was entered',
+  async (now) => {
+    const rider = { maxHr: 195, restingHr: 44, lthr: 172, sex: 'female', hrZoneMethod: 'lthr' };
+    const bytes = await createBackupBytes(await createTestSession({ now, rider }));
+    const target = await createTestSession({
+      rider: { maxHr: 181, restingHr: 60, lthr: null, sex: 'unspecified', ftpW: 250 },
+    });
+    await restoreBytes(target, bytes);
+    expect(resolveThresholds(await getRider(target.store), '2026-06-15')).toEqual({
+      ...rider,
+      ftpW: 250,
+    });
+  },
+);
+
+test('a restore on the same device keeps a setting that was changed to its default', async () => {
+  const session = await createTestSession({ rider: { maxHr: 181, hrZoneMethod: 'lthr' } });
+  const bytes = await createBackupBytes(session);
+  await changeProfile(session, { hrZoneMethod: 'max' });
+  expect(await restoreBytes(session, bytes)).toEqual({ rideCount: 0, otherRecordCount: 0 });
+  expect((await getRider(session.store)).hrZoneMethod).toBe('max');
 });
 
 test('damage in a late page and a cancellation each leave the device unchanged', async () => {

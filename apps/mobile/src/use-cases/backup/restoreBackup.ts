@@ -1,17 +1,15 @@
 import { UserFacingError } from '@cycling/core/errors';
-import { areHrThresholdsOrdered, resolveThresholds } from '@cycling/core/rider/thresholds';
 import type { BackupArchive } from '@cycling/formats/backup/backupArchive';
 import { createDamagedBackupError } from '@cycling/formats/backup/backupErrors';
 import type { InputFile } from '@cycling/formats/inputFile';
-import { deleteThreshold, getRider } from '../../storage/account/profileRepository';
 import { readSetting, writeSetting } from '../../storage/account/settingRepository';
 import { describeBackupTables } from '../../storage/backup/backupTables';
-import type { TableDescription } from '../../storage/backup/tableCatalog';
 import { insertMissingRows } from '../../storage/backup/tableRows';
 import { MIGRATIONS } from '../../storage/schema';
 import { runTransaction, type Store } from '../../storage/store';
 import type { RiderContext } from '../riderContext';
 import type { RiderSession } from '../riderSession';
+import { discardOnboardingDefaults, reconcileHrThresholds } from './mergeRestoredProfile';
 import { listRideSpans, mergeRestoredRides } from './mergeRestoredRides';
 import { createRowFilter, type SkippedIds } from './rowFilter';
 import {
@@ -39,27 +37,6 @@ export async function pickBackup({ services }: RiderContext): Promise<BackupArch
   return file ? openBackup(file) : null;
 }
 
-/** Where the two histories together break resting < LTHR < max, the backup's heart rates replace the device's. */
-async function reconcileHrThresholds(
-  store: Store,
-  archive: BackupArchive,
-  tables: readonly TableDescription[],
-): Promise<void> {
-  const rider = await getRider(store);
-  if (
-    rider.entries.every(({ effectiveDate }) =>
-      areHrThresholdsOrdered(resolveThresholds(rider, effectiveDate)),
-    )
-  )
-    return;
-  for (const entry of rider.entries) if (entry.kind !== 'ftpW') await deleteThreshold(store, entry);
-  const table = tables.find(({ name }) => name === 'threshold')!;
-  await archive.forEachPage(
-    table.name,
-    async (rows) => void (await insertMissingRows(store, table, rows)),
-  );
-}
-
 async function mergeArchive(
   store: Store,
   archive: BackupArchive,
@@ -73,6 +50,7 @@ async function mergeArchive(
   const lastBackupAtMs = (await readSetting(store, LAST_BACKUP_SETTING)) ?? 0;
   await writeSetting(store, LAST_BACKUP_SETTING, Math.max(lastBackupAtMs, archive.createdAtMs));
 
+  await discardOnboardingDefaults(store, archive);
   const deviceRideIds = new Set((await listRideSpans(store)).map(({ id }) => id));
   const skippedIds: SkippedIds = new Map();
   let rideCount = 0;
