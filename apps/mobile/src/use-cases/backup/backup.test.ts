@@ -7,9 +7,10 @@ import { createTestStreams, TEST_RIDE_START_MS } from '@cycling/test/support/rid
 import { createTestSession } from '@cycling/test/support/testSession';
 import { expect, test } from 'vitest';
 import { getRider } from '../../storage/account/profileRepository';
-import { readSetting } from '../../storage/account/settingRepository';
+import { readSetting, writeSetting } from '../../storage/account/settingRepository';
 import { changeProfile } from '../account/profile';
-import { loadCurrentForm } from '../load/trainingLoad';
+import { IS_HEALTH_CONNECTED } from '../health/healthSync';
+import { loadCurrentForm, USUAL_WEEKLY_HOURS } from '../load/trainingLoad';
 import { deleteRide, editRide, trimRide } from '../rides/editRide';
 import { saveRide } from '../rides/saveRide';
 import { openBackup, restoreBackup } from './restoreBackup';
@@ -224,6 +225,15 @@ test('a restore on the same device keeps a setting that was changed to its defau
   await changeProfile(session, { hrZoneMethod: 'max' });
   expect(await restoreBytes(session, bytes)).toEqual({ rideCount: 0, otherRecordCount: 0 });
   expect((await getRider(session.store)).hrZoneMethod).toBe('max');
+});
+
+test('a restore brings the settings, but does not connect the health store of the device', async () => {
+  const [source, target] = [await createTestSession(), await createTestSession({ rider: null })];
+  await writeSetting(source.store, USUAL_WEEKLY_HOURS, 6);
+  await writeSetting(source.store, IS_HEALTH_CONNECTED, true);
+  await restoreBytes(target, await createBackupBytes(source));
+  expect(await readSetting(target.store, USUAL_WEEKLY_HOURS)).toBe(6);
+  expect(await readSetting(target.store, IS_HEALTH_CONNECTED)).toBe(false);
 });
 
 test('damage in a late page and a cancellation each leave the device unchanged', async () => {

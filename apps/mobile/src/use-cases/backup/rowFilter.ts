@@ -4,6 +4,7 @@ import { listColumnValues } from '../../storage/backup/tableRows';
 import type { TableName } from '../../storage/database';
 import type { DeviceDatabase } from '../../storage/schema';
 import type { Store } from '../../storage/store';
+import { IS_HEALTH_CONNECTED } from '../health/healthSync';
 
 /**
  * Records that are restored whole or not at all: where the device has one, the backup's rows under
@@ -26,6 +27,8 @@ export async function createRowFilter(
   table: TableDescription,
   skippedIds: SkippedIds,
 ): Promise<(row: BackupRow) => boolean> {
+  // This device's health store may be another person's, so the rider connects it explicitly.
+  if (table.name === 'setting') return ({ key }) => key !== IS_HEALTH_CONNECTED.key;
   const identityColumns = IDENTITY_COLUMNS[table.name];
   if (!identityColumns) {
     return (row) =>
