@@ -13,6 +13,8 @@ const DEVICE_TABLES: ReadonlySet<string> = new Set<TableName>([
   // iOS and browsers give a peripheral another id on each device.
   'sensor',
   'serverUpload',
+  // A restored draft would reopen a workout that has been finished since.
+  'strengthDraft',
   'upload',
 ]);
 

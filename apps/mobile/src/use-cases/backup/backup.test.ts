@@ -26,6 +26,7 @@ const EXPECTED_DEVICE_TABLES = [
   'recordingWorkout',
   'sensor',
   'serverUpload',
+  'strengthDraft',
   'upload',
 ];
 const SAMPLE_VALUES = { TEXT: '1', INTEGER: 1, REAL: 1.5, BLOB: Buffer.of(1, 2) };
