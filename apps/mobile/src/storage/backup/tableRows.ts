@@ -1,6 +1,7 @@
 import { clamp } from '@cycling/core/limits';
 import type { BackupRow } from '@cycling/formats/backup/backupArchive';
 import { type RawBuilder, sql } from 'kysely';
+import type { TableName } from '../database';
 import { splitIntoBatches, type Store } from '../store';
 import type { TableDescription } from './tableCatalog';
 
@@ -8,6 +9,8 @@ const TARGET_PAGE_BYTES = 250_000;
 const FIRST_PAGE_ROW_COUNT = 8;
 /** Roughly a column's name and a number in JSON. */
 const CELL_OVERHEAD_BYTES = 24;
+/** Two devices know different metrics of one day, so an inserted row fills the nulls of a stored one. */
+const SPARSE_TABLE: TableName = 'dailyMetrics';
 
 function joinColumns(columns: readonly string[]): RawBuilder<unknown> {
   return sql.join(columns.map((column) => sql.id(column)));
@@ -62,7 +65,16 @@ export async function listColumnValues(
   return (await query.execute(db)).rows;
 }
 
-/** Inserts the rows whose keys are free, and returns their count. Absent columns take their defaults. */
+function createConflictAction(table: TableDescription): RawBuilder<unknown> {
+  if (table.name !== SPARSE_TABLE) return sql`do nothing`;
+  const columns = joinColumns(table.columns);
+  const mergedValues = sql.join(
+    table.columns.map((column) => sql`coalesce(${sql.id(column)}, ${sql.id('excluded', column)})`),
+  );
+  return sql`do update set (${columns}) = (${mergedValues}) where (${columns}) is not (${mergedValues})`;
+}
+
+/** Inserts the rows whose keys are free, and returns the count of changed rows. Absent columns take their defaults. */
 export async function insertMissingRows(
   { db, userId }: Store,
   table: TableDescription,
@@ -76,7 +88,7 @@ export async function insertMissingRows(
     );
     const { numAffectedRows } =
       await sql`insert into ${sql.id(table.name)} (${joinColumns(['userId', ...columns])})
-      values ${sql.join(tuples)} on conflict do nothing`.execute(db);
+      values ${sql.join(tuples)} on conflict ${createConflictAction(table)}`.execute(db);
     insertedCount += Number(numAffectedRows);
   }
   return insertedCount;

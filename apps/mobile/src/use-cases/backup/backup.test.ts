@@ -237,6 +237,23 @@ test('a restore brings the settings, but does not connect the health store of th
   expect(await readSetting(target.store, IS_HEALTH_CONNECTED)).toBe(false);
 });
 
+test('a restore adds the daily metrics that the health store of the new phone lacks', async () => {
+  const [source, target] = [await createTestSession(), await createTestSession()];
+  const insertDay = ({ store: { db, userId } }, metrics) =>
+    db
+      .insertInto('dailyMetrics')
+      .values({ userId, localDate: '2026-06-01', ...metrics })
+      .execute();
+  await insertDay(source, { hrvMs: 60, restingHr: 48 });
+  await insertDay(target, { restingHr: 50 });
+  const bytes = await createBackupBytes(source);
+  await restoreBytes(target, bytes);
+  expect(await executeSql(target, 'select hrvMs, restingHr from dailyMetrics')).toEqual([
+    { hrvMs: 60, restingHr: 50 },
+  ]);
+  expect(await restoreBytes(target, bytes)).toEqual({ rideCount: 0, otherRecordCount: 0 });
+});
+
 test('damage in a late page and a cancellation each leave the device unchanged', async () => {
   const bytes = await createBackupBytes(await createRiderWithRides(3));
   const target = await createTestSession();
