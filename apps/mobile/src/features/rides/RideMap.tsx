@@ -59,8 +59,8 @@ export function RideMap({ streams, localDate, markerIndex }: RideMapProps): Reac
     () =>
       overlay === 'hr'
         ? getHrZoneLowerBounds(resolveThresholds(rider, localDate))
-        : getSpeedBoundsMs(sections),
-    [overlay, rider, localDate, sections],
+        : getSpeedBoundsMs(sections, speed),
+    [overlay, rider, localDate, sections, speed],
   );
   const segments = useMemo(
     () => colorRoute(sections, overlay, lowerBounds),

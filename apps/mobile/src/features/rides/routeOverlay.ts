@@ -1,4 +1,5 @@
 import type { Position, RouteSection } from '@cycling/core/rides/timeline';
+import type { UnitFormatter } from '../../ui/format/units';
 import type { RouteSegment } from '../../ui/map/routeMapProps';
 import { ZONE_STYLES } from '../../ui/zones';
 
@@ -8,14 +9,21 @@ export type RouteOverlay = 'speedMs' | 'hr';
 export const OVERLAY_COLORS = ZONE_STYLES.hr.map(({ color }) => color);
 const NO_VALUE_COLOR = '#FFFFFF';
 
-/** The speeds that divide the sections into five classes of equal size. */
-export function getSpeedBoundsMs(sections: readonly RouteSection[]): number[] {
-  const speedsMs = sections
-    .map(({ speedMs }) => speedMs ?? 0)
+/** Ascending whole numbers of the speed unit that divide the moving sections into five classes of similar size. */
+export function getSpeedBoundsMs(
+  sections: readonly RouteSection[],
+  { fromSi, toSi }: Pick<UnitFormatter, 'fromSi' | 'toSi'>,
+): number[] {
+  const speeds = sections
+    .map(({ speedMs }) => Math.floor(fromSi(speedMs ?? 0)))
+    .filter((speed) => speed > 0)
     .sort((first, second) => first - second);
-  return OVERLAY_COLORS.slice(1).map(
-    (_, index) => speedsMs[Math.floor(((index + 1) * speedsMs.length) / OVERLAY_COLORS.length)]!,
-  );
+  let bound = 0;
+  return OVERLAY_COLORS.slice(1).map((_, index) => {
+    const quantile = speeds[Math.floor(((index + 1) * speeds.length) / OVERLAY_COLORS.length)];
+    bound = Math.max(bound + 1, quantile ?? 0);
+    return toSi(bound);
+  });
 }
 
 /** Joins neighbouring sections of one class. `lowerBounds` start the second class to the fifth. */
