@@ -38,8 +38,9 @@ function TrimControls({ ride, streams, range, onChange }: TrimControlsProps): Re
   const { startIndex, endIndex } = range;
   const { distanceM } = streams.channels;
   const charts = useRideCharts(streams);
-  // A drive home shows in speed.
-  const chart = charts.find(({ label }) => label.startsWith('Speed')) ?? charts[0];
+  // A drive home shows in speed, whereas a trainer's speed may be constant.
+  const chart =
+    charts.find(({ label }) => ride.type === 'outdoor' && label.startsWith('Speed')) ?? charts[0];
   const spec = useMemo(() => {
     const bands: ChartBand[] = [
       { axis: 'x', from: 0, to: startIndex, opacity: 0.4 },
