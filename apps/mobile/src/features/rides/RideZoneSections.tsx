@@ -46,7 +46,7 @@ function ZoneComparison({ rideId, kind, secondsPerZone }: ZoneComparisonProps): 
           columns={[
             {
               title: 'Zone',
-              flex: 2,
+              flex: 2.4,
               renderCell: (_, zoneIndex) => <ZoneLabel kind={kind} zoneIndex={zoneIndex} />,
             },
             createShareColumn('Ride', secondsPerZone, 'text'),
