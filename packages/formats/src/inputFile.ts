@@ -7,6 +7,8 @@ export interface InputFile {
   readonly sizeBytes: number;
   /** Returns fewer than `byteCount` bytes only at the end of the file. */
   readBytes(offset: number, byteCount: number): Promise<Uint8Array>;
+  /** Present where the picker made a temporary copy of the file. */
+  deleteCopy?(): void;
 }
 
 export function createMemoryFile(name: string, bytes: Uint8Array): InputFile {

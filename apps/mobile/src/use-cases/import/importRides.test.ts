@@ -5,7 +5,7 @@ import {
   createZipBytes,
 } from '@cycling/test/support/rideFiles';
 import { createTestSession } from '@cycling/test/support/testSession';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { selectRides } from '../../storage/rides/rideRepository';
 import { importRides } from './importRides';
 
@@ -122,6 +122,15 @@ test('reports each unreadable file with its cause and imports the rest', async (
     ].map((pattern) => expect.stringMatching(pattern)),
   );
   expect(await listRides(session)).toHaveLength(1);
+});
+
+test('an import deletes the temporary copy of its file', async () => {
+  const file = {
+    ...createMemoryFile('ride.fit', createRideFileBytes('fit', 1)),
+    deleteCopy: vi.fn(),
+  };
+  await importRides(await createTestSession(), [file]);
+  expect(file.deleteCopy).toHaveBeenCalledOnce();
 });
 
 test('a cancelled import keeps its rides, and a second run adds the rest', async () => {

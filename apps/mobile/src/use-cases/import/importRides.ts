@@ -86,5 +86,6 @@ export async function importRides(
     processedCount++;
     onProgress?.(createReport());
   }
+  for (const file of files) file.deleteCopy?.();
   return createReport();
 }
