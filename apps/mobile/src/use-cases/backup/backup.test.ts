@@ -67,7 +67,8 @@ async function addRide(session, dayIndex, values = { powerW: 200 }) {
   const streams = createTestStreams([{ durationSec: 300, ...values }], {
     startAtMs: TEST_RIDE_START_MS + dayIndex * MS_PER_DAY,
   });
-  return (await saveRide(session, { source: 'import', type: 'indoor', streams })).rideId;
+  const input = { source: 'import', type: 'indoor', reportedDistanceM: 2500, streams };
+  return (await saveRide(session, input)).rideId;
 }
 
 async function createRiderWithRides(rideCount) {
@@ -199,8 +200,8 @@ test('a restore applies the trim and type of a ride that the device imported aga
   await trimRide(source, rideId, { startIndex: 0, endIndex: 120 });
   await editRide(source, rideId, { type: 'spin' });
   await restoreBytes(target, await createBackupBytes(source));
-  expect(await executeSql(target, 'select movingSec, type, title from ride')).toEqual([
-    { movingSec: 120, type: 'spin', title: 'Morning spin class' },
+  expect(await executeSql(target, 'select movingSec, distanceM, type, title from ride')).toEqual([
+    { movingSec: 120, distanceM: 1000, type: 'spin', title: 'Morning spin class' },
   ]);
 });
 

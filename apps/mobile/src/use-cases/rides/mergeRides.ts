@@ -81,7 +81,9 @@ function replaceSamples(stored: RideSummary, { ride, streams }: Recording): Reco
   const isTitleDefault = stored.title === createDefaultTitle(stored.type, stored);
   const start = createInstant(streams.startAtMs, stored.utcOffsetMin);
   const title = isTitleDefault ? createDefaultTitle(stored.type, start) : stored.title;
-  return { ride: { ...stored, title, source: ride.source, isTrimmed: ride.isTrimmed }, streams };
+  const { source, isTrimmed } = ride;
+  const { reportedDistanceM } = isTrimmed ? ride : stored;
+  return { ride: { ...stored, title, source, isTrimmed, reportedDistanceM }, streams };
 }
 
 /** Keeps the samples of `target`. False when it gains nothing. */
