@@ -24,7 +24,7 @@ test('acceptance 02: a 60-minute file at a steady 200 W with FTP 200 gives TSS 1
 }) => {
   await app.start({ rider: { ftpW: 200 } });
   await app.openTab('History');
-  await expect(app.getText('No training yet')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'No training yet' })).toBeVisible();
   await app.checkScreen('history-empty');
   const streams = createTestStreams([{ durationSec: 3600, powerW: 200 }]);
   await importAndOpenRide({ app, page }, { type: 'indoor', streams });
