@@ -1,11 +1,8 @@
 import { createObservable } from '@cycling/core/observable';
 import type { Services } from '../services/services';
-import {
-  deleteAccountRecords,
-  findAccountEmail,
-  resetAccountRecords,
-} from '../storage/account/accountRepository';
+import { deleteAccountRecords, findAccountEmail } from '../storage/account/accountRepository';
 import { type Database, initializeDatabase } from '../storage/database';
+import { deleteLocalData } from '../use-cases/account/deleteLocalData';
 import {
   clearCredentials,
   readSessionToken,
@@ -87,7 +84,7 @@ export function createRuntime(services: Services): Runtime {
           .sendRequest('DELETE', '/v1/auth/sessions/current')
           .catch(() => {});
       }),
-    deleteLocalData: () => restartSession(({ store, email }) => resetAccountRecords(store, email)),
+    deleteLocalData: () => restartSession(deleteLocalData),
     async deleteAccount() {
       await api.sendRequest('DELETE', '/v1/account');
       await restartSession(async ({ store }) => {

@@ -113,12 +113,12 @@ test('a network failure keeps the tokens, and invalid_grant deletes them', async
   expect(await readSpotifyTokens(services)).toBeNull();
 });
 
-test('signing out deletes the tokens', async () => {
+test.each(['signOut', 'deleteLocalData'])('%s deletes the tokens', async (methodName) => {
   const { music, runtime, services } = await createTestSession({
     spotify: createFakeSpotify(hashText),
   });
   await music.connectAccount();
   expect(await readSpotifyTokens(services)).not.toBeNull();
-  await runtime.signOut();
+  await runtime[methodName]();
   expect(await readSpotifyTokens(services)).toBeNull();
 });

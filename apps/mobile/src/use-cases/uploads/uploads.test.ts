@@ -9,6 +9,7 @@ import { bypass, http, HttpResponse } from 'msw';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { runTransaction } from '../../storage/store';
 import { listServerUploads } from '../../storage/uploads/uploadRepository';
+import { deleteLocalData } from '../account/deleteLocalData';
 import { saveCredentials } from '../account/signIn';
 import { deleteRide } from '../rides/editRide';
 import { createRideFile } from '../rides/exportRide';
@@ -122,6 +123,7 @@ test.each([
 test.each([
   ['deleting the ride', (session) => deleteRide(session, 'ride')],
   ['cancelling', (session) => cancelUpload(session, KEY)],
+  ['deleting all data', deleteLocalData],
 ])('%s offline removes the file from the server later', async (_name, removeUpload) => {
   const { account, session, suspendDelivery } = await connectRider();
   const getServerUploads = async () =>
