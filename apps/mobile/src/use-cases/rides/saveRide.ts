@@ -12,7 +12,7 @@ import {
   mergeIntoDuplicates,
   mergeIntoRide,
 } from './mergeRides';
-import { createStoredRide } from './storedRide';
+import { createStoredRide, type StoredRide } from './storedRide';
 
 export interface RideInput {
   readonly source: RideSource;
@@ -65,9 +65,9 @@ async function createOrMergeRide(
   transaction: Store,
   ride: RideAttributes,
   input: RideInput,
+  duplicates: readonly StoredRide[],
 ): Promise<SaveRideResult> {
   const { streams } = input;
-  const duplicates = await listDuplicates(transaction, streams);
   if (duplicates[0]) {
     const hasChanged = await mergeIntoDuplicates(transaction, { ride, streams }, duplicates);
     return { status: hasChanged ? 'merged' : 'unchanged', rideId: duplicates[0].ride.id };
@@ -83,11 +83,15 @@ async function createOrMergeRide(
  */
 export function saveRide(context: RiderContext, input: RideInput): Promise<SaveRideResult> {
   return runTransaction(context.store, async (transaction) => {
-    const result = await createOrMergeRide(transaction, createAttributes(context, input), input);
+    const duplicates = await listDuplicates(transaction, input.streams);
+    const ride = createAttributes(context, input);
+    const result = await createOrMergeRide(transaction, ride, input, duplicates);
     if (input.externalId) await saveExternalId(transaction, input.externalId);
-    if (input.source === 'recorded' && result.rideId) {
+    // A later recording of the same ride, such as the watch's, must not undo a cancellation.
+    const isFirstRecording =
+      input.source === 'recorded' && duplicates[0]?.ride.source !== 'recorded';
+    if (isFirstRecording && result.rideId)
       await enqueueAutomaticUploads(transaction, result.rideId);
-    }
     return result;
   });
 }

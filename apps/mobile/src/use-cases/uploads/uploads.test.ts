@@ -140,6 +140,18 @@ test.each([
   expect(await getServerUploads()).toEqual([]);
 });
 
+test.each([
+  ['recorded', 0],
+  ['health', 1],
+])('a recording that merges into a %s ride queues %d uploads', async (source, expectedCount) => {
+  const { session } = await connectRider();
+  disconnectNetwork();
+  await saveRide(session, { ...RIDE, source });
+  await cancelUpload(session, KEY);
+  await saveRide(session, { ...RIDE, id: 'duplicate' });
+  expect(await loadUploads(session)).toHaveLength(expectedCount);
+});
+
 test('a cancellation that comes too late shows the upload as delivered', async () => {
   const { session, getArrivals } = await connectRider();
   network.use(http.get('*/v1/uploads', () => HttpResponse.error()));
