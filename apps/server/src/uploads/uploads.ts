@@ -23,7 +23,8 @@ const INSERT_UPLOAD = {
     on conflict (user_id, platform, ride_id) do update
     set title = excluded.title, is_indoor = excluded.is_indoor, content = excluded.content,
       status = default, failure_reason = null, next_attempt_at = default, created_at = default
-    where uploads.status = 'failed'`,
+    where uploads.status = 'failed'
+      or (uploads.platform_upload_id is null and uploads.content <> excluded.content)`,
 };
 
 export function listUploads(
@@ -38,7 +39,7 @@ export function listUploads(
     .execute();
 }
 
-/** Leaves a pending or delivered upload of the same ride as it is, and replaces a failed one. */
+/** Ignores a repeat. Replaces a failed upload, or another file that the platform has not accepted. */
 export async function enqueueUpload(
   { database, pool }: ServerContext,
   { userId, platform }: ConnectionKey,

@@ -49,6 +49,15 @@ export async function updateUpload(
     .execute();
 }
 
+/** A requeued upload is not automatic, so that it stays if `autoUpload` has been turned off since. */
+export async function requeuePendingUploads({ db, userId }: Store): Promise<void> {
+  await db
+    .updateTable('upload')
+    .set({ status: 'queued', isAutomatic: 0 })
+    .where((builder) => builder.and({ userId, status: 'pending' }))
+    .execute();
+}
+
 export async function deleteUploadRow(
   { db, userId }: Store,
   table: keyof UploadTables,

@@ -14,9 +14,8 @@ import { saveCredentials } from '../account/signIn';
 import { deleteRide } from '../rides/editRide';
 import { createRideFile } from '../rides/exportRide';
 import { saveRide } from '../rides/saveRide';
-import { writeSetting } from '../../storage/account/settingRepository';
 import { connectWithOAuth, disconnectPlatform, setAutoUpload } from './connections';
-import { HIDE_ROUTE_ENDS_SETTING } from './routePrivacy';
+import { setRoutePrivacy } from './routePrivacy';
 import { cancelUpload, enqueueUpload, loadUploads } from './uploads';
 
 const POLL_OPTIONS = { timeout: 30_000, interval: 100 };
@@ -187,7 +186,7 @@ test('an upload that the server has purged fails, and disconnecting clears it', 
 
 test('hidden route ends are missing from uploads and exports', async () => {
   const { session, getArrivals } = await connectRider();
-  await writeSetting(session.store, HIDE_ROUTE_ENDS_SETTING, true);
+  await setRoutePrivacy(session, true);
   await saveRide(session, RIDE);
   await waitForUpload(session, { status: 'delivered' });
   for (const { content } of [getArrivals()[0], await createRideFile(session, 'ride', 'fit')]) {
@@ -201,6 +200,19 @@ test('hidden route ends are missing from uploads and exports', async () => {
     ]);
     expect(powerW).toEqual(RIDE.streams.channels.powerW);
   }
+});
+
+test('hiding route ends replaces a file that is pending on the server', async () => {
+  const { session, getArrivals, suspendDelivery } = await connectRider();
+  await suspendDelivery();
+  await saveRide(session, RIDE);
+  await waitForUpload(session, { status: 'pending' });
+  await setRoutePrivacy(session, true);
+  await waitForUpload(session, { status: 'pending' });
+  await connectWithOAuth(session, 'strava');
+  await waitForUpload(session, { status: 'delivered' });
+  const routes = getArrivals().map(({ content }) => decodeRideFile(content)[0].streams.channels);
+  expect(routes.map(({ latitudeDeg }) => latitudeDeg[0])).toEqual([NaN]);
 });
 
 test('a declined upload scope is explained', async () => {
