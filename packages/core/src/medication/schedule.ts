@@ -1,3 +1,4 @@
+import type { WallClockTime } from '../time/instant';
 import {
   addDays,
   countDaysBetween,
@@ -75,22 +76,25 @@ export function omitAnsweredDoses(
 }
 
 /**
- * The scheduled date that a dose on `localDate` answers: `preferredDate` if it is at most an interval
- * earlier, else the open dose of the current cycle, else one less than half an interval ahead.
+ * The scheduled date that a dose at `time` answers: an open dose of the current cycle, else one less than
+ * half an interval ahead. `preferredDate` comes first, but not on the next scheduled date: leaving that
+ * day's dose open would prompt a second dose on one day.
  */
 export function matchScheduledDate(
   openDoses: readonly ScheduledDose[],
-  intervalDays: number,
-  localDate: LocalDate,
+  { intervalDays, minuteOfDay }: Pick<Medication, 'intervalDays' | 'minuteOfDay'>,
+  time: WallClockTime,
   preferredDate: LocalDate | null,
 ): LocalDate | null {
-  const isWithin = (scheduledDate: LocalDate, maxDelayDays: number): boolean => {
-    const delayDays = countDaysBetween(scheduledDate, localDate);
-    return delayDays > -intervalDays / 2 && delayDays <= maxDelayDays;
+  const isInCycle = (scheduledDate: LocalDate): boolean => {
+    const delayDays = countDaysBetween(scheduledDate, time.localDate);
+    const delayH = 24 * delayDays + (time.minuteOfDay - minuteOfDay) / 60;
+    // delayH covers a daily evening dose that is taken after midnight.
+    return delayDays > -intervalDays / 2 && (delayDays < intervalDays || delayH < 12);
   };
-  if (preferredDate && isWithin(preferredDate, intervalDays)) return preferredDate;
+  if (preferredDate && isInCycle(preferredDate)) return preferredDate;
   return (
-    openDoses.find(({ scheduledDate }) => isWithin(scheduledDate, intervalDays - 1))
-      ?.scheduledDate ?? null
+    openDoses.map(({ scheduledDate }) => scheduledDate).find(isInCycle) ??
+    (preferredDate === addDays(time.localDate, -intervalDays) ? preferredDate : null)
   );
 }

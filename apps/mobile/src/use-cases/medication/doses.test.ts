@@ -95,6 +95,26 @@ test('a late dose answers the missed one, and an early dose the next one', async
   expect(await getOpenDates()).toEqual({ missed: [], next: '2026-06-29' });
 });
 
+test("a dose on the next scheduled date answers that date, also from the missed dose's card", async () => {
+  const { session, advanceDays, createInput, getOpenDates } = await startTreatment();
+  advanceDays(7);
+  await saveDose(session, createInput({ scheduledDate: '2026-06-15' }));
+  expect(await getOpenDates()).toEqual({ missed: ['2026-06-15'], next: '2026-06-29' });
+  await saveDose(session, createInput({ scheduledDate: '2026-06-15' }));
+  expect(await getOpenDates()).toEqual({ missed: [], next: '2026-06-29' });
+});
+
+test("a daily 22:00 dose taken at 00:30 leaves the next evening's dose open", async () => {
+  const { session, advanceDays, createInput, getOpenDates } = await startTreatment({
+    intervalDays: 1,
+    weekdayIndex: null,
+    minuteOfDay: 1320,
+  });
+  advanceDays(1);
+  await saveDose(session, createInput({ minuteOfDay: 30 }));
+  expect(await getOpenDates()).toEqual({ missed: [], next: '2026-06-16' });
+});
+
 test("moving today's tablet to yesterday reopens today's dose", async () => {
   const { session, medicationId, advanceDays, createInput, getOpenDates } = await startTreatment({
     form: 'oral',

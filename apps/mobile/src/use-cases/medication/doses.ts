@@ -74,12 +74,7 @@ export async function saveDose(
       medication,
       addDays(instant.localDate, intervalDays),
     );
-    const scheduledDate = matchScheduledDate(
-      openDoses,
-      intervalDays,
-      instant.localDate,
-      input.scheduledDate,
-    );
+    const scheduledDate = matchScheduledDate(openDoses, medication, input, input.scheduledDate);
     const site = status === 'taken' && form === 'injection' ? input.site : null;
     await checkpointMedication(store, medication, getToday(context));
     await saveDoses(store, [{ ...instant, id, medicationId, status, doseMg, site, scheduledDate }]);
