@@ -1,3 +1,4 @@
+import { scheduleNotificationAsync } from 'expo-notifications';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createReminderScheduler } from './reminderScheduler';
 
@@ -25,7 +26,9 @@ vi.mock('expo-notifications', () => ({
   }),
   getAllScheduledNotificationsAsync: async () => [...native.requests.values()],
   cancelScheduledNotificationAsync: async (identifier) => native.requests.delete(identifier),
-  scheduleNotificationAsync: async (request) => native.requests.set(request.identifier, request),
+  scheduleNotificationAsync: vi.fn(async (request) =>
+    native.requests.set(request.identifier, request),
+  ),
 }));
 
 const NOW_MS = Date.parse('2026-06-15T07:00:00Z');
@@ -69,6 +72,16 @@ test('replaceReminders keeps the earliest future reminders within the limit of 6
   await scheduler.replaceReminders('dose', reminders);
   expect(getScheduledTitles()).toHaveLength(64);
   expect(getScheduledTitles().at(-1)).toBe('In 63 min');
+});
+
+test('an interrupted replaceReminders keeps the reminders that did not change', async () => {
+  const scheduler = createReminderScheduler();
+  await scheduler.replaceReminders('dose', [10, 20, 30].map(createReminder));
+  scheduleNotificationAsync.mockRejectedValueOnce(new Error('process ended'));
+  await expect(
+    scheduler.replaceReminders('dose', [20, 30, 40].map(createReminder)),
+  ).rejects.toThrow('process ended');
+  expect(getScheduledTitles()).toEqual(['In 20 min', 'In 30 min']);
 });
 
 test('replaceReminders only cancels while permission is denied', async () => {

@@ -39,11 +39,20 @@ async function replaceNotifications(
   group: ReminderGroup,
   reminders: readonly Reminder[],
 ): Promise<void> {
+  const isPermitted = reminders.length > 0 && (await getPermission()) === 'granted';
+  const remindersById = new Map(
+    selectPendingReminders(group, isPermitted ? reminders : [], Date.now()).map((reminder) => [
+      `${group}-${reminder.atMs}`,
+      reminder,
+    ]),
+  );
+  // A reminder that stays is overwritten by its identifier, never cancelled, because the system can
+  // suspend or end the app between any two calls.
   for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
-    if (identifier.startsWith(`${group}-`))
+    if (identifier.startsWith(`${group}-`) && !remindersById.has(identifier))
       await Notifications.cancelScheduledNotificationAsync(identifier);
   }
-  if (reminders.length === 0 || (await getPermission()) !== 'granted') return;
+  if (remindersById.size === 0) return;
   await createChannels();
   // Without a handler, a notification that arrives in the foreground is not shown.
   Notifications.setNotificationHandler({
@@ -54,10 +63,9 @@ async function replaceNotifications(
       shouldSetBadge: false,
     }),
   });
-  const pendingReminders = selectPendingReminders(group, reminders, Date.now());
-  for (const [index, { atMs, title, body }] of pendingReminders.entries()) {
+  for (const [identifier, { atMs, title, body }] of remindersById) {
     await Notifications.scheduleNotificationAsync({
-      identifier: `${group}-${index}`,
+      identifier,
       content: { title, body, sound: true },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,

@@ -94,7 +94,7 @@ export function ScheduleFields({ form }: { readonly form: PrescriptionForm }): R
         form={form}
         name="minuteOfDay"
         label="Dose time"
-        hint="Reminders follow the local time wherever you are."
+        hint="After travel, open the app to move reminders to the local time."
       />
     </Section>
   );
