@@ -98,3 +98,25 @@ export function matchScheduledDate(
     (preferredDate === addDays(time.localDate, -intervalDays) ? preferredDate : null)
   );
 }
+
+/** The doses before the open interruption and after resuming on `today`. Null where they are equal. */
+export function findDoseChangeOnResume(
+  schedule: Schedule,
+  today: LocalDate,
+): { readonly previousMg: number; readonly nextMg: number } | null {
+  const { interruptions, intervalDays, steps } = schedule;
+  const interruption = interruptions.at(-1);
+  if (interruption?.resumeDate !== null || interruption.fromDate >= today) return null;
+  const previousDose = listScheduledDoses(schedule, {
+    fromDate: steps[0]!.fromDate,
+    toDate: today,
+  }).at(-1);
+  const [nextDose] = listScheduledDoses(
+    { ...schedule, interruptions: [] },
+    { fromDate: today, toDate: addDays(today, intervalDays) },
+  );
+  const previousMg = (previousDose ?? steps[0]!).doseMg;
+  return nextDose && nextDose.doseMg !== previousMg
+    ? { previousMg, nextMg: nextDose.doseMg }
+    : null;
+}

@@ -1,5 +1,6 @@
 import type { Interruption, Medication } from '@cycling/core/medication/medication';
-import { getMedicationStatus } from '@cycling/core/medication/schedule';
+import { findDoseChangeOnResume, getMedicationStatus } from '@cycling/core/medication/schedule';
+import { formatDose } from '@cycling/core/medication/timeline';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
@@ -7,6 +8,7 @@ import { useSession } from '../../context/runtimeContext';
 import { useToday } from '../../context/useRider';
 import { useRiderMutation } from '../../context/useRiderMutation';
 import { Button } from '../../ui/Button';
+import { ConfirmDialog } from '../../ui/ConfirmDialog';
 import { DateField } from '../../ui/forms/DateField';
 import { FormSheet } from '../../ui/forms/Form';
 import { useZodForm } from '../../ui/forms/useZodForm';
@@ -15,6 +17,7 @@ import { Text } from '../../ui/Text';
 import { interruptMedication, resumeMedication } from '../../use-cases/medication/medications';
 
 const VERBS = { paused: 'Pause', stopped: 'Stop' };
+const BUTTON_PROPS = { fill: true, variant: 'secondary', size: 'small' } as const;
 
 interface InterruptionSheetProps {
   readonly medication: Medication;
@@ -47,31 +50,63 @@ function InterruptionSheet({ medication, kind, onClose }: InterruptionSheetProps
   );
 }
 
+function ResumeButton({
+  medication,
+  label,
+}: {
+  readonly medication: Medication;
+  readonly label: string;
+}): ReactNode {
+  const session = useSession();
+  const today = useToday();
+  const resumption = useRiderMutation(resumeMedication);
+  const [doseChange, setDoseChange] = useState<ReturnType<typeof findDoseChangeOnResume>>(null);
+
+  function requestResumption(): void {
+    const change = findDoseChangeOnResume(medication, today);
+    if (change) setDoseChange(change);
+    else resumption.run(medication.id);
+  }
+
+  return (
+    <>
+      <Button {...BUTTON_PROPS} label={label} onPress={requestResumption} />
+      {doseChange && (
+        <ConfirmDialog
+          title="Check your schedule"
+          message={`Its steps kept their dates during the break: it was at ${formatDose(doseChange.previousMg)} and now lists ${formatDose(doseChange.nextMg)}. Ask your prescriber whether it still applies, and edit it if not.`}
+          confirmLabel="It still applies"
+          cancelLabel="Go back"
+          onConfirm={() => resumeMedication(session, medication.id)}
+          onClose={() => setDoseChange(null)}
+        />
+      )}
+    </>
+  );
+}
+
 export function TreatmentActions({ medication }: { readonly medication: Medication }): ReactNode {
   const { navigate } = useNavigation();
   const status = getMedicationStatus(medication, useToday());
   const [kind, setKind] = useState<Interruption['kind'] | null>(null);
-  const resumption = useRiderMutation(resumeMedication);
-  const buttonProps = { fill: true, variant: 'secondary', size: 'small' } as const;
   return (
     <Row gap="sm">
       {medication.interruptions.at(-1)?.resumeDate === null ? (
-        <Button
-          {...buttonProps}
+        <ResumeButton
+          medication={medication}
           label={status === 'active' ? 'Cancel stop' : 'Resume'}
-          onPress={() => resumption.run(medication.id)}
         />
       ) : (
-        <Button {...buttonProps} label="Pause" onPress={() => setKind('paused')} />
+        <Button {...BUTTON_PROPS} label="Pause" onPress={() => setKind('paused')} />
       )}
       {status !== 'stopped' && (
         <>
           <Button
-            {...buttonProps}
+            {...BUTTON_PROPS}
             label="Switch"
             onPress={() => navigate('MedicationEditor', { replacedId: medication.id })}
           />
-          <Button {...buttonProps} label="Stop" onPress={() => setKind('stopped')} />
+          <Button {...BUTTON_PROPS} label="Stop" onPress={() => setKind('stopped')} />
         </>
       )}
       {kind && (
