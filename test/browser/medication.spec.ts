@@ -63,6 +63,18 @@ test('acceptance 08: 1 mg of semaglutide 168 h ago gives an estimated level of 0
   await app.press('Delete');
   await expect(page.getByRole('button', { name: /Semaglutide/ })).toContainText('Stopped');
   await expect(page.getByRole('button', { name: /Rybelsus/ })).toHaveCount(0);
+
+  await app.press(/Semaglutide/);
+  await expect(page).toHaveURL(/medicationId=/);
+  const medicationUrl = page.url();
+  await app.press('Back');
+  await app.openTab('Today');
+  await app.press('Settings');
+  await page.getByRole('switch', { name: /Show medication/ }).click();
+  await expect(page.getByRole('switch', { name: /Show medication/ })).not.toBeChecked();
+  await page.goto(medicationUrl);
+  await expect(app.getText('Medication is hidden')).toBeVisible();
+  await expect(page.getByText('Semaglutide')).toHaveCount(0);
 });
 
 test('twelve weeks with a titration step, a missed dose and a skipped one', async ({

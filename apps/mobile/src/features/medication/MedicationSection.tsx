@@ -9,7 +9,6 @@ import type { ReactNode } from 'react';
 import { useToday } from '../../context/useRider';
 import { useRiderMutation } from '../../context/useRiderMutation';
 import { useRiderQuery } from '../../context/useRiderQuery';
-import { useSetting } from '../../context/useSetting';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { formatRelativeDate, formatTimeOfDay } from '../../ui/format/dates';
@@ -21,7 +20,7 @@ import { Text } from '../../ui/Text';
 import { useShowToast } from '../../ui/Toast';
 import { type DoseAgenda, loadDoseAgendas } from '../../use-cases/medication/openDoses';
 import { setMedicationVisibility } from '../../use-cases/medication/reminderSettings';
-import { SHOWS_MEDICATION } from '../../use-cases/medication/visibility';
+import { loadMedicationVisibility } from '../../use-cases/medication/visibility';
 import { CheckInSection } from './CheckInSection';
 
 function MedicationRow({
@@ -82,7 +81,7 @@ function MedicationInvitation(): ReactNode {
 /** The medications and, once there is one, the daily check-in. Renders nothing while they are hidden. */
 export function MedicationSection(): ReactNode {
   const { navigate } = useNavigation();
-  const [isVisible] = useSetting(SHOWS_MEDICATION);
+  const { data: isVisible } = useRiderQuery(loadMedicationVisibility, []);
   const query = useRiderQuery(loadDoseAgendas, []);
   if (!isVisible) return null;
   const hasMedication = !!query.data?.length;

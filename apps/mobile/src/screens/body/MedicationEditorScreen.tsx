@@ -6,6 +6,7 @@ import { ErrorBanner } from '../../ui/Banner';
 import { Skeleton } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { loadMedication } from '../../use-cases/medication/medications';
+import { MedicationGate } from './MedicationGate';
 
 function StoredMedicationEditor({ medicationId }: { readonly medicationId: string }): ReactNode {
   const { data: medication, error } = useRiderQuery(loadMedication, [medicationId]);
@@ -22,9 +23,13 @@ export function MedicationEditorScreen({
   route,
 }: StaticScreenProps<{ medicationId?: string; replacedId?: string } | undefined>): ReactNode {
   const { medicationId, replacedId } = route.params ?? {};
-  return medicationId ? (
-    <StoredMedicationEditor medicationId={medicationId} />
-  ) : (
-    <MedicationEditor replacedId={replacedId} />
+  return (
+    <MedicationGate>
+      {medicationId ? (
+        <StoredMedicationEditor medicationId={medicationId} />
+      ) : (
+        <MedicationEditor replacedId={replacedId} />
+      )}
+    </MedicationGate>
   );
 }

@@ -11,11 +11,9 @@ import { DeleteButton } from '../../ui/DeleteButton';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { deleteMedication, loadMedication } from '../../use-cases/medication/medications';
+import { MedicationGate } from './MedicationGate';
 
-export function MedicationScreen({
-  route,
-}: StaticScreenProps<{ medicationId: string }>): ReactNode {
-  const { medicationId } = route.params;
+function MedicationDetail({ medicationId }: { readonly medicationId: string }): ReactNode {
   const { goBack } = useNavigation();
   const session = useSession();
   const query = useRiderQuery(loadMedication, [medicationId]);
@@ -41,5 +39,15 @@ export function MedicationScreen({
         )}
       </QueryView>
     </Screen>
+  );
+}
+
+export function MedicationScreen({
+  route,
+}: StaticScreenProps<{ medicationId: string }>): ReactNode {
+  return (
+    <MedicationGate>
+      <MedicationDetail medicationId={route.params.medicationId} />
+    </MedicationGate>
   );
 }

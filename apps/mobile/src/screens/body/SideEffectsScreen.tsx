@@ -3,13 +3,16 @@ import { SymptomPatternsSection } from '../../features/insights/SymptomPatternsS
 import { CheckInLog } from '../../features/medication/CheckInSection';
 import { SymptomsByStepSection } from '../../features/medication/SymptomsByStepSection';
 import { Screen } from '../../ui/Screen';
+import { MedicationGate } from './MedicationGate';
 
 export function SideEffectsScreen(): ReactNode {
   return (
-    <Screen title="Side effects">
-      <SymptomPatternsSection />
-      <SymptomsByStepSection />
-      <CheckInLog />
-    </Screen>
+    <MedicationGate>
+      <Screen title="Side effects">
+        <SymptomPatternsSection />
+        <SymptomsByStepSection />
+        <CheckInLog />
+      </Screen>
+    </MedicationGate>
   );
 }

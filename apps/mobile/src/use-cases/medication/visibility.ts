@@ -6,6 +6,10 @@ import type { RiderContext } from '../riderContext';
 /** False hides medication on every screen and cancels its reminders. The records stay. */
 export const SHOWS_MEDICATION: Setting<boolean> = { key: 'showsMedication', defaultValue: true };
 
-export async function loadVisibleMedications({ store }: RiderContext): Promise<Medication[]> {
-  return (await readSetting(store, SHOWS_MEDICATION)) ? listMedications(store) : [];
+export function loadMedicationVisibility({ store }: RiderContext): Promise<boolean> {
+  return readSetting(store, SHOWS_MEDICATION);
+}
+
+export async function loadVisibleMedications(context: RiderContext): Promise<Medication[]> {
+  return (await loadMedicationVisibility(context)) ? listMedications(context.store) : [];
 }
