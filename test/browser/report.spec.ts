@@ -10,10 +10,16 @@ const START_DATE = '2026-01-01';
 
 test('the fullest report fits one page and keeps markup in a name as text', async ({ page }) => {
   const weight = { startKg: 110.4, endKg: 99.1, changeKg: -11.3 };
+  const symptoms = SYMPTOMS.map((symptom, symptomIndex) => ({
+    symptom,
+    dayCount: 28,
+    maxSeverity: 1 + (symptomIndex % 3),
+  }));
   const report = {
     today: addDays(START_DATE, 223),
     total: weight,
     omittedStepCount: 3,
+    interruptions: { takenCount: 2, checkInCount: 28, symptoms },
     trend: Array.from({ length: 224 }, (_, index) => ({
       epochDay: toEpochDay(START_DATE) + index,
       trendKg: 110 - index / 20,
@@ -28,15 +34,11 @@ test('the fullest report fits one page and keeps markup in a name as text', asyn
       unloggedCount: 1,
       otherDosesMg: [0.125, 0.375],
       checkInCount: 28,
-      symptoms: SYMPTOMS.map((symptom, symptomIndex) => ({
-        symptom,
-        dayCount: 28,
-        maxSeverity: 1 + (symptomIndex % 3),
-      })),
+      symptoms,
       weight,
       meanRestingHr: 55,
       restingHrDayCount: 28,
-      weeklyTrainingH: 10.5,
+      trainingH: 42,
     })),
   };
   await page.setContent(

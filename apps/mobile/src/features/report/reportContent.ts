@@ -1,6 +1,7 @@
 import { groupBy } from '@cycling/core/collections';
 import { SEVERITY_NAMES, SYMPTOM_NAMES } from '@cycling/core/medication/symptoms';
 import { formatDose, formatFrequency } from '@cycling/core/medication/timeline';
+import { countDaysBetween } from '@cycling/core/time/localDate';
 import type { TrendChange } from '@cycling/core/weight/trend';
 import { formatDate } from '../../ui/format/dates';
 import {
@@ -56,7 +57,10 @@ function describeDoses({
   };
 }
 
-function describeSymptoms({ checkInCount, symptoms }: ReportStep): ReportCell {
+function describeSymptoms({
+  checkInCount,
+  symptoms,
+}: Pick<ReportStep, 'checkInCount' | 'symptoms'>): ReportCell {
   const detail = [...groupBy(symptoms, ({ maxSeverity }) => maxSeverity)]
     .sort(([first], [second]) => second - first)
     .map(([maxSeverity, group]) => {
@@ -82,9 +86,26 @@ function describeWeight(change: TrendChange | null, weight: UnitFormatter): Repo
   };
 }
 
+/** A step shorter than a week gives its total: one ride on its first day is no weekly rate. */
+function describeTraining({ trainingH, fromDate, toDate }: ReportStep): ReportCell {
+  if (trainingH === 0) return { figure: MISSING_VALUE, detail: 'None logged' };
+  const dayCount = countDaysBetween(fromDate, toDate) + 1;
+  return dayCount < 7
+    ? { figure: `${formatNumber(trainingH, 1)} h`, detail: `in ${formatCount(dayCount, 'day')}` }
+    : { figure: `${formatNumber((7 * trainingH) / dayCount, 1)} h`, detail: 'a week' };
+}
+
+function describeInterruptions(interruptions: Report['interruptions']): string {
+  const { takenCount, symptoms } = interruptions;
+  if (takenCount === 0 && symptoms.length === 0) return '';
+  const { figure, detail } = describeSymptoms(interruptions);
+  const counts = `While paused or stopped: ${formatCount(takenCount, 'dose')} taken, ${figure}.`;
+  return symptoms.length > 0 ? `${counts} ${detail}` : counts;
+}
+
 /** `report` has at least one step. */
 export function createReportContent(
-  { steps, total, today, omittedStepCount }: Report,
+  { steps, total, today, omittedStepCount, interruptions }: Report,
   weight: UnitFormatter,
 ): ReportContent {
   const totalCell = describeWeight(total, weight);
@@ -94,6 +115,7 @@ export function createReportContent(
       total &&
         `Weight trend ${totalCell.detail} (${totalCell.figure}, ${formatSigned((100 * total.changeKg) / total.startKg, 1)}%).`,
       omittedStepCount > 0 && `${formatCount(omittedStepCount, 'earlier step')} not shown.`,
+      describeInterruptions(interruptions),
     ]
       .filter(Boolean)
       .join(' '),
@@ -110,7 +132,7 @@ export function createReportContent(
           figure: formatQuantity({ value: formatNumber(step.meanRestingHr), unit: 'bpm' }),
           detail: formatCount(step.restingHrDayCount, 'day'),
         },
-        { figure: `${formatNumber(step.weeklyTrainingH, 1)} h`, detail: 'a week' },
+        describeTraining(step),
       ],
     })),
   };

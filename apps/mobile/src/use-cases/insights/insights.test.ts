@@ -134,13 +134,13 @@ test('loadReport splits doses, weight, resting heart rate and training by step',
     takenCount: 4,
     unloggedCount: 0,
     meanRestingHr: 50,
-    weeklyTrainingH: 0.125,
+    trainingH: 0.5,
   });
   expect(second).toMatchObject({
     takenCount: 5,
     unloggedCount: 1,
     meanRestingHr: 54,
-    weeklyTrainingH: 0,
+    trainingH: 0,
   });
   expect(total.goalShare).toBeCloseTo(0.61);
   expect(first.weight.changeKg + second.weight.changeKg).toBeCloseTo(total.changeKg, 9);

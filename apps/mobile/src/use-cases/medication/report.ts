@@ -1,6 +1,9 @@
 import { calculateMeanValue } from '@cycling/core/insights/cyclePatterns';
-import { listScheduledDoses } from '@cycling/core/medication/schedule';
-import { addDays, countDaysBetween, type LocalDate } from '@cycling/core/time/localDate';
+import type { Dose } from '@cycling/core/medication/medication';
+import { findInterruption, listScheduledDoses } from '@cycling/core/medication/schedule';
+import { summarizeSymptoms } from '@cycling/core/medication/symptoms';
+import { addDays, type LocalDate } from '@cycling/core/time/localDate';
+import { listCheckIns } from '../../storage/medication/checkInRepository';
 import { listDoses } from '../../storage/medication/doseRepository';
 import { listDailyMetrics } from '../../storage/recovery/dailyMetricsRepository';
 import { listDailyTotals } from '../../storage/rides/rideTotalsRepository';
@@ -8,6 +11,7 @@ import type { Store } from '../../storage/store';
 import { sumStrengthDurationSec } from '../../storage/strength/durationRepository';
 import { listMetricValues } from '../insights/vitalValues';
 import { getToday, type RiderContext } from '../riderContext';
+import { listOpenDoses } from './openDoses';
 import {
   loadSymptomsByStep,
   readWeightByStep,
@@ -29,16 +33,22 @@ export interface ReportStep extends StepSymptoms, DoseCounts {
   readonly weight: WeightResult | null;
   readonly meanRestingHr: number | null;
   readonly restingHrDayCount: number;
-  readonly weeklyTrainingH: number;
+  readonly trainingH: number;
 }
 
 export interface Report extends Omit<WeightByStep, 'steps'> {
   readonly today: LocalDate;
   readonly steps: readonly ReportStep[];
   readonly omittedStepCount: number;
+  /** What was logged during pauses and after a stop, which no step covers. */
+  readonly interruptions: Pick<ReportStep, 'takenCount' | 'checkInCount' | 'symptoms'>;
 }
 
 /** A late or early dose counts in the step for which it was scheduled. */
+function getCountedDate({ scheduledDate, localDate }: Dose, today: LocalDate): LocalDate {
+  return scheduledDate && scheduledDate <= today ? scheduledDate : localDate;
+}
+
 async function countDoses(
   store: Store,
   { medication, fromDate, toDate, doseMg }: StepSymptoms,
@@ -51,25 +61,48 @@ async function countDoses(
       toDate: addDays(toDate, intervalDays),
     })
   )
-    .map((dose) => ({
-      ...dose,
-      countedDate:
-        dose.scheduledDate && dose.scheduledDate <= today ? dose.scheduledDate : dose.localDate,
-    }))
+    .map((dose) => ({ ...dose, countedDate: getCountedDate(dose, today) }))
     .filter(({ countedDate }) => countedDate >= fromDate && countedDate <= toDate);
   const takenMg = doses.filter(({ status }) => status === 'taken').map((dose) => dose.doseMg);
   const pastDueCount = listScheduledDoses(medication, { fromDate, toDate }).filter(
     ({ scheduledDate }) => scheduledDate < today,
   ).length;
+  // An extra dose offsets a missed one in the difference below, so the flags are its lower bound.
+  const flaggedCount = (await listOpenDoses(store, medication, addDays(today, -1))).filter(
+    ({ scheduledDate }) => scheduledDate >= fromDate && scheduledDate <= toDate,
+  ).length;
   return {
     takenCount: takenMg.length,
     skippedCount: doses.length - takenMg.length,
     unloggedCount: Math.max(
-      0,
+      flaggedCount,
       pastDueCount - doses.filter(({ countedDate }) => countedDate < today).length,
     ),
     otherDosesMg: [...new Set(takenMg)].filter((amountMg) => amountMg !== doseMg),
   };
+}
+
+async function summarizeInterruptions(
+  store: Store,
+  steps: readonly StepSymptoms[],
+  today: LocalDate,
+): Promise<Report['interruptions']> {
+  const range = { fromDate: steps[0]?.fromDate ?? today, toDate: today };
+  const medications = [...new Set(steps.map(({ medication }) => medication))].filter(
+    ({ interruptions }) => interruptions.length > 0,
+  );
+  let takenCount = 0;
+  for (const medication of medications) {
+    takenCount += (await listDoses(store, medication.id, range)).filter(
+      (dose) =>
+        dose.status === 'taken' && findInterruption(medication, getCountedDate(dose, today)),
+    ).length;
+  }
+  const checkIns = (medications.length > 0 ? await listCheckIns(store, range) : []).filter(
+    ({ localDate }) =>
+      !steps.some(({ fromDate, toDate }) => localDate >= fromDate && localDate <= toDate),
+  );
+  return { takenCount, checkInCount: checkIns.length, symptoms: summarizeSymptoms(checkIns) };
 }
 
 export async function loadReport(context: RiderContext): Promise<Report> {
@@ -83,17 +116,22 @@ export async function loadReport(context: RiderContext): Promise<Report> {
       (total, { movingSec }) => total + movingSec,
       0,
     );
-    const weekCount = (countDaysBetween(step.fromDate, step.toDate) + 1) / 7;
     return {
       ...step,
       ...(await countDoses(store, step, today)),
       weight: weights.steps[stepIndex]!.weight,
       meanRestingHr: calculateMeanValue(restingHrs),
       restingHrDayCount: restingHrs.length,
-      weeklyTrainingH: (ridingSec + (await sumStrengthDurationSec(store, step))) / 3600 / weekCount,
+      trainingH: (ridingSec + (await sumStrengthDurationSec(store, step))) / 3600,
     };
   });
-  return { ...weights, today, omittedStepCount, steps: await Promise.all(reportSteps) };
+  return {
+    ...weights,
+    today,
+    omittedStepCount,
+    steps: await Promise.all(reportSteps),
+    interruptions: await summarizeInterruptions(store, steps, today),
+  };
 }
 
 export function printReport({ services }: RiderContext, html: string): Promise<void> {
