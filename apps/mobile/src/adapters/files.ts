@@ -9,6 +9,9 @@ function createInputFile({ name, uri }: DocumentPickerAsset): InputFile {
   return {
     name,
     sizeBytes: file.size,
+    deleteCopy() {
+      if (file.exists) file.delete();
+    },
     async readBytes(offset, byteCount) {
       const handle = file.open(FileMode.ReadOnly);
       try {
