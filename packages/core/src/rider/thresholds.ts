@@ -49,7 +49,7 @@ export function getEffectiveLthr({ lthr, restingHr, maxHr }: HrThresholds): numb
 }
 
 /** The entry of `kind` in effect on `localDate`, else the earliest one. */
-export function findThresholdEntry(
+function findThresholdEntry(
   entries: readonly ThresholdEntry[],
   kind: ThresholdKind,
   localDate: LocalDate,
