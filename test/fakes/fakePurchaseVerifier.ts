@@ -2,11 +2,14 @@ import type { PurchaseVerifier } from '@cycling/server/purchases/purchaseVerifie
 
 const PERIOD_MS = 30 * 86_400_000;
 
+const fetchPurchase: PurchaseVerifier['fetchPurchase'] = async (reference) => ({
+  reference,
+  status: 'active',
+  expiresAtMs: Date.now() + PERIOD_MS,
+});
+
 /** Confirms every reference as an active subscription. */
 export const fakePurchaseVerifier: PurchaseVerifier = {
-  verifyPurchase: async (reference) => ({
-    reference,
-    status: 'active',
-    expiresAtMs: Date.now() + PERIOD_MS,
-  }),
+  fetchPurchase,
+  verifyPurchase: fetchPurchase,
 };

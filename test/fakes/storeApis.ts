@@ -1,8 +1,10 @@
 import { generateKeyPairSync } from 'node:crypto';
-import { jwtVerify, SignJWT } from 'jose';
+import { jwtVerify } from 'jose';
 import { http, type HttpHandler, HttpResponse } from 'msw';
+import { createAppStoreSigner, type PayloadSigner } from './appStoreSigner';
 
 const APP_ID = 'test.cycling.app';
+const APPLE_APP = { bundleId: APP_ID, environment: 'Production' };
 const GOOGLE_TOKEN_URL = 'https://oauth2.googleapis.com/token';
 const GOOGLE_APP_URL = `https://androidpublisher.googleapis.com/androidpublisher/v3/applications/${APP_ID}`;
 
@@ -19,6 +21,8 @@ interface StoreApis {
   readonly variables: Record<string, string>;
   /** By transaction id. */
   readonly appleSubscriptions: Map<string, AppleSubscription>;
+  /** Signs a transaction of this app, as StoreKit hands it to a phone. */
+  readonly signApplePayload: PayloadSigner;
   /** By purchase token. */
   readonly googleSubscriptions: Map<string, { subscriptionState: string; expiryTime?: string }>;
 }
@@ -38,8 +42,8 @@ export function createStoreApis(): StoreApis {
     GOOGLE_PACKAGE_NAME: APP_ID,
     GOOGLE_PRIVATE_KEY: String(googleKeys.privateKey.export({ type: 'pkcs8', format: 'pem' })),
   };
-  const signPayload = (payload: Record<string, unknown>): Promise<string> =>
-    new SignJWT(payload).setProtectedHeader({ alg: 'ES256' }).sign(appleKeys.privateKey);
+  const signPayload = createAppStoreSigner();
+  const signApplePayload: PayloadSigner = (payload) => signPayload({ ...APPLE_APP, ...payload });
 
   const handlers = [
     http.get(
@@ -65,11 +69,11 @@ export function createStoreApis(): StoreApis {
         const { expiresDate, gracePeriodExpiresDate, ...fields } = subscription;
         const transaction = {
           ...fields,
-          signedTransactionInfo: await signPayload({ expiresDate }),
-          signedRenewalInfo: await signPayload({ gracePeriodExpiresDate }),
+          signedTransactionInfo: await signApplePayload({ expiresDate }),
+          signedRenewalInfo: await signApplePayload({ gracePeriodExpiresDate }),
         };
         const data = [{ subscriptionGroupIdentifier: '1', lastTransactions: [transaction] }];
-        return HttpResponse.json({ environment: 'Production', bundleId: APP_ID, data });
+        return HttpResponse.json({ ...APPLE_APP, appAppleId: 1234, data });
       },
     ),
 
@@ -107,5 +111,5 @@ export function createStoreApis(): StoreApis {
       });
     }),
   ];
-  return { handlers, variables, appleSubscriptions, googleSubscriptions };
+  return { handlers, variables, appleSubscriptions, signApplePayload, googleSubscriptions };
 }

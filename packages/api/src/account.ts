@@ -16,8 +16,8 @@ export const purchaseRequestSchema = z.object({
   store: z.enum(['apple', 'google']),
   reference: z
     .string()
-    .regex(/^\w[\w.-]{0,2047}$/)
-    .describe('An App Store transaction id or a Google Play purchase token'),
+    .regex(/^\w[\w.-]*$/)
+    .describe('A signed App Store transaction (JWS) or a Google Play purchase token'),
 });
 export type PurchaseRequest = z.infer<typeof purchaseRequestSchema>;
 export type Store = PurchaseRequest['store'];

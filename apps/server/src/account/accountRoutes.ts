@@ -11,7 +11,7 @@ import { ERROR_RESPONSES, HttpError, NO_CONTENT_RESPONSES } from '../http/errors
 import { createRateLimit } from '../http/rateLimits';
 import { bindPurchase, getEntitlement } from '../purchases/entitlements';
 
-/** App Store transaction ids are numbers, so guessing them must be slow. */
+/** Each request calls the store, whose own limit all accounts share. */
 const PURCHASE_LIMIT = { name: 'purchaseRequestCount', maxCount: 10, windowSec: SECONDS_PER_HOUR };
 
 export function registerAccountRoutes(server: Server, context: ServerContext): void {

@@ -1,5 +1,6 @@
 import type { KeyObject } from 'node:crypto';
-import { decodeJwt, SignJWT } from 'jose';
+import { Environment, SignedDataVerifier } from '@apple/app-store-server-library';
+import { decodeJwt, decodeProtectedHeader, SignJWT } from 'jose';
 import { z } from 'zod';
 import { fetchUpstream, parseSuccessBody } from '../http/upstream';
 import {
@@ -27,9 +28,21 @@ const transactionSchema = z.object({
   signedRenewalInfo: z.string(),
 });
 
-const statusResponseSchema = z.object({
-  data: z.array(z.object({ lastTransactions: z.array(transactionSchema) })),
-});
+const statusResponseSchema = z
+  .object({
+    bundleId: z.string(),
+    environment: z.literal([Environment.PRODUCTION, Environment.SANDBOX]),
+    /** Absent in the sandbox. */
+    appAppleId: z.number().optional(),
+    data: z.array(z.object({ lastTransactions: z.array(transactionSchema) })),
+  })
+  .transform(({ data, ...app }) => ({
+    ...app,
+    transactions: data.flatMap((group) => group.lastTransactions),
+  }));
+type StatusResponse = z.infer<typeof statusResponseSchema>;
+
+const claimsSchema = z.object({ originalTransactionId: z.string().regex(/^\d+$/) });
 
 /** The signatures are not checked: the payloads come straight from Apple over TLS. */
 function parseTransaction(transaction: z.infer<typeof transactionSchema>): VerifiedPurchase {
@@ -43,25 +56,76 @@ function parseTransaction(transaction: z.infer<typeof transactionSchema>): Verif
   return { reference, status, expiresAtMs: expiresDate ?? null };
 }
 
-/** Uses "Get All Subscription Statuses" of the App Store Server API. */
+function selectPurchase(statuses: StatusResponse | null): VerifiedPurchase | null {
+  return selectBestEntitlement(statuses?.transactions.map(parseTransaction) ?? []) ?? null;
+}
+
+/** "Get All Subscription Statuses" of the App Store Server API. */
+async function fetchStatuses(
+  options: AppStoreOptions,
+  transactionId: string,
+): Promise<StatusResponse | null> {
+  const token = await new SignJWT({ bid: options.bundleId })
+    .setProtectedHeader({ alg: 'ES256', kid: options.keyId, typ: 'JWT' })
+    .setIssuer(options.issuerId)
+    .setAudience('appstoreconnect-v1')
+    .setIssuedAt()
+    .setExpirationTime('5m')
+    .sign(options.privateKey);
+  const response = await fetchUpstream(
+    `${options.apiUrl}/inApps/v1/subscriptions/${transactionId}`,
+    {
+      headers: { authorization: `Bearer ${token}` },
+    },
+  );
+  if (response.status === 400 || response.status === 404) return null;
+  return parseSuccessBody(response, statusResponseSchema);
+}
+
+/** Does not check the signature. Null if `signedTransaction` is malformed. */
+function decodeTransactionId(signedTransaction: string): string | null {
+  try {
+    return claimsSchema.parse(decodeJwt(signedTransaction)).originalTransactionId;
+  } catch {
+    return null;
+  }
+}
+
+/** Trusts only the root certificates of `statuses`, which came from Apple over TLS. */
+function hasValidSignature(
+  signedTransaction: string,
+  { transactions, environment, bundleId, appAppleId }: StatusResponse,
+): Promise<boolean> {
+  const rootCertificates = transactions
+    .flatMap(
+      ({ signedTransactionInfo }) => decodeProtectedHeader(signedTransactionInfo).x5c?.at(-1) ?? [],
+    )
+    .map((certificate) => Buffer.from(certificate, 'base64'));
+  // Online checks would refuse a stored transaction whose certificate has expired since its signing.
+  const enableOnlineChecks = false;
+  return new SignedDataVerifier(
+    rootCertificates,
+    enableOnlineChecks,
+    environment,
+    bundleId,
+    appAppleId,
+  )
+    .verifyAndDecodeTransaction(signedTransaction)
+    .then(
+      () => true,
+      () => false,
+    );
+}
+
+/** A transaction id can be guessed, so a client must send the JWS that StoreKit gave it. */
 export function createAppStoreVerifier(options: AppStoreOptions): PurchaseVerifier {
   return {
-    async verifyPurchase(transactionId) {
-      const token = await new SignJWT({ bid: options.bundleId })
-        .setProtectedHeader({ alg: 'ES256', kid: options.keyId, typ: 'JWT' })
-        .setIssuer(options.issuerId)
-        .setAudience('appstoreconnect-v1')
-        .setIssuedAt()
-        .setExpirationTime('5m')
-        .sign(options.privateKey);
-      const response = await fetchUpstream(
-        `${options.apiUrl}/inApps/v1/subscriptions/${encodeURIComponent(transactionId)}`,
-        { headers: { authorization: `Bearer ${token}` } },
-      );
-      if (response.status === 400 || response.status === 404) return null;
-      const { data } = await parseSuccessBody(response, statusResponseSchema);
-      const purchases = data.flatMap((group) => group.lastTransactions).map(parseTransaction);
-      return selectBestEntitlement(purchases) ?? null;
+    fetchPurchase: (transactionId) => fetchStatuses(options, transactionId).then(selectPurchase),
+    async verifyPurchase(signedTransaction) {
+      const transactionId = decodeTransactionId(signedTransaction);
+      const statuses = transactionId && (await fetchStatuses(options, transactionId));
+      if (!statuses || !(await hasValidSignature(signedTransaction, statuses))) return null;
+      return selectPurchase(statuses);
     },
   };
 }

@@ -1,8 +1,10 @@
+import { createAppStoreSigner } from '@cycling/test/fakes/appStoreSigner';
 import { createStoreApis } from '@cycling/test/fakes/storeApis';
 import { mockNetwork } from '@cycling/test/support/mockNetwork';
 import { signInAccount } from '@cycling/test/support/serverClient';
 import { REQUIRED_VARIABLES } from '@cycling/test/support/serverProcess';
 import { startTestServer } from '@cycling/test/support/testServer';
+import { decodeJwt } from 'jose';
 import { http, HttpResponse } from 'msw';
 import { afterAll, expect, test } from 'vitest';
 import { createServices } from '../createServices';
@@ -14,7 +16,8 @@ const FREE = { status: 'free', expiresAtMs: null };
 const ACTIVE = { status: 'active', expiresAtMs: FUTURE_MS };
 const GRACE = { status: 'grace', expiresAtMs: FUTURE_MS };
 
-const { handlers, variables, appleSubscriptions, googleSubscriptions } = createStoreApis();
+const { handlers, variables, appleSubscriptions, signApplePayload, googleSubscriptions } =
+  createStoreApis();
 const network = mockNetwork(handlers);
 const { purchaseVerifiers } = createServices(
   parseEnvironment({ ...REQUIRED_VARIABLES, ...variables }),
@@ -31,7 +34,13 @@ async function subscribeWithApple(fields = { status: 1, expiresDate: FUTURE_MS }
   const account = await signInAccount(server.url);
   const subscription = { originalTransactionId: String(1000 + appleSubscriptions.size), ...fields };
   appleSubscriptions.set(subscription.originalTransactionId, subscription);
-  await putPurchase(account, 'apple', subscription.originalTransactionId);
+  const { originalTransactionId } = subscription;
+  const response = await putPurchase(
+    account,
+    'apple',
+    await signApplePayload({ originalTransactionId }),
+  );
+  expect(response.status).toBe(200);
   return { account, subscription };
 }
 
@@ -69,13 +78,37 @@ test.each(['apple', 'google'])('a reference that %s does not know is refused', a
   expect((await putPurchase(account, store, '../404')).body.code).toBe('invalid_request');
 });
 
+test.each([
+  ['a bare transaction id', ({ originalTransactionId }) => originalTransactionId],
+  ['a transaction under another root certificate', createAppStoreSigner()],
+  ["another app's transaction", (claims) => signApplePayload({ ...claims, bundleId: 'other.app' })],
+  ['a sandbox transaction', (claims) => signApplePayload({ ...claims, environment: 'Sandbox' })],
+  ['an unknown transaction', () => signApplePayload({ originalTransactionId: '404' })],
+  [
+    'a transaction with the signature of another',
+    async (claims) => {
+      const [header, payload] = (await signApplePayload(claims)).split('.');
+      return [header, payload, (await signApplePayload({})).split('.')[2]].join('.');
+    },
+  ],
+])('%s binds no App Store subscription', async (_name, createReference) => {
+  const originalTransactionId = '8000';
+  appleSubscriptions.set('8000', { originalTransactionId, status: 1, expiresDate: FUTURE_MS });
+  const reference = await createReference(
+    decodeJwt(await signApplePayload({ originalTransactionId })),
+  );
+  const account = await signInAccount(server.url);
+  expect((await putPurchase(account, 'apple', reference)).body.code).toBe('invalid_purchase');
+});
+
 test('a subscription belongs to one account under any of its transaction ids', async () => {
   const { account, subscription } = await subscribeWithApple();
   appleSubscriptions.set('9000', subscription);
   const otherAccount = await signInAccount(server.url);
-  expect((await putPurchase(otherAccount, 'apple', '9000')).body.code).toBe('purchase_in_use');
+  const transaction = await signApplePayload({ originalTransactionId: '9000' });
+  expect((await putPurchase(otherAccount, 'apple', transaction)).body.code).toBe('purchase_in_use');
   await account.sendRequest('DELETE', '/v1/account');
-  expect((await putPurchase(otherAccount, 'apple', '9000')).body).toEqual(ACTIVE);
+  expect((await putPurchase(otherAccount, 'apple', transaction)).body).toEqual(ACTIVE);
 });
 
 test('an entitlement outlasts a store outage and ends after a confirmed refund', async () => {

@@ -65,7 +65,7 @@ async function recheckPurchase(
   { encryptedReference, referenceHash, store, userId }: PurchaseRow,
 ): Promise<void> {
   const reference = await keyring.decryptText(encryptedReference, userId);
-  const purchase = reference ? await purchaseVerifiers[store]?.verifyPurchase(reference) : null;
+  const purchase = reference ? await purchaseVerifiers[store]?.fetchPurchase(reference) : null;
   await database
     .updateTable('purchases')
     .set(createStateColumns(purchase ?? FREE_ENTITLEMENT))

@@ -3,7 +3,7 @@ import type { AccountEntitlement } from '@cycling/api/account';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 import { fetchUpstream, parseSuccessBody } from '../http/upstream';
-import type { PurchaseVerifier } from './purchaseVerifier';
+import type { PurchaseVerifier, VerifiedPurchase } from './purchaseVerifier';
 
 interface GooglePlayOptions {
   readonly packageName: string;
@@ -58,19 +58,19 @@ function getStatus(state: string, expiresAtMs: number | null): AccountEntitlemen
 /** Uses `purchases.subscriptionsv2.get` of the Google Play Developer API. */
 export function createGooglePlayVerifier(options: GooglePlayOptions): PurchaseVerifier {
   const tokensUrl = `${API_URL}/applications/${options.packageName}/purchases/subscriptionsv2/tokens`;
-  return {
-    async verifyPurchase(reference) {
-      const response = await fetchUpstream(`${tokensUrl}/${encodeURIComponent(reference)}`, {
-        headers: { authorization: `Bearer ${await requestAccessToken(options)}` },
-      });
-      // 410: the subscription expired more than 60 days ago.
-      if ([400, 404, 410].includes(response.status)) return null;
-      const { subscriptionState, lineItems } = await parseSuccessBody(response, subscriptionSchema);
-      const expiriesMs = lineItems.flatMap(({ expiryTime }) =>
-        expiryTime ? [Date.parse(expiryTime)] : [],
-      );
-      const expiresAtMs = expiriesMs.length > 0 ? Math.max(...expiriesMs) : null;
-      return { reference, status: getStatus(subscriptionState, expiresAtMs), expiresAtMs };
-    },
-  };
+  async function fetchPurchase(reference: string): Promise<VerifiedPurchase | null> {
+    const response = await fetchUpstream(`${tokensUrl}/${encodeURIComponent(reference)}`, {
+      headers: { authorization: `Bearer ${await requestAccessToken(options)}` },
+    });
+    // 410: the subscription expired more than 60 days ago.
+    if ([400, 404, 410].includes(response.status)) return null;
+    const { subscriptionState, lineItems } = await parseSuccessBody(response, subscriptionSchema);
+    const expiriesMs = lineItems.flatMap(({ expiryTime }) =>
+      expiryTime ? [Date.parse(expiryTime)] : [],
+    );
+    const expiresAtMs = expiriesMs.length > 0 ? Math.max(...expiriesMs) : null;
+    return { reference, status: getStatus(subscriptionState, expiresAtMs), expiresAtMs };
+  }
+  // A purchase token cannot be guessed, so it serves as both proof and reference.
+  return { fetchPurchase, verifyPurchase: fetchPurchase };
 }

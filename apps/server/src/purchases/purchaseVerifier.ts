@@ -5,9 +5,12 @@ export interface VerifiedPurchase extends AccountEntitlement {
   readonly reference: string;
 }
 
+/** Methods return null if the store has no such purchase, and reject if it cannot answer. */
 export interface PurchaseVerifier {
-  /** Null if the store has no such purchase for this app. Rejects if the store cannot answer. */
-  verifyPurchase(reference: string): Promise<VerifiedPurchase | null>;
+  /** `purchaseToken` comes from a client. Only the buyer's devices can obtain a valid one. */
+  verifyPurchase(purchaseToken: string): Promise<VerifiedPurchase | null>;
+  /** The current state of a purchase, by the `reference` that `verifyPurchase` returned. */
+  fetchPurchase(reference: string): Promise<VerifiedPurchase | null>;
 }
 
 const STATUS_PRECEDENCE: AccountEntitlement['status'][] = ['active', 'grace', 'pending', 'free'];
