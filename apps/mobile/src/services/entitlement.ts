@@ -3,7 +3,7 @@ import type { Unsubscribe } from '@cycling/core/observable';
 /** `grace` is paid access while the store retries a failed renewal; `pending` awaits payment. */
 export type EntitlementStatus = 'free' | 'pending' | 'active' | 'grace';
 
-/** Identifies a purchase to its store: an original transaction id or a purchase token. */
+/** Proves a purchase to the server: a signed transaction (JWS) or a purchase token. */
 export interface PurchaseReference {
   readonly store: 'apple' | 'google';
   readonly reference: string;
