@@ -24,7 +24,9 @@ export const healthConnectStore = {
   changes: [] as { record: StoredRecord; isDeletion: boolean }[],
   permissions: [] as Permission[],
   tokenEpoch: 0,
+  appState: { currentState: 'active' },
   reset(): void {
+    this.appState.currentState = 'active';
     Object.assign(this, { records: [], changes: [], permissions: [] });
   },
   addRecord(record: StoredRecord): void {
@@ -71,6 +73,8 @@ export const healthConnectLibrary = {
       const time = (record.time ?? record.startTime)!;
       return (
         record.recordType === recordType &&
+        // Only the app's own records have a clientRecordId here.
+        (healthConnectStore.appState.currentState === 'active' || record.metadata.clientRecordId) &&
         time >= timeRangeFilter.startTime &&
         time < timeRangeFilter.endTime
       );

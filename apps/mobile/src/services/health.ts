@@ -11,10 +11,13 @@ export const SYNC_DAY_COUNT = 366;
 /** Records per page. */
 export const HEALTH_PAGE_SIZE = 1000;
 
-/** The store is encrypted while the phone is locked. */
+/** HealthKit is encrypted while the phone is locked; Health Connect serves only a foreground app. */
 export class HealthStoreLockedError extends Error {
   constructor(options?: ErrorOptions) {
-    super('The health store is unreadable while the device is locked', options);
+    super(
+      'The health store is unreadable while the device is locked or the app is in the background',
+      options,
+    );
     this.name = 'HealthStoreLockedError';
   }
 }

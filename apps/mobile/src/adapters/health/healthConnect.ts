@@ -2,6 +2,7 @@ import { UserFacingError } from '@cycling/core/errors';
 import type { HealthSampleType } from '@cycling/core/recovery/healthSample';
 import { isInInterval } from '@cycling/core/recovery/intervals';
 import { MS_PER_DAY } from '@cycling/core/time/localDate';
+import { AppState } from 'react-native';
 import {
   DeviceType,
   ExerciseType,
@@ -21,6 +22,7 @@ import {
   HEALTH_PAGE_SIZE,
   type HealthRide,
   type HealthSource,
+  HealthStoreLockedError,
   OWN_RECORD_PREFIX,
 } from '../../services/health';
 import { convertRecord, RECORD_READERS } from './healthConnectRecords';
@@ -54,6 +56,16 @@ async function listReadableTypes(): Promise<HealthSampleType[]> {
   return (Object.keys(RECORD_READERS) as HealthSampleType[]).filter((type) =>
     grantedTypes.includes(RECORD_READERS[type]!.recordType),
   );
+}
+
+function assertForeground(): void {
+  if (AppState.currentState === 'background') throw new HealthStoreLockedError();
+}
+
+/** In the background, Android 14 and later return only the app's own records, without an error. */
+function readInForeground<Result>(readPage: () => Promise<Result>): Promise<Result> {
+  assertForeground();
+  return readPage().finally(assertForeground);
 }
 
 function createRideRecords(ride: HealthRide): HealthConnectRecord[] {
@@ -110,16 +122,18 @@ export function createHealthConnectSource(): HealthSource {
     },
     listReadableTypes,
     async readSamples(type, interval, pageToken) {
-      const page = await readRecords(RECORD_READERS[type]!.recordType, {
-        // The filter matches a record by its start, and the record's parts can begin hours later.
-        timeRangeFilter: {
-          operator: 'between',
-          startTime: new Date(interval.startAtMs - MS_PER_DAY).toISOString(),
-          endTime: new Date(interval.endAtMs).toISOString(),
-        },
-        pageSize: SERIES_TYPES.includes(type) ? SERIES_PAGE_SIZE : HEALTH_PAGE_SIZE,
-        ...(pageToken && { pageToken }),
-      });
+      const page = await readInForeground(() =>
+        readRecords(RECORD_READERS[type]!.recordType, {
+          // The filter matches a record by its start, and the record's parts can begin hours later.
+          timeRangeFilter: {
+            operator: 'between',
+            startTime: new Date(interval.startAtMs - MS_PER_DAY).toISOString(),
+            endTime: new Date(interval.endAtMs).toISOString(),
+          },
+          pageSize: SERIES_TYPES.includes(type) ? SERIES_PAGE_SIZE : HEALTH_PAGE_SIZE,
+          ...(pageToken && { pageToken }),
+        }),
+      );
       return {
         samples: page.records
           .flatMap((record) => convertRecord(type, record))
@@ -129,11 +143,11 @@ export function createHealthConnectSource(): HealthSource {
       };
     },
     async createChangeToken(type) {
-      return (await getChanges({ recordTypes: [RECORD_READERS[type]!.recordType] }))
-        .nextChangesToken;
+      const recordTypes = [RECORD_READERS[type]!.recordType];
+      return (await readInForeground(() => getChanges({ recordTypes }))).nextChangesToken;
     },
     async readChanges(type, changesToken) {
-      const page = await getChanges({ changesToken });
+      const page = await readInForeground(() => getChanges({ changesToken }));
       if (page.changesTokenExpired) return 'expired';
       return {
         samples: page.upsertionChanges.flatMap(({ record }) => convertRecord(type, record)),

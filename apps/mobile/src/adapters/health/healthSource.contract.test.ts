@@ -15,6 +15,7 @@ import { listRides } from '../../storage/rides/rideRepository';
 import { findWeightKg } from '../../storage/weight/weightRepository';
 import {
   connectHealthStore,
+  disconnectHealthStore,
   loadHealthConnection,
   readHealthFtp,
 } from '../../use-cases/health/healthConnection';
@@ -24,7 +25,10 @@ import { saveRide } from '../../use-cases/rides/saveRide';
 import { createHealthConnectSource } from './healthConnect';
 import { createHealthKitSource } from './healthKit';
 
-vi.mock('react-native', () => ({ Linking: {} }));
+vi.mock('react-native', async () => ({
+  Linking: {},
+  AppState: (await import('@cycling/test/fakes/healthConnectLibrary')).healthConnectStore.appState,
+}));
 vi.mock(
   '@kingstinct/react-native-healthkit',
   async () => (await import('@cycling/test/fakes/healthKitLibrary')).healthKitLibrary,
@@ -414,6 +418,22 @@ describe('Health Connect', () => {
     expect(
       (await listDailyMetrics(session.store, RANGE)).map(({ restingHr }) => restingHr),
     ).toEqual([47, 49]);
+  });
+
+  test('a sync that moves to the background keeps its remaining days pending', async () => {
+    driver.addQuantity('restingHr', 47, 300 + 1440, 'synced');
+    await syncStore();
+    await disconnectHealthStore(session);
+    driver.addQuantity('restingHr', 48, 300, 'resting');
+    const unsubscribe = session.healthSync.subscribe(({ progress }) => {
+      if (progress !== null) healthConnectStore.appState.currentState = 'background';
+    });
+    await connectHealthStore(session);
+    await session.healthSync.syncNow();
+    unsubscribe();
+    healthConnectStore.appState.currentState = 'active';
+    await session.healthSync.syncNow();
+    expect(await getMetrics()).toMatchObject({ restingHr: 48 });
   });
 
   test('with sleep alone granted, a session without stages counts whole', async () => {
