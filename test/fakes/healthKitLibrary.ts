@@ -24,6 +24,8 @@ export const healthKitStore = {
   log: [] as StoredSample[],
   requestedTypes: new Set<string>(),
   isLocked: false,
+  /** The next query fails, although protected data is available. */
+  isReopening: false,
   reset(): void {
     Object.assign(this, { log: [], requestedTypes: new Set(), isLocked: false });
   },
@@ -42,8 +44,9 @@ async function queryWithAnchor(
   identifier: string,
   { filter: { date }, limit, anchor = '0', unit }: QueryOptions,
 ): Promise<{ samples: StoredSample[]; deletedSamples: { uuid: string }[]; newAnchor: string }> {
-  const { log, requestedTypes, isLocked } = healthKitStore;
-  if (isLocked) throw new Error('Protected health data is inaccessible');
+  const { log, requestedTypes, isLocked, isReopening } = healthKitStore;
+  healthKitStore.isReopening = false;
+  if (isLocked || isReopening) throw new Error('Protected health data is inaccessible');
   if (!requestedTypes.has(identifier))
     throw new Error(`Authorization not determined for ${identifier}`);
   const matches: StoredSample[] = [];

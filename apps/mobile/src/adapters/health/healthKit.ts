@@ -30,6 +30,7 @@ import { HEALTH_KIT_TYPES, type HealthKitType, queryAnchoredPage } from './healt
 const WORKOUT = HEALTH_KIT_TYPES.workout[0];
 const DISTANCE = HEALTH_KIT_TYPES.distance[0];
 const ACTIVE_ENERGY = 'HKQuantityTypeIdentifierActiveEnergyBurned';
+const REOPEN_DELAY_MS = 1000;
 
 /** Types that this iOS version lacks are omitted. */
 function listAvailableTypes(): HealthKitType[] {
@@ -60,8 +61,16 @@ async function listReadableTypes(): Promise<HealthSampleType[]> {
   return types;
 }
 
-async function rethrowReadError(cause: unknown): Promise<never> {
-  throw (await isProtectedDataAvailableAsync()) ? cause : new HealthStoreLockedError({ cause });
+/** HealthKit reopens a moment after the phone unlocks, and the app can resume before that. */
+async function runQuery<Result>(query: () => Promise<Result>, retryCount = 1): Promise<Result> {
+  try {
+    return await query();
+  } catch (cause) {
+    if (!(await isProtectedDataAvailableAsync())) throw new HealthStoreLockedError({ cause });
+    if (retryCount === 0) throw cause;
+    await new Promise((resolve) => setTimeout(resolve, REOPEN_DELAY_MS));
+    return runQuery(query, retryCount - 1);
+  }
 }
 
 function readPage(
@@ -69,7 +78,7 @@ function readPage(
   date: DateFilter,
   anchor: string | null,
 ): Promise<HealthChangePage> {
-  return queryAnchoredPage(type as HealthKitType, date, anchor).catch(rethrowReadError);
+  return runQuery(() => queryAnchoredPage(type as HealthKitType, date, anchor));
 }
 
 function createRecentFilter(dayCount: number): DateFilter {
@@ -82,13 +91,15 @@ function createRecentFilter(dayCount: number): DateFilter {
  */
 async function expandSeries(sample: HealthSample): Promise<HealthSample[]> {
   const [identifier, unit] = HEALTH_KIT_TYPES[sample.type as 'power' | 'heartRate'];
-  const statistics = await queryStatisticsCollectionForQuantity(
-    identifier,
-    ['discreteAverage'],
-    new Date(sample.startAtMs),
-    { minute: 1 },
-    { filter: { uuid: sample.id }, unit },
-  ).catch(rethrowReadError);
+  const statistics = await runQuery(() =>
+    queryStatisticsCollectionForQuantity(
+      identifier,
+      ['discreteAverage'],
+      new Date(sample.startAtMs),
+      { minute: 1 },
+      { filter: { uuid: sample.id }, unit },
+    ),
+  );
   const parts = statistics.flatMap(({ startDate, averageQuantity }) => {
     if (!startDate || !averageQuantity) return [];
     const startAtMs = startDate.getTime();
@@ -111,10 +122,12 @@ async function writeRide(ride: HealthRide): Promise<boolean> {
   const startDate = new Date(ride.startAtMs);
   const endDate = new Date(ride.endAtMs);
   const externalId = OWN_RECORD_PREFIX + ride.id;
-  const workouts = await queryWorkoutSamples({
-    filter: { date: { startDate, endDate } },
-    limit: 0,
-  }).catch(rethrowReadError);
+  const workouts = await runQuery(() =>
+    queryWorkoutSamples({
+      filter: { date: { startDate, endDate } },
+      limit: 0,
+    }),
+  );
   if (workouts.some(({ metadata }) => metadata.HKExternalUUID === externalId)) return true;
   const totals = [
     [DISTANCE, ride.distanceM, 'm'],

@@ -371,6 +371,13 @@ describe('HealthKit', () => {
     await expect.poll(getMetrics).toMatchObject({ restingHr: 48 });
   });
 
+  test('a query that fails while the store reopens after an unlock is retried', async () => {
+    driver.addQuantity('restingHr', 48, 300, 'resting');
+    healthKitStore.isReopening = true;
+    await syncStore();
+    expect(await getMetrics()).toMatchObject({ restingHr: 48 });
+  });
+
   test('readHealthFtp returns the newest value within FTP_RANGE_W', async () => {
     await expect(readHealthFtp(session)).rejects.toThrow('FTP_RANGE_W');
     [251.4, 230, 900].forEach((ftpW, index) =>
