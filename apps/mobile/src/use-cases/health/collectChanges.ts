@@ -1,4 +1,5 @@
 import type { HealthSampleType } from '@cycling/core/recovery/healthSample';
+import type { TimeInterval } from '@cycling/core/rides/segments';
 import { MS_PER_DAY } from '@cycling/core/time/localDate';
 import { SYNC_DAY_COUNT } from '../../services/health';
 import type { Services } from '../../services/services';
@@ -14,8 +15,8 @@ import {
   saveChangeToken,
 } from '../../storage/recovery/syncStateRepository';
 import { runTransaction } from '../../storage/store';
-import { removeHealthWeights } from '../weight/healthWeights';
-import { getUtcDay, type SyncContext } from './readSamples';
+import { listMissingHealthWeightIds, removeHealthWeights } from '../weight/healthWeights';
+import { createHealthWeight, getUtcDay, listSamples, type SyncContext } from './readSamples';
 
 const INSTALLATION_ID_KEY = 'health.installationId';
 
@@ -42,6 +43,13 @@ export function getFirstSyncedDay({ services }: SyncContext): number {
   return getUtcDay(services.clock.getNowMs()) - SYNC_DAY_COUNT;
 }
 
+function getSyncedInterval(context: SyncContext): TimeInterval {
+  return {
+    startAtMs: getFirstSyncedDay(context) * MS_PER_DAY,
+    endAtMs: context.services.clock.getNowMs(),
+  };
+}
+
 /** The token comes first, so that a change during the read is reported afterwards. */
 async function startFullRead(
   context: SyncContext,
@@ -60,6 +68,22 @@ async function startFullRead(
   };
 }
 
+/** Deletions since the expired token are never reported, so weight entries are compared with the store. */
+async function replaceExpiredToken(context: SyncContext, type: HealthSampleType): Promise<Changes> {
+  const changes = await startFullRead(context, type, PENDING_CAUSES.expiredToken);
+  if (type !== 'weight') return changes;
+  const interval = getSyncedInterval(context);
+  const weights = (await listSamples(context, type, interval)).map((sample) =>
+    createHealthWeight(sample, context.services.clock),
+  );
+  const deletedWeightIds = await listMissingHealthWeightIds(
+    context.store,
+    weights,
+    interval.endAtMs,
+  );
+  return { ...changes, deletedWeightIds };
+}
+
 async function readChanges(
   context: SyncContext,
   type: HealthSampleType,
@@ -72,7 +96,7 @@ async function readChanges(
   let token = firstToken;
   for (let hasMore = true; hasMore;) {
     const page = await context.source.readChanges(type, token);
-    if (page === 'expired') return startFullRead(context, type, PENDING_CAUSES.expiredToken);
+    if (page === 'expired') return replaceExpiredToken(context, type);
     for (const { id, startAtMs } of page.samples) {
       addedDays.add(getUtcDay(startAtMs));
       changedIdHashes.add(hashSampleId(id));
@@ -91,11 +115,7 @@ async function readChanges(
 
 /** HealthKit may report no change when the rider allows a type later, so an empty type is probed. */
 async function hasSamples(context: SyncContext, type: HealthSampleType): Promise<boolean> {
-  const interval = {
-    startAtMs: getFirstSyncedDay(context) * MS_PER_DAY,
-    endAtMs: context.services.clock.getNowMs(),
-  };
-  const { samples } = await context.source.readSamples(type, interval, null);
+  const { samples } = await context.source.readSamples(type, getSyncedInterval(context), null);
   return samples.some(({ value }) => value > 0);
 }
 

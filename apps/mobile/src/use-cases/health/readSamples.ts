@@ -1,8 +1,10 @@
 import type { HealthSample, HealthSampleType } from '@cycling/core/recovery/healthSample';
 import type { TimeInterval } from '@cycling/core/rides/segments';
+import { createInstant, type TimeZone } from '@cycling/core/time/instant';
 import { MS_PER_DAY } from '@cycling/core/time/localDate';
 import type { HealthSource } from '../../services/health';
 import type { RiderContext } from '../riderContext';
+import type { HealthWeight } from '../weight/healthWeights';
 
 export interface SyncContext extends RiderContext {
   readonly source: HealthSource;
@@ -11,6 +13,14 @@ export interface SyncContext extends RiderContext {
 
 export function getUtcDay(atMs: number): number {
   return Math.floor(atMs / MS_PER_DAY);
+}
+
+export function createHealthWeight(
+  { id, startAtMs, utcOffsetMin, value }: HealthSample,
+  timeZone: TimeZone,
+): HealthWeight {
+  const instant = createInstant(startAtMs, utcOffsetMin ?? timeZone.getUtcOffsetMin(startAtMs));
+  return { ...instant, id, weightKg: value };
 }
 
 /** Holds one page at a time. A type that may not be read has no samples. */

@@ -9,6 +9,7 @@ import { createTestSession } from '@cycling/test/support/testSession';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { listDailyMetrics } from '../../storage/recovery/dailyMetricsRepository';
 import { listRides } from '../../storage/rides/rideRepository';
+import { listWeightEntries } from '../../storage/weight/weightRepository';
 import { loadFuelDays, loadNutritionApps } from '../recovery/nutrition';
 import { deleteRide } from '../rides/editRide';
 import { saveRide } from '../rides/saveRide';
@@ -137,6 +138,20 @@ test('empty reads after an expired token, or on a new phone, erase nothing', asy
   expect(await loadHealthConnection(session)).toBe('disconnected');
   await connectAndSync();
   expect(await listMetrics()).toEqual(expectedMetrics);
+});
+
+test('after an expired token, only the weights that the store provably lacks are removed', async () => {
+  const [hidden, kept, deleted, copied] = [84, 83, 82, 81].map((weightKg) =>
+    createSample('weight', weightKg, NOON_MS - (weightKg - 80) * 30 * MS_PER_DAY),
+  );
+  source.addSamples([hidden, kept, deleted, copied]);
+  await connectAndSync();
+  for (const { id } of [hidden, deleted, copied]) source.deleteRecord('weight', id);
+  source.addSamples([{ ...copied, id: 'copy' }]);
+  source.expireChangeTokens();
+  await session.healthSync.syncNow();
+  const entries = await listWeightEntries(session.store);
+  expect(entries.map(({ weightKg }) => weightKg)).toEqual([75, 81, 83, 84]);
 });
 
 test('daily metrics outlive the samples that leave the synced year', async () => {

@@ -2,7 +2,6 @@ import { groupBy } from '@cycling/core/collections';
 import type { HealthSampleType } from '@cycling/core/recovery/healthSample';
 import { summarizeDays } from '@cycling/core/recovery/summarizeDays';
 import type { TimeInterval } from '@cycling/core/rides/segments';
-import { createInstant, type Instant } from '@cycling/core/time/instant';
 import { fromEpochDay, MS_PER_DAY } from '@cycling/core/time/localDate';
 import {
   deleteHealthDays,
@@ -22,11 +21,11 @@ import {
 } from '../../storage/recovery/syncStateRepository';
 import { runTransaction, type Store } from '../../storage/store';
 import { getToday } from '../riderContext';
-import { mergeHealthWeights } from '../weight/healthWeights';
+import { type HealthWeight, mergeHealthWeights } from '../weight/healthWeights';
 import { collectChanges, getFirstSyncedDay, RIDE_ONLY_TYPES } from './collectChanges';
 import { createDayCollector } from './dayCollector';
 import { importWorkouts, joinPower, writeRides } from './healthRides';
-import { forEachSample, getUtcDay, type SyncContext } from './readSamples';
+import { createHealthWeight, forEachSample, getUtcDay, type SyncContext } from './readSamples';
 
 /** The most days in memory at once. Shorter batches would run into Health Connect's request quota. */
 const BATCH_DAY_COUNT = 14;
@@ -45,7 +44,7 @@ interface TypeContents {
   readonly type: HealthSampleType;
   readonly readDays: readonly HealthDay[];
   readonly emptyDays: readonly number[];
-  readonly weights: (Instant & { id: string; weightKg: number })[];
+  readonly weights: readonly HealthWeight[];
 }
 
 /** `days` are newest first. */
@@ -78,13 +77,10 @@ async function readType(
 ): Promise<TypeContents> {
   const { clock } = context.services;
   const collector = createDayCollector(type, clock);
-  const weights: TypeContents['weights'] = [];
+  const weights: HealthWeight[] = [];
   await forEachSample(context, type, getSpan(days), (sample) => {
     collector.addSample(sample);
-    if (type !== 'weight') return;
-    const { id, startAtMs, utcOffsetMin, value } = sample;
-    const instant = createInstant(startAtMs, utcOffsetMin ?? clock.getUtcOffsetMin(startAtMs));
-    weights.push({ ...instant, id, weightKg: value });
+    if (type === 'weight') weights.push(createHealthWeight(sample, clock));
   });
   const readDays = collector.listDays();
   const emptyDays = days

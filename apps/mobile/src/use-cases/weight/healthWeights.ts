@@ -1,14 +1,16 @@
 import { isInRange, WEIGHT_RANGE_KG } from '@cycling/core/limits';
-import type { WeightReading } from '@cycling/core/weight/duplicates';
+import { addDays, fromEpochDay, MS_PER_DAY } from '@cycling/core/time/localDate';
+import { omitDuplicateWeights, type WeightReading } from '@cycling/core/weight/duplicates';
 import { runTransaction, type Store } from '../../storage/store';
 import {
   deleteWeightEntries,
   findWeightsById,
+  listWeightEntries,
   saveWeightTombstones,
 } from '../../storage/weight/weightRepository';
 import { mergeWeights } from './mergeWeights';
 
-interface HealthWeight extends WeightReading {
+export interface HealthWeight extends WeightReading {
   /** The sample's id in the health store. */
   readonly id: string;
 }
@@ -16,6 +18,34 @@ interface HealthWeight extends WeightReading {
 /** Leaves the entries that the rider has edited. */
 export function removeHealthWeights(store: Store, sampleIds: readonly string[]): Promise<void> {
   return deleteWeightEntries(store, sampleIds, 'health');
+}
+
+/**
+ * The entries that the store no longer holds. `samples` are all that it returned before `endAtMs`,
+ * ascending. Entries older than the first are not listed, because a history limit may hide their samples.
+ */
+export async function listMissingHealthWeightIds(
+  store: Store,
+  samples: readonly HealthWeight[],
+  endAtMs: number,
+): Promise<string[]> {
+  const [firstSample] = samples;
+  if (!firstSample) return [];
+  const range = {
+    fromDate: addDays(firstSample.localDate, -1),
+    toDate: fromEpochDay(Math.ceil(endAtMs / MS_PER_DAY)),
+  };
+  const sampleIds = new Set(samples.map(({ id }) => id));
+  return (
+    (await listWeightEntries(store, { range }))
+      .filter(
+        ({ id, source, atMs }) =>
+          source === 'health' && atMs >= firstSample.atMs && atMs < endAtMs && !sampleIds.has(id),
+      )
+      // Another phone's store holds the same readings under other ids.
+      .filter((entry) => omitDuplicateWeights([entry], samples).length > 0)
+      .map(({ id }) => id)
+  );
 }
 
 /**
