@@ -3,9 +3,9 @@ import { MAX_RIDE_SAMPLE_COUNT } from '@cycling/core/limits';
 import { type HealthSample, WORKOUT_ACTIVITIES } from '@cycling/core/recovery/healthSample';
 import { isInInterval, subtractIntervals } from '@cycling/core/recovery/intervals';
 import { estimateRideEnergyKcal } from '@cycling/core/recovery/rideEnergy';
+import { createSampleRecords } from '@cycling/core/recovery/sampleRecords';
 import { buildWorkoutStreams } from '@cycling/core/rides/buildStreams';
 import { isSameRide } from '@cycling/core/rides/duplicates';
-import type { RideRecord } from '@cycling/core/rides/samples';
 import type { TimeInterval } from '@cycling/core/rides/segments';
 import { getTrailingRange, MS_PER_DAY } from '@cycling/core/time/localDate';
 import { listOutstandingRides, markRideSynced } from '../../storage/recovery/syncStateRepository';
@@ -59,24 +59,11 @@ async function readOneSource(
   );
 }
 
-/** A sample with a duration gives one record for each of its seconds. */
-function createRecords(channel: 'hr' | 'powerW', samples: readonly HealthSample[]): RideRecord[] {
-  return samples.flatMap(({ startAtMs, endAtMs, value }) =>
-    Array.from(
-      { length: Math.max(1, Math.floor((endAtMs - startAtMs) / 1000)) },
-      (_, offsetSec) => ({
-        atMs: startAtMs + offsetSec * 1000,
-        [channel]: value,
-      }),
-    ),
-  );
-}
-
 async function importWorkout(context: SyncContext, workout: Workout): Promise<void> {
   const { id, value, source, utcOffsetMin } = workout.parts[0]!;
   const records = [
-    ...createRecords('powerW', await readOneSource(context, 'power', workout, source)),
-    ...createRecords('hr', await readOneSource(context, 'heartRate', workout, source)),
+    ...createSampleRecords('powerW', await readOneSource(context, 'power', workout, source)),
+    ...createSampleRecords('hr', await readOneSource(context, 'heartRate', workout, source)),
   ];
   const distances = await readOneSource(context, 'distance', workout, source);
   // buildWorkoutStreams keeps a sample at a pause's first instant, which is paused time here.
@@ -112,7 +99,7 @@ export async function joinPower(context: SyncContext, interval: TimeInterval): P
     const span = { startAtMs: atMs, endAtMs };
     const needsPower = avgPowerW === null && hasRideDuration(span);
     const records = needsPower
-      ? createRecords('powerW', await readOneSource(context, 'power', span))
+      ? createSampleRecords('powerW', await readOneSource(context, 'power', span))
       : [];
     if (records.length > 0) await addRideChannels(context, buildWorkoutStreams(span, { records }));
     if (isInInterval(atMs, interval)) await markRideSynced(context.store, id, 0);

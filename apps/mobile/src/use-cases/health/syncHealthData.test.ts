@@ -208,6 +208,15 @@ test('a workout gains heart rate that arrives later, and is not re-created once 
   expect(await listRides(session.store, RANGE)).toEqual([]);
 });
 
+test.each([5, 60, 120])('600 s at LTHR have one load when sampled every %i s', async (stepSec) => {
+  source.addSamples([
+    createWorkout(),
+    ...createSeries('heartRate', 169, 600 / stepSec, stepSec * 1000),
+  ]);
+  await connectAndSync();
+  expect((await listRides(session.store, RANGE))[0].load).toBeCloseTo(100 / 6);
+});
+
 test("a ride that the rider's watch also saved counts once and is not written", async () => {
   source.addSamples([createWorkout()]);
   await recordHrRide();
