@@ -18,6 +18,12 @@ export interface PendingHealthDay extends HealthDayKey {
   readonly cause: number;
 }
 
+/** A ride's channel that came from the health store, with the number of seconds that it then covered. */
+export interface StoreChannel {
+  readonly channel: 'hr' | 'powerW';
+  readonly valueCount: number;
+}
+
 export interface RecoveryTables {
   dailyMetrics: DailyMetrics & { userId: string; nightJson: string | null };
   manualSleep: ManualSleep & { userId: string };
@@ -32,6 +38,7 @@ export interface RecoveryTables {
   };
   /** A row means that the health store was searched for the ride's power. */
   healthRide: { userId: string; rideId: string; isWritten: 0 | 1 };
+  healthRideChannel: StoreChannel & { userId: string; rideId: string };
 }
 
 export const RECOVERY_SCHEMA_V1 = `
@@ -106,6 +113,15 @@ create table healthRide (
   rideId text not null,
   isWritten integer not null,
   primary key (userId, rideId),
+  foreign key (userId, rideId) references ride on delete cascade
+) strict, without rowid;
+
+create table healthRideChannel (
+  userId text not null references account on delete cascade,
+  rideId text not null,
+  channel text not null,
+  valueCount integer not null,
+  primary key (userId, rideId, channel),
   foreign key (userId, rideId) references ride on delete cascade
 ) strict, without rowid;
 `;

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { selectRides } from '../rides/rideRepository';
 import type { RideSummary } from '../rides/schema';
 import type { Store } from '../store';
-import type { PendingHealthDay } from './schema';
+import type { PendingHealthDay, StoreChannel } from './schema';
 
 /** Summaries of the oldest synced day need the samples of the days before it. */
 const RETENTION_MARGIN_DAY_COUNT = 4;
@@ -107,6 +107,26 @@ export async function markRideSynced(
   await sql`insert into healthRide (userId, rideId, isWritten)
     select userId, id, ${isWritten} from ride where userId = ${userId} and id = ${rideId}
     on conflict do update set isWritten = max(isWritten, excluded.isWritten)`.execute(db);
+}
+
+export function listStoreChannels({ db, userId }: Store, rideId: string): Promise<StoreChannel[]> {
+  return db
+    .selectFrom('healthRideChannel')
+    .select(['channel', 'valueCount'])
+    .where('userId', '=', userId)
+    .where('rideId', '=', rideId)
+    .execute();
+}
+
+export async function saveStoreChannel(
+  { db, userId }: Store,
+  rideId: string,
+  storeChannel: StoreChannel,
+): Promise<void> {
+  await db
+    .replaceInto('healthRideChannel')
+    .values({ ...storeChannel, userId, rideId })
+    .execute();
 }
 
 /** The rides and strength workouts that start within `range`. */

@@ -8,12 +8,17 @@ import { buildWorkoutStreams } from '@cycling/core/rides/buildStreams';
 import { isSameRide } from '@cycling/core/rides/duplicates';
 import type { TimeInterval } from '@cycling/core/rides/segments';
 import { getTrailingRange, MS_PER_DAY } from '@cycling/core/time/localDate';
-import { listOutstandingRides, markRideSynced } from '../../storage/recovery/syncStateRepository';
+import {
+  listOutstandingRides,
+  listStoreChannels,
+  markRideSynced,
+} from '../../storage/recovery/syncStateRepository';
 import { listOverlappingRides } from '../../storage/rides/rideRepository';
 import { findWeightKg } from '../../storage/weight/weightRepository';
 import { getToday } from '../riderContext';
 import { addRideChannels, saveRide } from '../rides/saveRide';
 import { listSamples, type SyncContext } from './readSamples';
+import { trackStoreChannels } from './storeChannels';
 
 const MIN_RIDE_DURATION_MS = 60_000;
 const MAX_RIDE_DURATION_MS = MAX_RIDE_SAMPLE_COUNT * 1000;
@@ -71,17 +76,17 @@ async function importWorkout(context: SyncContext, workout: Workout): Promise<vo
     ...pause,
     startAtMs: pause.startAtMs - 1,
   }));
-  const { rideId } = await saveRide(context, {
-    source: 'health',
-    type: value === WORKOUT_ACTIVITIES.indoorRide ? 'indoor' : 'outdoor',
-    streams: buildWorkoutStreams(workout, {
-      records,
-      pauses,
+  const streams = buildWorkoutStreams(workout, { records, pauses });
+  const { rideId } = await trackStoreChannels(context, streams, (transactionContext) =>
+    saveRide(transactionContext, {
+      source: 'health',
+      type: value === WORKOUT_ACTIVITIES.indoorRide ? 'indoor' : 'outdoor',
+      streams,
+      externalId: id,
+      utcOffsetMin,
+      reportedDistanceM: distances.reduce((sumM, sample) => sumM + sample.value, 0) || null,
     }),
-    externalId: id,
-    utcOffsetMin,
-    reportedDistanceM: distances.reduce((sumM, sample) => sumM + sample.value, 0) || null,
-  });
+  );
   if (rideId) await markRideSynced(context.store, rideId, 0);
 }
 
@@ -90,18 +95,26 @@ export async function importWorkouts(context: SyncContext, interval: TimeInterva
     if (hasRideDuration(workout)) await importWorkout(context, workout);
 }
 
-/** Gives the rides that overlap `interval` and lack power the power that another device recorded. */
+/** Gives the rides that overlap `interval` and have no power of their own that of another device. */
 export async function joinPower(context: SyncContext, interval: TimeInterval): Promise<void> {
   for (const { id, atMs, endAtMs, avgPowerW } of await listOverlappingRides(
     context.store,
     interval,
   )) {
     const span = { startAtMs: atMs, endAtMs };
-    const needsPower = avgPowerW === null && hasRideDuration(span);
-    const records = needsPower
-      ? createSampleRecords('powerW', await readOneSource(context, 'power', span))
-      : [];
-    if (records.length > 0) await addRideChannels(context, buildWorkoutStreams(span, { records }));
+    const needsPower =
+      avgPowerW === null ||
+      (await listStoreChannels(context.store, id)).some(({ channel }) => channel === 'powerW');
+    const records =
+      needsPower && hasRideDuration(span)
+        ? createSampleRecords('powerW', await readOneSource(context, 'power', span))
+        : [];
+    if (records.length > 0) {
+      const streams = buildWorkoutStreams(span, { records });
+      await trackStoreChannels(context, streams, (transactionContext) =>
+        addRideChannels(transactionContext, streams),
+      );
+    }
     if (isInInterval(atMs, interval)) await markRideSynced(context.store, id, 0);
   }
 }

@@ -208,6 +208,29 @@ test('a workout gains heart rate that arrives later, and is not re-created once 
   expect(await listRides(session.store, RANGE)).toEqual([]);
 });
 
+test.each([
+  ['a recorded ride', recordHrRide, 169],
+  ['a workout', () => source.addSamples([createWorkout()]), 140],
+])('%s gains the samples that arrive in later batches', async (_, addRide, expectedHr) => {
+  await connectAndSync();
+  await addRide();
+  for (const batchIndex of [0, 1, 2]) {
+    const startAtMs = NOON_MS + batchIndex * 200_000;
+    source.addSamples([
+      ...createSeries('power', 100 * (batchIndex + 1), 200, 1000, startAtMs),
+      ...createSeries('heartRate', 130 + 10 * batchIndex, 200, 1000, startAtMs),
+    ]);
+    await session.healthSync.syncNow();
+  }
+  const rides = await listRides(session.store, RANGE);
+  expect(rides).toMatchObject([{ avgPowerW: 200, workKj: 120, avgHr: expectedHr }]);
+
+  for (const { id } of createSeries('power', 0, 200, 1000)) source.deleteRecord('power', id);
+  source.expireChangeTokens();
+  await session.healthSync.syncNow();
+  expect(await listRides(session.store, RANGE)).toEqual(rides);
+});
+
 test.each([5, 60, 120])('600 s at LTHR have one load when sampled every %i s', async (stepSec) => {
   source.addSamples([
     createWorkout(),
