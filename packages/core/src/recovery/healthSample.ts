@@ -45,6 +45,8 @@ export interface HealthSample extends Omit<Measurement, 'utcOffsetMin'> {
   readonly unit: (typeof HEALTH_UNITS)[HealthSampleType];
   /** Null where the store did not record it. */
   readonly utcOffsetMin: number | null;
+  /** A whole workout's distance, where the workout itself holds it. */
+  readonly totalDistanceM?: number;
 }
 
 export function createHealthSample(

@@ -86,7 +86,11 @@ function convertWorkout(workout: WorkoutSample): HealthSample[] {
   const isRide = workout.workoutActivityType === WorkoutActivityType.cycling;
   const activity = WORKOUT_ACTIVITIES[isRide ? rideActivity : 'other'];
   return convertSample('workout', workout, activity).flatMap((sample) =>
-    subtractIntervals(sample, listPauses(workout)).map((interval) => ({ ...sample, ...interval })),
+    subtractIntervals(sample, listPauses(workout)).map((interval) => ({
+      ...sample,
+      ...interval,
+      totalDistanceM: workout.totalDistance?.quantity,
+    })),
   );
 }
 

@@ -398,6 +398,15 @@ describe('HealthKit', () => {
     expect(JSON.parse(ride.powerZoneSecondsJson)).toEqual([120, 0, 0, 120, 0, 0, 0]);
   });
 
+  test('a workout without distance samples gives its totalDistance', async () => {
+    driver.addSample('HKWorkoutTypeIdentifier', 'ride', 600, 660, {
+      workoutActivityType: 13,
+      totalDistance: { quantity: 28_500, unit: 'meters' },
+    });
+    await syncStore();
+    expect(await listRides(session.store, RANGE)).toMatchObject([{ distanceM: 28_500 }]);
+  });
+
   test("a night keeps the sample's time zone", async () => {
     driver.addSample('HKCategoryTypeIdentifierSleepAnalysis', 'night', 900, 1380, {
       value: 1,

@@ -64,13 +64,20 @@ async function readOneSource(
   );
 }
 
+async function readDistanceM(context: SyncContext, workout: Workout): Promise<number | null> {
+  const { source, totalDistanceM } = workout.parts[0]!;
+  if (totalDistanceM) return totalDistanceM;
+  const samples = await readOneSource(context, 'distance', workout, source);
+  return samples.reduce((sumM, { value }) => sumM + value, 0) || null;
+}
+
 async function importWorkout(context: SyncContext, workout: Workout): Promise<void> {
   const { id, value, source, utcOffsetMin } = workout.parts[0]!;
   const records = [
     ...createSampleRecords('powerW', await readOneSource(context, 'power', workout, source)),
     ...createSampleRecords('hr', await readOneSource(context, 'heartRate', workout, source)),
   ];
-  const distances = await readOneSource(context, 'distance', workout, source);
+  const reportedDistanceM = await readDistanceM(context, workout);
   // buildWorkoutStreams keeps a sample at a pause's first instant, which is paused time here.
   const pauses = subtractIntervals(workout, workout.parts).map((pause) => ({
     ...pause,
@@ -84,7 +91,7 @@ async function importWorkout(context: SyncContext, workout: Workout): Promise<vo
       streams,
       externalId: id,
       utcOffsetMin,
-      reportedDistanceM: distances.reduce((sumM, sample) => sumM + sample.value, 0) || null,
+      reportedDistanceM,
     }),
   );
   if (rideId) await markRideSynced(context.store, rideId, 0);
