@@ -6,7 +6,7 @@ import { estimateRideEnergyKcal } from '@cycling/core/recovery/rideEnergy';
 import { createSampleRecords } from '@cycling/core/recovery/sampleRecords';
 import { buildWorkoutStreams } from '@cycling/core/rides/buildStreams';
 import { isSameRide } from '@cycling/core/rides/duplicates';
-import type { TimeInterval } from '@cycling/core/rides/segments';
+import { getRecordedIntervals, type TimeInterval } from '@cycling/core/rides/segments';
 import { getTrailingRange, MS_PER_DAY } from '@cycling/core/time/localDate';
 import {
   listOutstandingRides,
@@ -14,6 +14,8 @@ import {
   markRideSynced,
 } from '../../storage/recovery/syncStateRepository';
 import { listOverlappingRides } from '../../storage/rides/rideRepository';
+import type { RideSummary } from '../../storage/rides/schema';
+import { findRideStreams } from '../../storage/rides/streamRepository';
 import { findWeightKg } from '../../storage/weight/weightRepository';
 import { getToday } from '../riderContext';
 import { addRideChannels, saveRide } from '../rides/saveRide';
@@ -126,6 +128,12 @@ export async function joinPower(context: SyncContext, interval: TimeInterval): P
   }
 }
 
+/** Neither library writes pauses, so a ride that is mostly paused is written with its moving time. */
+function getWrittenInterval({ atMs, endAtMs, movingSec }: RideSummary): TimeInterval {
+  const movingMs = movingSec * 1000;
+  return { startAtMs: atMs, endAtMs: endAtMs - atMs > 2 * movingMs ? atMs + movingMs : endAtMs };
+}
+
 /** Skips a ride that another device has put in the store, where its energy would count twice. */
 export async function writeRides(context: SyncContext): Promise<void> {
   const { store, source } = context;
@@ -134,10 +142,13 @@ export async function writeRides(context: SyncContext): Promise<void> {
     const { id, title, type, distanceM } = ride;
     const span = { startAtMs: ride.atMs, endAtMs: ride.endAtMs };
     const energyKcal = estimateRideEnergyKcal(ride, await findWeightKg(store, ride.localDate));
+    const streams = await findRideStreams(store, id);
+    if (!streams) continue;
+    const intervals = getRecordedIntervals(streams);
     const isInStore =
-      (await listWorkouts(context, span)).some(({ parts }) => isSameRide(parts, [span])) ||
+      (await listWorkouts(context, span)).some(({ parts }) => isSameRide(parts, intervals)) ||
       (await source.writeRide({
-        ...span,
+        ...getWrittenInterval(ride),
         id,
         title,
         isIndoor: type !== 'outdoor',

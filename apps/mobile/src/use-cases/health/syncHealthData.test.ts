@@ -248,6 +248,22 @@ test("a ride that the rider's watch also saved counts once and is not written", 
   expect(source.writtenRides.getSnapshot()).toEqual([]);
 });
 
+test('a ride with a pause of days is written with its moving time, beside a workout in that pause', async () => {
+  source.addSamples([createWorkout()]);
+  const startAtMs = NOON_MS - 5 * MS_PER_DAY;
+  const streams = createRideStreams(
+    Array.from({ length: 600 }, (_, index) => ({
+      atMs: (index < 300 ? startAtMs : NOON_MS + MS_PER_HOUR) + 1000 * index,
+      hr: 169,
+    })),
+  );
+  await saveRide(session, { source: 'recorded', type: 'outdoor', streams });
+  await connectAndSync();
+  expect(source.writtenRides.getSnapshot()).toMatchObject([
+    { startAtMs, endAtMs: startAtMs + 600_000 },
+  ]);
+});
+
 test('awakeHr omits a ride that is saved after its heart rate was synced', async () => {
   source.addSamples([
     ...createSeries('heartRate', 70, 12, 10 * MS_PER_MINUTE, NOON_MS - 3 * MS_PER_HOUR),
