@@ -71,9 +71,10 @@ export function describeFormPenalty(tsb: number | null): string {
     calculateFormPenalty(tsb) > 0
       ? 'Each point below −20 costs one, up to 20.'
       : 'Only form below −20 costs points.';
-  return `Form starts the day at ${formatSigned(tsb)}. ${consequence}`;
+  return `Yesterday ended with form at ${formatSigned(tsb)}. ${consequence}`;
 }
 
+/** It gives yesterday's TSB in words only, because the same screen shows today's TSB as a figure. */
 export function describeSuggestion(
   { cause }: Suggestion,
   day: RecoveryDay,
@@ -82,13 +83,14 @@ export function describeSuggestion(
   if (cause === 'completed')
     return `You have ridden a load of ${formatNumber(day.training.load)} today. Eat, drink and let it sink in.`;
   const tsb = day.previousTraining?.tsb;
-  const form = `Form starts the day at ${formatSigned(tsb)}`;
   if (!usesReadiness)
     return tsb === undefined
       ? 'You carry no fatigue from earlier rides.'
-      : `${form}: ${FORM_MEANINGS[getFormEffort(tsb)]}.`;
+      : `Going by your form, ${FORM_MEANINGS[getFormEffort(tsb)]}.`;
   const recovery = describeRecovery(day.recovery);
   if (tsb === undefined) return recovery;
   const formEffort = getFormEffort(tsb);
-  return `${recovery} ${form}: ${formEffort === 'hard' ? 'recent training has left little fatigue' : FORM_MEANINGS[formEffort]}.`;
+  return formEffort === 'hard'
+    ? `${recovery} Recent training has left little fatigue.`
+    : `${recovery} Going by your form, ${FORM_MEANINGS[formEffort]}.`;
 }
