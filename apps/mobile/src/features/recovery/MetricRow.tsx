@@ -44,7 +44,9 @@ export function MetricRow({ metric, days, caption, onPress }: MetricRowProps): R
   const value = getMetricValue(metric, days.at(-1)!);
   const range = getNormalRange(metric, days);
   const position = value !== null && range && !caption ? getPosition(value, range) : 'within';
-  const rangeCaption = range ? `Normal ${formatRange(range)}` : 'No normal range yet';
+  // Without its unit, a range of sleep reads as two times of day.
+  const unitSuffix = metric === 'sleepMin' ? `\u00A0${unit}` : '';
+  const rangeCaption = range ? `Normal ${formatRange(range)}${unitSuffix}` : 'No normal range yet';
   return (
     <ListRow
       testID={`metric-${metric}`}
