@@ -119,6 +119,10 @@ test('a rider without a wearable enters sleep and takes a morning reading', asyn
   await app.checkScreen('reading-saved');
   await app.press('Done');
   await expect(page.getByTestId('metric-hrvMs')).toContainText(/\d+ ms/);
+
+  await app.advanceClock(DAY_SEC);
+  await expect(page.getByTestId('metric-hrvMs')).toContainText('Not measured');
+  await expect(page.getByRole('button', { name: 'Connect health data' })).toBeVisible();
 });
 
 test("each of the demo rider's scores and vitals opens its details", async ({ app, page }) => {

@@ -51,15 +51,13 @@ function LastNightSection({ days }: { readonly days: readonly RecoveryDay[] }): 
           ))}
         </Stack>
       ) : (
-        <>
-          <Text color="muted">
-            {healthSource
-              ? `Sleep, HRV and resting heart rate come from your watch or ring through ${healthSource.name}. Without one, take a one-minute reading with a chest strap.`
-              : 'Take a one-minute reading with a chest strap for HRV and resting heart rate, and enter your sleep.'}
-          </Text>
-          <ConnectHealthButton />
-        </>
+        <Text color="muted">
+          {healthSource
+            ? `Sleep, HRV and resting heart rate come from your watch or ring through ${healthSource.name}. Without one, take a one-minute reading with a chest strap.`
+            : 'Take a one-minute reading with a chest strap for HRV and resting heart rate, and enter your sleep.'}
+        </Text>
       )}
+      {hrvMs === null && sleepMin === null && <ConnectHealthButton />}
       {(hrvMs === null || sleepMin === null) && (
         <Row gap="sm">
           {hrvMs === null && <MorningReadingButton fill />}
