@@ -57,6 +57,27 @@ function decodeMeasurements(epochDay: number, samplesJson: string): Measurement[
   });
 }
 
+/** The copy gives the bytes a buffer of their own, aligned for 32-bit reads. */
+function decodeIdHashes(bytes: Uint8Array): Uint32Array {
+  return new Uint32Array(new Uint8Array(bytes).buffer);
+}
+
+export async function findHealthDay(
+  { db, userId }: Store,
+  { type, epochDay }: HealthDayKey,
+): Promise<HealthDay | null> {
+  const row = await db
+    .selectFrom('healthDay')
+    .select(['samplesJson', 'idHashes'])
+    .where('userId', '=', userId)
+    .where('epochDay', '=', epochDay)
+    .where('type', '=', type)
+    .executeTakeFirst();
+  if (!row) return null;
+  const measurements = decodeMeasurements(epochDay, row.samplesJson);
+  return { type, epochDay, measurements, idHashes: new Set(decodeIdHashes(row.idHashes)) };
+}
+
 export async function saveHealthDays(
   { db, userId }: Store,
   days: readonly HealthDay[],
@@ -119,11 +140,8 @@ export async function findDaysWithIdHashes(
     .where('userId', '=', userId)
     .where('type', '=', type)
     .execute();
-  // The copy gives the bytes a buffer of their own, aligned for 32-bit reads.
   return rows
-    .filter((row) =>
-      new Uint32Array(new Uint8Array(row.idHashes).buffer).some((hash) => hashes.has(hash)),
-    )
+    .filter((row) => decodeIdHashes(row.idHashes).some((hash) => hashes.has(hash)))
     .map(({ epochDay }) => epochDay);
 }
 

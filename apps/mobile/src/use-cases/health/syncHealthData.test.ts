@@ -66,6 +66,12 @@ async function connectAndSync(target = session) {
   await target.healthSync.syncNow();
 }
 
+async function switchPhone() {
+  await session.stop();
+  session = await createTestSession({ openDatabase: session.services.openDatabase });
+  source = session.services.healthSource;
+}
+
 function recordHrRide() {
   const streams = createRideStreams(
     Array.from({ length: 600 }, (_, index) => ({ atMs: NOON_MS + 1000 * index, hr: 169 })),
@@ -132,12 +138,27 @@ test('empty reads after an expired token, or on a new phone, erase nothing', asy
   source.updateState({ isReadDenied: true });
   source.expireChangeTokens();
   await session.healthSync.syncNow();
-  await session.stop();
 
-  session = await createTestSession({ openDatabase: session.services.openDatabase });
+  await switchPhone();
   expect(await loadHealthConnection(session)).toBe('disconnected');
   await connectAndSync();
   expect(await listMetrics()).toEqual(expectedMetrics);
+});
+
+test("a new phone's first night leaves the night that ended on the same UTC day", async () => {
+  const createSleep = (startHour, hourCount) =>
+    createSample(
+      'sleep',
+      SLEEP_STAGES.asleep,
+      NOON_MS + startHour * MS_PER_HOUR,
+      hourCount * MS_PER_HOUR,
+    );
+  source.addSamples([createSleep(-13, 4), createSleep(-9, 3)]);
+  await connectAndSync();
+  await switchPhone();
+  source.addSamples([createSleep(11, 8)]);
+  await connectAndSync();
+  expect((await listMetrics()).map(({ sleepMin }) => sleepMin)).toEqual([420, 480]);
 });
 
 test('after an expired token, only the weights that the store provably lacks are removed', async () => {

@@ -5,6 +5,7 @@ import type { TimeInterval } from '@cycling/core/rides/segments';
 import { fromEpochDay, MS_PER_DAY } from '@cycling/core/time/localDate';
 import {
   deleteHealthDays,
+  findHealthDay,
   type HealthDay,
   listMeasurements,
   saveHealthDays,
@@ -70,6 +71,19 @@ function isConfirmedEmpty(
   );
 }
 
+/** The store's history can begin within the first day read, so what is stored from before that stays. */
+async function keepEarlierMeasurements(store: Store, firstDay: HealthDay): Promise<HealthDay> {
+  const storedDay = await findHealthDay(store, firstDay);
+  const firstAtMs = Math.min(...firstDay.measurements.map(({ startAtMs }) => startAtMs));
+  const earlierMeasurements = storedDay?.measurements.filter(({ endAtMs }) => endAtMs < firstAtMs);
+  if (!storedDay || !earlierMeasurements?.length) return firstDay;
+  return {
+    ...firstDay,
+    measurements: [...earlierMeasurements, ...firstDay.measurements],
+    idHashes: new Set([...storedDay.idHashes, ...firstDay.idHashes]),
+  };
+}
+
 async function readType(
   context: SyncContext,
   type: HealthSampleType,
@@ -82,7 +96,13 @@ async function readType(
     collector.addSample(sample);
     if (type === 'weight') weights.push(createHealthWeight(sample, clock));
   });
-  const readDays = collector.listDays();
+  const readDays = collector.listDays().sort((first, second) => first.epochDay - second.epochDay);
+  const hasDeletion = days.some(
+    ({ epochDay, cause }) =>
+      epochDay === readDays[0]?.epochDay && cause === PENDING_CAUSES.deletion,
+  );
+  if (readDays[0] && !hasDeletion)
+    readDays[0] = await keepEarlierMeasurements(context.store, readDays[0]);
   const emptyDays = days
     .filter((day) => isConfirmedEmpty(day, readDays))
     .map(({ epochDay }) => epochDay);
