@@ -38,6 +38,8 @@ export interface RecoveryTables {
   };
   /** A row means that the health store was searched for the ride's power. */
   healthRide: { userId: string; rideId: string; isWritten: 0 | 1 };
+  /** The weight samples that this device's store has returned. */
+  healthWeight: { userId: string; id: string };
   healthRideChannel: StoreChannel & { userId: string; rideId: string };
 }
 
@@ -106,6 +108,12 @@ create table healthChangeToken (
   type text not null,
   token text not null,
   primary key (userId, installationId, type)
+) strict, without rowid;
+
+create table healthWeight (
+  userId text not null references account on delete cascade,
+  id text not null,
+  primary key (userId, id)
 ) strict, without rowid;
 
 create table healthRide (

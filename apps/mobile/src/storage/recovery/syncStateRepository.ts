@@ -4,7 +4,7 @@ import type { DateRange } from '@cycling/core/time/localDate';
 import { sql } from 'kysely';
 import { selectRides } from '../rides/rideRepository';
 import type { RideSummary } from '../rides/schema';
-import type { Store } from '../store';
+import { splitIntoBatches, type Store } from '../store';
 import type { PendingHealthDay, StoreChannel } from './schema';
 
 /** Summaries of the oldest synced day need the samples of the days before it. */
@@ -78,6 +78,31 @@ export async function pruneDaysBefore({ db, userId }: Store, epochDay: number): 
       .where('userId', '=', userId)
       .where('epochDay', '<', limits[table])
       .execute();
+}
+
+export async function saveReadWeightIds(
+  { db, userId }: Store,
+  ids: readonly string[],
+): Promise<void> {
+  for (const batch of splitIntoBatches(ids))
+    await db
+      .replaceInto('healthWeight')
+      .values(batch.map((id) => ({ userId, id })))
+      .execute();
+}
+
+/** Those of `ids` that came from this device's store, and not from a backup of another. */
+export async function filterReadWeightIds(
+  { db, userId }: Store,
+  ids: readonly string[],
+): Promise<string[]> {
+  const rows = await db
+    .selectFrom('healthWeight')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('id', 'in', ids)
+    .execute();
+  return rows.map(({ id }) => id);
 }
 
 /** `unseen`: no sync has handled the ride. `unwritten`: it was recorded here and is not in the store. */

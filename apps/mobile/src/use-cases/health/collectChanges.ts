@@ -11,6 +11,7 @@ import {
 import { PENDING_CAUSES, type PendingHealthDay } from '../../storage/recovery/schema';
 import {
   addPendingDays,
+  filterReadWeightIds,
   listChangeTokens,
   saveChangeToken,
 } from '../../storage/recovery/syncStateRepository';
@@ -76,12 +77,8 @@ async function replaceExpiredToken(context: SyncContext, type: HealthSampleType)
   const weights = (await listSamples(context, type, interval)).map((sample) =>
     createHealthWeight(sample, context.services.clock),
   );
-  const deletedWeightIds = await listMissingHealthWeightIds(
-    context.store,
-    weights,
-    interval.endAtMs,
-  );
-  return { ...changes, deletedWeightIds };
+  const missingIds = await listMissingHealthWeightIds(context.store, weights, interval.endAtMs);
+  return { ...changes, deletedWeightIds: await filterReadWeightIds(context.store, missingIds) };
 }
 
 async function readChanges(

@@ -19,6 +19,7 @@ import {
   listOutstandingRides,
   listPendingDays,
   pruneDaysBefore,
+  saveReadWeightIds,
 } from '../../storage/recovery/syncStateRepository';
 import { runTransaction, type Store } from '../../storage/store';
 import { getToday } from '../riderContext';
@@ -113,6 +114,10 @@ async function saveContents(transaction: Store, contents: readonly TypeContents[
   for (const { type, emptyDays, weights } of contents) {
     if (emptyDays.length > 0) await deleteHealthDays(transaction, type, emptyDays);
     if (weights.length > 0) await mergeHealthWeights(transaction, weights);
+    await saveReadWeightIds(
+      transaction,
+      weights.map(({ id }) => id),
+    );
   }
   await saveHealthDays(
     transaction,
