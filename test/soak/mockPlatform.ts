@@ -12,7 +12,7 @@ const MAX_LATENCY_MS = 200;
  * Serves both platforms' msw handlers on loopback. Of the calls that fail, half are refused with
  * 503, and half take effect but lose their response.
  */
-export async function startMockPlatform() {
+export async function startMockPlatform(random) {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
   const url = `http://127.0.0.1:${server.address().port}`;
@@ -30,15 +30,15 @@ export async function startMockPlatform() {
   async function handleRequest(incoming, outgoing) {
     const { method, headers } = incoming;
     const body = method === 'GET' ? undefined : await buffer(incoming);
-    const isFailing = Math.random() < platform.failureRate;
+    const isFailing = random() < platform.failureRate;
     platform.callCount++;
     if (isFailing) platform.failureCount++;
-    if (isFailing && Math.random() < 0.5) return outgoing.writeHead(503).end();
+    if (isFailing && random() < 0.5) return outgoing.writeHead(503).end();
     const response = await getResponse(
       handlers,
       new Request(url + incoming.url, { method, headers, body }),
     );
-    await sleep(Math.random() * MAX_LATENCY_MS);
+    await sleep(random() * MAX_LATENCY_MS);
     if (isFailing) return outgoing.destroy();
     outgoing
       .writeHead(response.status, Object.fromEntries(response.headers))
