@@ -1,5 +1,5 @@
 import { expect, test } from './fixtures';
-import { getRideStatus, startRide } from './liveRide';
+import { getRideStatus, holdFinishButton, startRide } from './liveRide';
 
 const PAIRED_WATCH = { installation: 'installed', isInRange: true, hasPowerMeter: true };
 
@@ -75,11 +75,11 @@ test('the panel starts a ride on a watch that is out of range, and the phone joi
   await app.press('Recording. Back to the ride');
   await expect(app.getText('Your watch recorded 2 min more')).toBeVisible();
   await app.checkScreen('watch-panel');
-  await app.press('Finish on the watch');
-  await expect(page.getByRole('button', { name: 'Pause', exact: true })).toBeHidden();
+  await rideEfforts(page, Array(5).fill({}));
+  await holdFinishButton(page);
   await expect
-    .poll(async () => (await app.runUseCase('loadLatestRideChannels'))?.hr.length)
-    .toBe(120);
+    .poll(async () => (await app.runUseCase('loadLatestRideChannels')).hr.length)
+    .toBe(125);
 });
 
 test('earbuds give heart rate once switched on, and the guide lists other sources', async ({
