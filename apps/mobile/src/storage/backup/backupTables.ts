@@ -6,6 +6,7 @@ import { describeTables, type TableDescription } from './tableCatalog';
 const DEVICE_TABLES: ReadonlySet<string> = new Set<TableName>([
   'account',
   'healthChangeToken',
+  'healthWeight',
   'pendingHealthDay',
   'recording',
   'recordingSample',

@@ -20,6 +20,7 @@ import { LAST_BACKUP_SETTING } from './transfer';
 /** Add a table here only if a rider who moves to a new phone loses nothing without it. */
 const EXPECTED_DEVICE_TABLES = [
   'healthChangeToken',
+  'healthWeight',
   'pendingHealthDay',
   'recording',
   'recordingSample',
