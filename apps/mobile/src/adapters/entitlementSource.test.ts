@@ -23,7 +23,7 @@ vi.mock('expo-iap', () => ({
 const PAST_MS = Date.now() - 3_600_000;
 const FUTURE_MS = Date.now() + 3_600_000;
 const purchase = { productId: 'pro_yearly', purchaseState: 'purchased', transactionDate: 0 };
-const applePurchase = { ...purchase, store: 'apple', originalTransactionIdentifierIOS: '1000' };
+const applePurchase = { ...purchase, store: 'apple', purchaseToken: 'header.payload.signature' };
 const googlePurchase = { ...purchase, store: 'google', purchaseToken: 'token' };
 
 const answerPurchaseRequest = (registerListener, event) =>
@@ -75,6 +75,16 @@ test.each([
   const source = createEntitlementSource();
   await source.purchaseSubscription('pro_yearly');
   expect((await source.getEntitlement()).status).toBe(expectedStatus);
+});
+
+test('getEntitlement returns the signed transaction as the App Store reference', async () => {
+  Store.getAvailablePurchases.mockResolvedValue([
+    { ...applePurchase, expirationDateIOS: FUTURE_MS },
+  ]);
+  expect((await createEntitlementSource().getEntitlement()).purchase).toEqual({
+    store: 'apple',
+    reference: 'header.payload.signature',
+  });
 });
 
 test('getEntitlement rejects while the store is unreachable, then connects again', async () => {

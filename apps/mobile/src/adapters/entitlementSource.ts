@@ -34,11 +34,12 @@ function createEntitlement(purchase: Store.Purchase, nowMs: number): Entitlement
     transaction.renewalInfoIOS?.gracePeriodExpirationDate ?? 0,
   );
   if (transaction.revocationDateIOS || expiresAtMs <= nowMs) return FREE_ENTITLEMENT;
-  const reference = transaction.originalTransactionIdentifierIOS ?? transaction.transactionId;
+  // On iOS, purchaseToken is the transaction's JWS.
+  const reference = transaction.purchaseToken;
   return {
     status: paidUntilMs > nowMs ? 'active' : 'grace',
     expiresAtMs,
-    purchase: { store: 'apple', reference },
+    purchase: reference ? { store: 'apple', reference } : null,
   };
 }
 
