@@ -1,9 +1,10 @@
-import { lazy, type ReactNode, Suspense } from 'react';
+import { type ReactNode, Suspense } from 'react';
 import { View } from 'react-native';
+import { createLazyComponent } from '../createLazyComponent';
 import { RADIUS, useColors } from '../theme';
 import type { RouteMapProps } from './routeMapProps';
 
-const TileMap = lazy(() => import('./TileMap'));
+const TileMap = createLazyComponent(() => import('./TileMap'));
 
 /** Without `height`, the map fills its parent. */
 export function RouteMap({
