@@ -12,6 +12,8 @@ import { FailureView } from './FailureView';
 import { LaunchView } from './LaunchView';
 import { Navigation } from './Navigation';
 
+export { createRiderSession } from './createRiderSession';
+
 function CurrentRiderProvider({ children }: { readonly children: ReactNode }): ReactNode {
   const { data: rider, error, refetch } = useRiderQuery(loadCurrentRider, []);
   if (rider === undefined)

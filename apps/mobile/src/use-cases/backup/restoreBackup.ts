@@ -27,7 +27,7 @@ export interface RestoreResult {
 
 /** Checks that `file` is a backup which this version can restore. */
 export async function openBackup(file: InputFile): Promise<BackupArchive> {
-  const { openBackupArchive } = await import('@cycling/formats/backup/backupArchive');
+  const { openBackupArchive } = await import('@cycling/formats/fileCodecs');
   return openBackupArchive(file, MIGRATIONS.length);
 }
 

@@ -39,7 +39,7 @@ export async function shareBackup(
   options: TransferOptions = {},
 ): Promise<boolean> {
   assertNotRecording(session);
-  const { writeBackupArchive } = await import('@cycling/formats/backup/backupArchive');
+  const { writeBackupArchive } = await import('@cycling/formats/fileCodecs');
   const { atMs, localDate } = getCurrentInstant(session);
   const header = { schemaVersion: MIGRATIONS.length, createdAtMs: atMs };
   const isShared = await session.services.fileSharer.shareFile({

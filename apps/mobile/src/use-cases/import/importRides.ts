@@ -55,7 +55,7 @@ export async function importRides(
   files: readonly InputFile[],
   { signal, onProgress }: ImportOptions = {},
 ): Promise<ImportReport> {
-  const { listImportItems } = await import('@cycling/formats/rides/importItems');
+  const { listImportItems } = await import('@cycling/formats/fileCodecs');
   const itemsByFile: ImportItem[][] = [];
   for (const file of files) itemsByFile.push(await listImportItems(file));
   const items = itemsByFile.flat();

@@ -9,7 +9,7 @@ export async function createRideFile(
   rideId: string,
   format: RideExportFormat,
 ): Promise<RideFile> {
-  const { encodeRideFile } = await import('@cycling/formats/rides/encodeRideFile');
+  const { encodeRideFile } = await import('@cycling/formats/fileCodecs');
   const { ride, streams } = await getStoredRide(store, rideId);
   return encodeRideFile({ ...ride, streams: await applyRoutePrivacy(store, streams) }, format);
 }

@@ -73,7 +73,7 @@ export async function previewStrengthImport(
   csvText: string,
   options: StrengthCsvOptions,
 ): Promise<StrengthImportPreview | StrengthCsvQuestion> {
-  const { readStrengthCsv } = await import('@cycling/formats/strength/readStrengthCsv');
+  const { readStrengthCsv } = await import('@cycling/formats/fileCodecs');
   const result = readStrengthCsv(csvText, services.clock, options);
   if (!result) {
     throw new UserFacingError(
@@ -129,7 +129,7 @@ export async function exportStrengthWorkouts(context: RiderContext): Promise<voi
   );
   if (workouts.length === 0)
     throw new UserFacingError('workouts is empty', 'You have no gym workouts to export yet.');
-  const { writeStrengthCsv } = await import('@cycling/formats/strength/writeStrengthCsv');
+  const { writeStrengthCsv } = await import('@cycling/formats/fileCodecs');
   await services.fileSharer.shareFile({
     name: `strength-${getToday(context)}.csv`,
     mimeType: 'text/csv',

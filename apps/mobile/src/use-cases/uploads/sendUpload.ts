@@ -35,7 +35,7 @@ export function failUpload(
 }
 
 async function createUploadBody(context: RiderContext, rideId: string): Promise<Uint8Array> {
-  const { gzipInChunks } = await import('@cycling/formats/archive/gzipInChunks');
+  const { gzipInChunks } = await import('@cycling/formats/fileCodecs');
   const { content } = await createRideFile(context, rideId, 'tcx');
   const chunks: Uint8Array[] = [];
   for (const chunk of gzipInChunks(content)) {

@@ -20,10 +20,7 @@ export interface WeightFile {
 export async function pickWeightFile(context: RiderContext): Promise<WeightFile | null> {
   const [file] = await context.services.filePicker.pickFiles({ multiple: false });
   if (!file) return null;
-  const [{ readWeightTable }, { decodeWeightTable }] = await Promise.all([
-    import('@cycling/formats/weight/weightTable'),
-    import('@cycling/formats/weight/weightCsv'),
-  ]);
+  const { readWeightTable, decodeWeightTable } = await import('@cycling/formats/fileCodecs');
   const table = readWeightTable(decodeText(await readWholeFile(file)));
   if (!table || table.headers.some((header) => header.includes('\0'))) {
     throw new UserFacingError(
@@ -73,7 +70,7 @@ export function importWeights(
 }
 
 export async function exportWeights(context: RiderContext): Promise<void> {
-  const { encodeWeightCsv } = await import('@cycling/formats/weight/weightCsv');
+  const { encodeWeightCsv } = await import('@cycling/formats/fileCodecs');
   const { weightUnit } = await getRider(context.store);
   const entries = (await listWeightEntries(context.store)).reverse();
   await context.services.fileSharer.shareFile({

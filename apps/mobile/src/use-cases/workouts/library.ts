@@ -55,7 +55,7 @@ export async function importWorkouts(
     readonly onProgress?: (report: WorkoutImportReport) => void;
   } = {},
 ): Promise<WorkoutImportReport> {
-  const { decodeWorkoutFile } = await import('@cycling/formats/workouts/decodeWorkoutFile');
+  const { decodeWorkoutFile } = await import('@cycling/formats/fileCodecs');
   let report: WorkoutImportReport = { fileCount: files.length, importedCount: 0, skippedFiles: [] };
   const skipFile = ({ name }: InputFile, cause: string): void => {
     report = { ...report, skippedFiles: [...report.skippedFiles, { name, cause }] };

@@ -1,0 +1,5 @@
+import type { createRiderSession } from './createRiderSession';
+
+export async function loadSessionFactory(): Promise<typeof createRiderSession> {
+  return (await import('./createRiderSession')).createRiderSession;
+}
