@@ -1,10 +1,33 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { createContext, use } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  keepPreviousData,
+  type Query,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { createContext, use, useEffect } from 'react';
 import { createQueryOptions, type UseCase } from './riderQueries';
 import { useSession } from './runtimeContext';
 
-/** False inside a screen that another one covers. Its queries reload when it is shown again. */
+/** False inside a screen that another one covers. */
 export const ScreenFocusContext = createContext(true);
+
+/**
+ * A query's `enabled` option: on a covered screen it waits, and reloads when the screen is shown again.
+ * Unlike `ScreenFocusContext`, it renders nothing again when the focus changes.
+ */
+export function useFocusPredicate(): () => boolean {
+  const navigation = use(NavigationContext);
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    const predicate = (query: Query): boolean => query.isStaleByTime(Infinity);
+    return navigation?.addListener('focus', () => {
+      void queryClient.refetchQueries({ type: 'active', fetchStatus: 'idle', predicate });
+    });
+  }, [navigation, queryClient]);
+  return () => navigation?.isFocused() ?? true;
+}
 
 interface RiderQueryOptions {
   /** Shows the last result while new `args` load, as a chart does when its range changes. */
@@ -24,8 +47,12 @@ export function useRiderQuery<Args extends unknown[], Result>(
 ): UseQueryResult<Result> {
   return useQuery({
     ...createQueryOptions(useSession(), load, args),
-    subscribed: use(ScreenFocusContext),
+    enabled: useFocusPredicate(),
     ...(keepsPreviousData && { placeholderData: keepPreviousData }),
-    ...(refetchIntervalMs && { refetchInterval: refetchIntervalMs, staleTime: 0 }),
+    ...(refetchIntervalMs && {
+      subscribed: use(ScreenFocusContext),
+      refetchInterval: refetchIntervalMs,
+      staleTime: 0,
+    }),
   });
 }

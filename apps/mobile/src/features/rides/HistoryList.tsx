@@ -2,11 +2,11 @@ import { groupBy } from '@cycling/core/collections';
 import { getWeekStart } from '@cycling/core/time/localDate';
 import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { type ReactNode, use } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createQueryOptions } from '../../context/riderQueries';
 import { useSession } from '../../context/runtimeContext';
-import { ScreenFocusContext } from '../../context/useRiderQuery';
+import { useFocusPredicate } from '../../context/useRiderQuery';
 import type { PageCursor } from '../../storage/paging';
 import { ErrorBanner } from '../../ui/Banner';
 import { Stack } from '../../ui/layout';
@@ -19,6 +19,7 @@ import {
   type HistoryPage,
   loadHistoryPage,
 } from '../../use-cases/rides/history';
+import { FrozenWhileCovered } from './FrozenWhileCovered';
 import { type HistoryWeek, WeekHeader } from './WeekHeader';
 
 type HistoryItem = HistoryEntry | (HistoryWeek & { readonly type: 'week'; readonly id: string });
@@ -51,7 +52,7 @@ export function HistoryList({ filter, renderEntry, emptyState }: HistoryListProp
     initialPageParam: null as PageCursor | null,
     getNextPageParam: (page) => page.nextCursor,
     select: createItems,
-    subscribed: use(ScreenFocusContext),
+    enabled: useFocusPredicate(),
   });
   const footer = (
     <Stack style={[CONTENT_STYLE, { paddingVertical: SPACE.lg }]}>
@@ -61,21 +62,23 @@ export function HistoryList({ filter, renderEntry, emptyState }: HistoryListProp
     </Stack>
   );
   return (
-    <FlashList
-      key={filter}
-      data={query.data}
-      keyExtractor={(item) => item.id}
-      getItemType={(item) => item.type}
-      renderItem={({ item }) => (
-        <View style={CONTENT_STYLE}>
-          {item.type === 'week' ? <WeekHeader {...item} /> : renderEntry(item)}
-        </View>
-      )}
-      // Otherwise a ride added at the top would stay out of view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
-      onEndReachedThreshold={1}
-      ListFooterComponent={footer}
-    />
+    <FrozenWhileCovered>
+      <FlashList
+        key={filter}
+        data={query.data}
+        keyExtractor={(item) => item.id}
+        getItemType={(item) => item.type}
+        renderItem={({ item }) => (
+          <View style={CONTENT_STYLE}>
+            {item.type === 'week' ? <WeekHeader {...item} /> : renderEntry(item)}
+          </View>
+        )}
+        // Otherwise a ride added at the top would stay out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={() => query.hasNextPage && void query.fetchNextPage({ cancelRefetch: false })}
+        onEndReachedThreshold={1}
+        ListFooterComponent={footer}
+      />
+    </FrozenWhileCovered>
   );
 }
