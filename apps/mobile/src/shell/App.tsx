@@ -1,18 +1,19 @@
 import { StatusBar } from 'expo-status-bar';
-import { lazy, type ReactNode, Suspense } from 'react';
+import { type ReactNode, Suspense } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { RuntimeContext, useRuntime } from '../context/runtimeContext';
 import { useObservable } from '../context/useObservable';
 import { HealthRationaleSheet } from '../features/recovery/health/HealthRationaleSheet';
 import { SignInScreen } from '../screens/account/SignInScreen';
+import { createLazyComponent } from '../ui/createLazyComponent';
 import { useColors } from '../ui/theme';
 import { useAppFonts } from '../ui/useAppFonts';
 import type { Runtime } from '../use-cases/runtime';
 import { FailureView } from './FailureView';
 import { LaunchView } from './LaunchView';
 
-const RiderApp = lazy(() => import('./RiderApp'));
+const RiderApp = createLazyComponent(() => import('./RiderApp'), FailureView);
 
 function AppContent(): ReactNode {
   const runtime = useRuntime();

@@ -1,6 +1,7 @@
 import { clamp } from '@cycling/core/limits';
-import { lazy, type ReactNode, Suspense, useMemo, useState } from 'react';
+import { type ReactNode, Suspense, useMemo, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { createLazyComponent } from '../createLazyComponent';
 import { Stack } from '../layout';
 import { Skeleton } from '../QueryView';
 import { Text } from '../Text';
@@ -10,7 +11,7 @@ import { createChartOption, getPlotInsets } from './chartOption';
 import type { ChartSpec } from './chartSpec';
 import { createXScale, findNearestPoint, formatCursorX } from './scales';
 
-const Plot = lazy(() => import('./Plot'));
+const Plot = createLazyComponent(() => import('./Plot'));
 
 const CURSOR_LABEL_WIDTH = 104;
 const ACCESSIBLE_STEP_COUNT = 12;
