@@ -11,11 +11,21 @@ test.each([
   [{ SERVER_SECRET: 'x'.repeat(31) }, 'SERVER_SECRET: must have at least 32 characters'],
   [{ PORT: 'http' }, 'PORT:'],
   [{ TRUSTED_PROXIES: '127.0.0.1, true' }, 'TRUSTED_PROXIES: must be an IP or CIDR'],
+  [{ PUBLIC_URL: 'https://example.com/cycling' }, 'PUBLIC_URL: must be an origin'],
+  [{ CORS_ORIGINS: 'app.example.com' }, 'CORS_ORIGINS: Invalid URL'],
   [{ STRAVA_CLIENT_ID: '1' }, 'STRAVA_CLIENT_SECRET: is required with STRAVA_CLIENT_ID'],
   [{ STRAVA_CLIENT_ID: '1', STRAVA_CLIENT_SECRET: '2' }, 'PUBLIC_URL: is required'],
   [{ APPLE_PRIVATE_KEY: 'AuthKey.p8' }, 'APPLE_PRIVATE_KEY: must be a private key'],
 ])('parseEnvironment refuses %j', (variables, expectedMessage) => {
   expect(() => parseEnvironment({ ...REQUIRED_VARIABLES, ...variables })).toThrow(expectedMessage);
+});
+
+test('parseEnvironment normalizes CORS_ORIGINS to the form of the Origin header', () => {
+  const CORS_ORIGINS = 'https://App.example.com/, https://example.com:443';
+  expect(parseEnvironment({ ...REQUIRED_VARIABLES, CORS_ORIGINS }).CORS_ORIGINS).toEqual([
+    'https://app.example.com',
+    'https://example.com',
+  ]);
 });
 
 test('createServices offers only intervals.icu by API key when no keys are set', () => {

@@ -5,6 +5,12 @@ const listSchema = z.string().transform((text) => text.split(',').map((item) => 
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
 
+/** Normalized as browsers send it: lowercase, without a default port or a trailing slash. */
+const originSchema = httpUrlSchema
+  .transform((url) => new URL(url))
+  .refine(({ pathname }) => pathname === '/', 'must be an origin, without a path')
+  .transform(({ origin }) => origin);
+
 /** Accepts the `\n` escapes of a key that was copied from a JSON file. */
 const privateKeySchema = z.string().transform((pem, context) => {
   try {
@@ -26,8 +32,8 @@ const environmentSchema = z.object({
   TRUSTED_PROXIES: listSchema
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be an IP or CIDR')))
     .optional(),
-  CORS_ORIGINS: listSchema.pipe(z.array(z.url())).optional(),
-  PUBLIC_URL: httpUrlSchema.optional(),
+  CORS_ORIGINS: listSchema.pipe(z.array(originSchema)).optional(),
+  PUBLIC_URL: originSchema.optional(),
   STRAVA_CLIENT_ID: z.string().optional(),
   STRAVA_CLIENT_SECRET: z.string().optional(),
   STRAVA_URL: httpUrlSchema.default('https://www.strava.com'),
