@@ -28,7 +28,8 @@ export function registerPlatformRoutes(
 ): void {
   const basePath = `/dev/platforms/${platform}`;
 
-  server.get<{ Querystring: { state: string } }>(`${basePath}/authorize`, ({ query }, reply) =>
+  // Without a file extension, the app's service worker would answer with index.html.
+  server.get<{ Querystring: { state: string } }>(`${basePath}/authorize.html`, ({ query }, reply) =>
     reply.type('text/html; charset=utf-8').send(renderConsentPage(platform, query.state)),
   );
 

@@ -1,20 +1,6 @@
 import { signInAccount } from '../support/serverClient';
 import { expect, test } from './fixtures';
-
-/** Returns the dev route of the stand-in athlete that the consent page offered. */
-async function answerConsentPage(page, app, buttonName, linkName = 'Authorize') {
-  const [popup] = await Promise.all([page.waitForEvent('popup'), app.press(buttonName)]);
-  const link = popup.getByRole('link', { name: linkName });
-  const code = new URL(await link.getAttribute('href'), popup.url()).searchParams.get('code');
-  const athleteUrl = new URL(`athletes/${code}`, popup.url()).href;
-  await Promise.all([popup.waitForEvent('close'), link.click({ noWaitAfter: true })]);
-  return athleteUrl;
-}
-
-async function openPlatforms(app) {
-  await app.press('Settings');
-  await app.press(/Connected platforms/);
-}
+import { answerConsentPage, openPlatforms } from './platforms';
 
 async function startTrainerRide(page, app) {
   await app.runUseCase('pairSimulatedSensors', ['trainer']);
@@ -38,44 +24,6 @@ function waitForUploadText(app, text) {
     await expect(app.getText(text)).toBeVisible({ timeout: 500 });
   }).toPass({ timeout: 60_000 });
 }
-
-test('a ride that is finished offline is uploaded once after a reload', async ({
-  app,
-  page,
-  context,
-  request,
-}) => {
-  await app.start();
-  await openPlatforms(app);
-  await app.checkScreen('platforms-empty');
-  const athleteUrl = await answerConsentPage(page, app, 'Connect Strava');
-  const getAthlete = async () => (await request.get(athleteUrl)).json();
-  await expect(page.getByRole('switch', { name: 'Upload automatically' })).toBeChecked();
-
-  await startTrainerRide(page, app);
-  await context.setOffline(true);
-  await finishRide(page);
-  await expect(app.getText('Goes to Strava when you are online')).toBeVisible();
-
-  // The reload needs the app's files, so only the API stays unreachable during it.
-  await context.route('**/v1/**', (route) => route.abort('internetdisconnected'));
-  await context.setOffline(false);
-  await page.reload();
-  await expect(app.getText('Goes to Strava when you are online')).toBeVisible();
-  expect((await getAthlete()).uploads).toEqual([]);
-
-  await context.unroute('**/v1/**');
-  await page.evaluate(() => dispatchEvent(new Event('online')));
-  await expect.poll(async () => (await getAthlete()).uploads).toHaveLength(1);
-  await waitForUploadText(app, 'View on Strava');
-  await app.getText('View on Strava').scrollIntoViewIfNeeded();
-  await app.checkScreen('ride-uploaded');
-
-  await page.goto('/platforms');
-  await app.press(/Disconnect Strava/);
-  await app.press('Disconnect');
-  await expect.poll(getAthlete).toMatchObject({ isRevoked: true, uploads: [{ isIndoor: true }] });
-});
 
 test('the queue asks to reconnect, names a refusal and retries', async ({ app, page, request }) => {
   await app.start();

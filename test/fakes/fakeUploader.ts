@@ -31,7 +31,7 @@ export function createFakeUploader(
     scriptedResults: new Map(),
     authenticator: {
       method: 'oauth',
-      createAuthorizationUrl: ({ state }) => `${getSiteUrl()}/authorize?state=${state}`,
+      createAuthorizationUrl: ({ state }) => `${getSiteUrl()}/authorize.html?state=${state}`,
       exchangeCode: async (code, scope) => ({
         credentials: { accessToken: `${code}:${randomUUID()}` },
         athleteName: 'Demo athlete',
