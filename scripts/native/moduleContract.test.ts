@@ -115,3 +115,16 @@ test('RideService has the record fields and the task name of TypeScript', () => 
     readAppSource('adapters/lock-screen/lockScreen.android.ts').match(/TASK_NAME = '(.+)'/)[1],
   );
 });
+
+test('WatchLink has the event fields and installations of TypeScript, and the payloadKey of the watch', () => {
+  const source = readModuleSource('watch-link', '.swift');
+  const event = findDeclaration('adapters/nativeModules.ts', 'WatchRequestEvent');
+  const installation = findDeclaration('services/watch.ts', 'WatchInstallation');
+  expect(listCaptures(source, /"(\w+)": /g)).toEqual(event.members.map(({ name }) => name.text));
+  expect(listCaptures(source, /^ {2}case (\w+)$/gm)).toEqual(
+    listCaptures(installation.getText(), /'(\w+)'/g),
+  );
+  expect(readAppSource('../targets/watch/PhoneLink.swift')).toContain(
+    source.match(/let payloadKey = .+/)[0],
+  );
+});

@@ -38,6 +38,11 @@ jest.mock('@cycling/mobile/src/adapters/nativeModules', () => {
       addListener: jest.fn(() => ({ remove: jest.fn() })),
     },
     RideService: createModule('showNotification', 'stopService'),
+    WatchLink: {
+      ...createModule('publishContext'),
+      getInstallation: async () => 'unpaired',
+      addListener: () => ({ remove() {} }),
+    },
   };
   return { getNativeModule: (name) => nativeModules[name] };
 });
@@ -49,12 +54,6 @@ jest.mock('react-native-health-connect', () =>
   jest.requireActual('react-native-health-connect/lib/commonjs/constants'),
 );
 jest.mock('react-native-share', () => ({}));
-jest.mock('react-native-watch-connectivity', () => ({
-  watchEvents: { on: () => () => {} },
-  updateApplicationContext() {},
-  getIsPaired: async () => false,
-  getIsWatchAppInstalled: async () => false,
-}));
 NativeModules.AndroidWidget = { getWidgetInfo: async () => [], drawWidgetById: jest.fn() };
 for (const name of [
   'RNCDatePicker',

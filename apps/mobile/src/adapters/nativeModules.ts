@@ -1,6 +1,7 @@
 import { requireNativeModule } from 'expo';
 import type { PeripheralState } from '../services/broadcast';
 import type { HrMeasurement } from '../services/earbuds';
+import type { WatchInstallation } from '../services/watch';
 
 export interface NotificationContent {
   readonly title: string;
@@ -9,6 +10,11 @@ export interface NotificationContent {
   readonly url: string;
   /** The instant from which the system counts the duration up. Null shows no timer. */
   readonly timerStartAtMs: number | null;
+}
+
+interface WatchRequestEvent {
+  readonly requestId: string;
+  readonly json: string;
 }
 
 /** The local Expo modules of apps/mobile/modules, by name. A test compares them with their sources. */
@@ -46,6 +52,16 @@ interface NativeModules {
     /** Starts the foreground service unless it is running. */
     showNotification(content: NotificationContent, usesBluetooth: boolean): Promise<void>;
     stopService(): Promise<void>;
+  };
+  /** iOS only. */
+  WatchLink: {
+    getInstallation(): Promise<WatchInstallation>;
+    sendReply(requestId: string, json: string): Promise<void>;
+    publishContext(json: string): Promise<void>;
+    addListener(
+      event: 'onRequest',
+      listener: (event: WatchRequestEvent) => void,
+    ): { remove(): void };
   };
 }
 

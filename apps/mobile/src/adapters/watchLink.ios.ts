@@ -3,26 +3,23 @@ import {
   WorkoutActivityType,
   WorkoutSessionLocationType,
 } from '@kingstinct/react-native-healthkit';
-import {
-  getIsPaired,
-  getIsWatchAppInstalled,
-  updateApplicationContext,
-  watchEvents,
-} from 'react-native-watch-connectivity';
 import type { WatchLink } from '../services/watch';
+import { getNativeModule } from './nativeModules';
 
-/** Each payload is `{ json }`, because a property list cannot hold null. */
 export const watchLink: WatchLink = {
-  async getInstallation() {
-    if (!(await getIsPaired())) return 'unpaired';
-    return (await getIsWatchAppInstalled()) ? 'installed' : 'notInstalled';
+  getInstallation: () => getNativeModule('WatchLink').getInstallation(),
+  onRequest(listener) {
+    const nativeModule = getNativeModule('WatchLink');
+    const subscription = nativeModule.addListener('onRequest', ({ requestId, json }) =>
+      listener(json, (replyJson) => {
+        nativeModule.sendReply(requestId, replyJson).catch(console.warn);
+      }),
+    );
+    return () => subscription.remove();
   },
-  onRequest: (listener) =>
-    watchEvents.on('message', (payload, sendPayload) => {
-      if (typeof payload.json === 'string' && sendPayload)
-        listener(payload.json, (json) => sendPayload({ json }));
-    }),
-  publishContext: (json) => updateApplicationContext({ json }),
+  publishContext(json) {
+    getNativeModule('WatchLink').publishContext(json).catch(console.warn);
+  },
   async launchWatchApp(isIndoor) {
     await startWatchApp({
       activityType: WorkoutActivityType.cycling,

@@ -40,8 +40,7 @@ export async function startWatchContext(
   let rider: WatchRider | null = null;
   let isEnabled = false;
 
-  // The foreground trigger repeats a context that was refused before the watch app was installed.
-  const triggers = { tables: ['profile', 'threshold', 'setting'], onForeground: true } as const;
+  const triggers = { tables: ['profile', 'threshold', 'setting'] } as const;
   const job = startBackgroundJob(context, triggers, async () => {
     rider = await loadWatchRider(context);
     isEnabled = await readSetting(context.store, USES_WATCH);
