@@ -95,12 +95,16 @@ export async function insertMissingRows(
 }
 
 /** Makes the rows that reference `fromId` reference `toId`, except where that key is taken. */
-export async function reassignRows(
+export async function reassignChildRows(
   { db, userId }: Store,
-  table: TableDescription,
-  column: string,
+  tables: readonly TableDescription[],
+  parentName: TableName,
   { fromId, toId }: { readonly fromId: string; readonly toId: string },
 ): Promise<void> {
-  await sql`update or ignore ${sql.id(table.name)} set ${sql.id(column)} = ${toId}
-    where userId = ${userId} and ${sql.id(column)} = ${fromId}`.execute(db);
+  for (const { name, parents } of tables) {
+    const column = parents.find((parent) => parent.parentName === parentName)?.column;
+    if (!column) continue;
+    await sql`update or ignore ${sql.id(name)} set ${sql.id(column)} = ${toId}
+      where userId = ${userId} and ${sql.id(column)} = ${fromId}`.execute(db);
+  }
 }

@@ -1,6 +1,17 @@
 import { UserFacingError } from '@cycling/core/errors';
 import type { Medication } from '@cycling/core/medication/medication';
 import type { Store } from '../store';
+import type { MedicationTables } from './schema';
+
+export type MedicationRow = Omit<MedicationTables['medication'], 'userId'>;
+
+export function parseMedicationRow({
+  stepsJson,
+  interruptionsJson,
+  ...row
+}: MedicationRow): Medication {
+  return { ...row, steps: JSON.parse(stepsJson), interruptions: JSON.parse(interruptionsJson) };
+}
 
 /** The latest to start comes first. */
 export async function listMedications({ db, userId }: Store): Promise<Medication[]> {
@@ -11,11 +22,7 @@ export async function listMedications({ db, userId }: Store): Promise<Medication
     .where('userId', '=', userId)
     .execute();
   return rows
-    .map(({ stepsJson, interruptionsJson, ...row }): Medication => ({
-      ...row,
-      steps: JSON.parse(stepsJson),
-      interruptions: JSON.parse(interruptionsJson),
-    }))
+    .map(parseMedicationRow)
     .sort((first, second) => second.steps[0]!.fromDate.localeCompare(first.steps[0]!.fromDate));
 }
 

@@ -4,6 +4,7 @@ import { loadDemoRider } from '@cycling/dev/demo/loadDemoRider';
 import { createMemoryFile } from '@cycling/formats/inputFile';
 import { createZipBytes } from '@cycling/test/support/rideFiles';
 import { createTestStreams, TEST_RIDE_START_MS } from '@cycling/test/support/rideStreams';
+import { createBackupBytes, restoreBytes } from '@cycling/test/support/testBackup';
 import { createTestSession } from '@cycling/test/support/testSession';
 import { expect, test } from 'vitest';
 import { getRider } from '../../storage/account/profileRepository';
@@ -13,7 +14,7 @@ import { IS_HEALTH_CONNECTED } from '../health/healthSync';
 import { loadCurrentForm, USUAL_WEEKLY_HOURS } from '../load/trainingLoad';
 import { deleteRide, editRide, trimRide } from '../rides/editRide';
 import { saveRide } from '../rides/saveRide';
-import { openBackup, restoreBackup } from './restoreBackup';
+import { openBackup } from './restoreBackup';
 import { shareBackup } from './shareBackup';
 import { LAST_BACKUP_SETTING } from './transfer';
 
@@ -53,15 +54,6 @@ async function dumpRecords(session) {
     rowsByTable[name] = rows.map((row) => JSON.stringify({ ...row, userId: undefined })).sort();
   }
   return rowsByTable;
-}
-
-async function createBackupBytes(session) {
-  await shareBackup(session);
-  return session.services.fileSharer.sharedFiles.at(-1).bytes;
-}
-
-async function restoreBytes(session, bytes, options) {
-  return restoreBackup(session, await openBackup(createMemoryFile('backup.zip', bytes)), options);
 }
 
 async function addRide(session, dayIndex, values = { powerW: 200 }) {

@@ -4,7 +4,7 @@ import {
   type ThresholdEntry,
 } from '@cycling/core/rider/thresholds';
 import type { LocalDate } from '@cycling/core/time/localDate';
-import type { BackupArchive, BackupRow } from '@cycling/formats/backup/backupArchive';
+import type { BackupArchive } from '@cycling/formats/backup/backupArchive';
 import {
   deleteThreshold,
   findRider,
@@ -15,17 +15,8 @@ import {
 import type { Profile } from '../../storage/account/schema';
 import type { TableDescription } from '../../storage/backup/tableCatalog';
 import { insertMissingRows } from '../../storage/backup/tableRows';
-import type { TableName } from '../../storage/database';
 import type { Store } from '../../storage/store';
-
-async function readAllRows<Row>(
-  archive: BackupArchive,
-  tableName: TableName,
-): Promise<(Row & BackupRow)[]> {
-  const allRows: BackupRow[] = [];
-  await archive.forEachPage(tableName, async (rows) => void allRows.push(...rows));
-  return allRows as (Row & BackupRow)[];
-}
+import { readAllRows } from './readAllRows';
 
 function includesEntry(entries: readonly ThresholdEntry[], entry: ThresholdEntry): boolean {
   return entries.some(

@@ -1,5 +1,5 @@
 import type { TableDescription } from '../../storage/backup/tableCatalog';
-import { reassignRows } from '../../storage/backup/tableRows';
+import { reassignChildRows } from '../../storage/backup/tableRows';
 import type { TableName } from '../../storage/database';
 import {
   deleteRideRow,
@@ -30,6 +30,7 @@ export async function mergeRestoredRides(
   deviceRideIds: ReadonlySet<string>,
 ): Promise<number> {
   if (deviceRideIds.size === 0) return 0;
+  const reassignedTables = tables.filter(({ name }) => name !== DERIVED_TABLE);
   let mergedCount = 0;
   for (const span of await listRideSpans(store)) {
     if (deviceRideIds.has(span.id)) continue;
@@ -42,12 +43,10 @@ export async function mergeRestoredRides(
     if (!duplicates[0]) continue;
 
     const deviceRide = duplicates[0].ride;
-    const ids = { fromId: span.id, toId: deviceRide.id };
-    for (const table of tables) {
-      const reference = table.parents.find(({ parentName }) => parentName === 'ride');
-      if (reference && table.name !== DERIVED_TABLE)
-        await reassignRows(store, table, reference.column, ids);
-    }
+    await reassignChildRows(store, reassignedTables, 'ride', {
+      fromId: span.id,
+      toId: deviceRide.id,
+    });
     await deleteRideRow(store, span.id);
     await mergeIntoDuplicates(store, restored, duplicates);
     const { type } = restored.ride;

@@ -13,6 +13,7 @@ import { IS_HEALTH_CONNECTED } from '../health/healthSync';
  */
 const IDENTITY_COLUMNS: Partial<Record<string, readonly string[]>> = {
   ride: ['id'],
+  strengthTemplate: ['name', 'itemsJson'],
   strengthWorkout: ['atMs', 'title'],
   weightEntry: ['atMs', 'weightKg'],
   workout: ['name', 'blocksJson'],
