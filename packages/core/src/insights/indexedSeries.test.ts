@@ -33,7 +33,7 @@ test.each([
     ],
   ],
   [
-    'waiting',
+    'unconfirmed',
     'a single lower effort',
     [
       [0, 250],

@@ -8,8 +8,8 @@ const MIN_SPAN_DAY_COUNT = 14;
 const MIN_DECLINE_DAY_COUNT = 2;
 
 export interface IndexedSeries {
-  /** `stale`: nothing recent. `waiting`: too little to compare yet. */
-  readonly status: 'empty' | 'stale' | 'waiting' | 'ready';
+  /** `stale`: nothing recent. `waiting`: too little to compare yet. `unconfirmed`: one recent day, and lower. */
+  readonly status: 'empty' | 'stale' | 'waiting' | 'unconfirmed' | 'ready';
   /** 100 is the baseline. Null separates points that are more than a window apart. */
   readonly points: readonly (readonly [epochDay: number, index: number | null])[];
   /** Null unless `status` is `ready`. */
@@ -81,8 +81,9 @@ export function indexRollingBest(
   if (recentDayCount === 0) return { ...series, status: 'stale' };
   const ratio = calculateRatio(today);
   const overlapsBaseline = recentDayCount > laterDays.length;
-  if (overlapsBaseline || (ratio < 1 && recentDayCount < MIN_DECLINE_DAY_COUNT))
-    return { ...series, status: 'waiting' };
+  if (overlapsBaseline) return { ...series, status: 'waiting' };
+  if (ratio < 1 && recentDayCount < MIN_DECLINE_DAY_COUNT)
+    return { ...series, status: 'unconfirmed' };
   const { baseline } = baselines[0]!;
   return {
     ...series,

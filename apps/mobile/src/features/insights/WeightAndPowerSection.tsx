@@ -65,6 +65,7 @@ const STATUS_NOTES = {
   empty: 'Nothing logged',
   stale: 'Nothing recent',
   waiting: 'Too early',
+  unconfirmed: 'Only one recent',
   ready: 'Mean of your lifts',
 };
 
@@ -72,7 +73,7 @@ function WeightAndPowerView({ insight }: { readonly insight: WeightAndPower }): 
   const colors = useColors();
   const { weight } = useUnits();
   const { series, periods, fromDate } = insight;
-  const { headline, detail } = createVerdict(series);
+  const { headline, detail } = createVerdict(insight);
   const spec = useMemo((): ChartSpec => {
     const min = toEpochDay(insight.fromDate);
     const max = toEpochDay(insight.toDate);

@@ -3,6 +3,8 @@ import {
   type Direction,
   getDirection,
 } from '@cycling/core/insights/indexedSeries';
+import { fromEpochDay, toEpochDay } from '@cycling/core/time/localDate';
+import { formatDate } from '../../ui/format/dates';
 import { formatNumber } from '../../ui/format/numbers';
 import type { WeightAndPower } from '../../use-cases/insights/weightAndPower';
 
@@ -18,7 +20,7 @@ const POWER_PHRASES: Record<Direction, string> = {
 };
 
 /** The answer in words. It states what changed, never why. */
-export function createVerdict({ weight, power }: WeightAndPower['series']): {
+export function createVerdict({ fromDate, series: { weight, power } }: WeightAndPower): {
   headline: string;
   detail: string;
 } {
@@ -34,6 +36,13 @@ export function createVerdict({ weight, power }: WeightAndPower['series']): {
       detail: `You have no 20-minute effort near your limit in the last ${BEST_WINDOW_DAY_COUNT} days, so your power is unknown, not lower.`,
     };
   }
+  if (power.status === 'unconfirmed') {
+    return {
+      headline: 'Only one recent hard effort',
+      detail:
+        'It was below your starting power, but one ride cannot show a decline. That takes a second hard effort within four weeks.',
+    };
+  }
   const powerDirection = getDirection(power, 'performance');
   if (!powerDirection) {
     return {
@@ -46,8 +55,18 @@ export function createVerdict({ weight, power }: WeightAndPower['series']): {
   const { baseline, current } = power.values!;
   const caveat =
     powerDirection === 'down' ? ' Efforts that were not all-out would look the same.' : '';
+  const comparison = `Your best 20 minutes of the last four weeks is ${formatNumber(current)} W, against ${formatNumber(baseline)} W`;
+  const [baselineDay] = power.points[0]!;
+  // A late baseline covers another period than the weight change, so the headline omits weight.
+  if (baselineDay - toEpochDay(fromDate) > BEST_WINDOW_DAY_COUNT) {
+    const baselineDate = formatDate(fromEpochDay(baselineDay));
+    return {
+      headline: `Since ${baselineDate}, ${POWER_PHRASES[powerDirection]}`,
+      detail: `${comparison} then. Your power at the start date is unknown.${caveat}`,
+    };
+  }
   return {
     headline: `${weightDirection ? WEIGHT_PHRASES[weightDirection] : 'Weight unknown'}, ${POWER_PHRASES[powerDirection]}`,
-    detail: `Your best 20 minutes of the last four weeks is ${formatNumber(current)} W, against ${formatNumber(baseline)} W at the start.${caveat}`,
+    detail: `${comparison} at the start.${caveat}`,
   };
 }
