@@ -4,11 +4,13 @@ import { createTestPrescription } from '@cycling/test/support/testPrescription';
 import { saveTestRide } from '@cycling/test/support/testRides';
 import { createTestSession } from '@cycling/test/support/testSession';
 import { expect, test } from 'vitest';
+import { formatDate } from '../../ui/format/dates';
 import { createUnitFormatters } from '../../ui/format/units';
 import { saveCheckIn } from '../../use-cases/medication/checkIns';
 import { saveDose } from '../../use-cases/medication/doses';
 import { addMedication, interruptMedication } from '../../use-cases/medication/medications';
 import { loadReport } from '../../use-cases/medication/report';
+import { saveWeight } from '../../use-cases/weight/weightEntries';
 import { createReportContent } from './reportContent';
 
 const { weight } = createUnitFormatters({ distanceUnit: 'km', weightUnit: 'kg' });
@@ -67,4 +69,11 @@ test('training is a weekly rate only from seven days on', async () => {
   expect(await loadTrainingCell()).toEqual({ figure: '1.0 h', detail: 'in 1 day' });
   advanceDays(13);
   expect(await loadTrainingCell()).toEqual({ figure: '0.5 h', detail: 'a week' });
+});
+
+test('the summary dates the last weight', async () => {
+  const { session, advanceDays, loadContent } = await startTreatment();
+  advanceDays(100);
+  await saveWeight(session, { weightKg: 70, localDate: '2026-07-08', minuteOfDay: 480 });
+  expect((await loadContent()).summary).toContain(`kg by ${formatDate('2026-07-08')}`);
 });

@@ -1,7 +1,7 @@
 import { groupBy } from '@cycling/core/collections';
 import { SEVERITY_NAMES, SYMPTOM_NAMES } from '@cycling/core/medication/symptoms';
 import { formatDose, formatFrequency } from '@cycling/core/medication/timeline';
-import { countDaysBetween } from '@cycling/core/time/localDate';
+import { countDaysBetween, fromEpochDay } from '@cycling/core/time/localDate';
 import type { TrendChange } from '@cycling/core/weight/trend';
 import { formatDate } from '../../ui/format/dates';
 import {
@@ -105,7 +105,7 @@ function describeInterruptions(interruptions: Report['interruptions']): string {
 
 /** `report` has at least one step. */
 export function createReportContent(
-  { steps, total, today, omittedStepCount, interruptions }: Report,
+  { steps, trend, total, today, omittedStepCount, interruptions }: Report,
   weight: UnitFormatter,
 ): ReportContent {
   const totalCell = describeWeight(total, weight);
@@ -113,7 +113,7 @@ export function createReportContent(
     summary: [
       `${formatDate(steps[0]!.fromDate)} to ${formatDate(today)}.`,
       total &&
-        `Weight trend ${totalCell.detail} (${totalCell.figure}, ${formatSigned((100 * total.changeKg) / total.startKg, 1)}%).`,
+        `Weight trend ${totalCell.detail} by ${formatDate(fromEpochDay(trend.at(-1)!.epochDay))} (${totalCell.figure}, ${formatSigned((100 * total.changeKg) / total.startKg, 1)}%).`,
       omittedStepCount > 0 && `${formatCount(omittedStepCount, 'earlier step')} not shown.`,
       describeInterruptions(interruptions),
     ]
