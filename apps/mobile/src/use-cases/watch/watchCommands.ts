@@ -5,6 +5,9 @@ import type { Recorder } from '../recording/recorder';
 import type { RecorderDependencies } from '../recording/rideInputs';
 import type { RideJournal } from './rideJournal';
 
+/** A watch ride of at most this age was started to join the phone's ride, and is not kept by itself. */
+const MAX_JOIN_DELAY_MS = 15_000;
+
 export interface WatchDependencies extends RecorderDependencies {
   readonly recorder: Recorder;
   readonly journal: RideJournal;
@@ -23,14 +26,16 @@ function recordCommands({ services, journal }: WatchDependencies, upload: RideUp
 
 /** Records a ride that began on the watch, unless it is over or the phone has a ride of its own. */
 async function adoptRide(
-  { store, recorder, journal }: WatchDependencies,
-  { id, type }: RideUpload,
+  { store, services, recorder, journal }: WatchDependencies,
+  { id, type, commands }: RideUpload,
 ): Promise<void> {
   // A crash right after saving leaves the entry of a stored ride open.
   const savedRide = await findRide(store, id);
   const lastCommand = journal.getEntry(id).commands.at(-1);
-  if (savedRide || isEnding(lastCommand) || recorder.actor.getSnapshot().matches('active'))
-    journal.closeEntry(id, 'finish', savedRide?.id ?? null);
+  const ageMs = services.clock.getNowMs() - commands[0]!.atMs;
+  if (savedRide || isEnding(lastCommand)) journal.closeEntry(id, 'finish', savedRide?.id ?? null);
+  else if (recorder.actor.getSnapshot().matches('active'))
+    journal.closeEntry(id, ageMs <= MAX_JOIN_DELAY_MS ? 'discard' : 'finish', null);
   else if (isRunning(lastCommand) && recorder.getState().status === 'idle')
     await recorder.startRide({ id, type });
 }
