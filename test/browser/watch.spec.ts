@@ -1,5 +1,5 @@
 import { expect, test } from './fixtures';
-import { getRideStatus, holdFinishButton, startRide } from './liveRide';
+import { getRideStatus, holdFinishButton } from './liveRide';
 
 const PAIRED_WATCH = { installation: 'installed', isInRange: true, hasPowerMeter: true };
 
@@ -34,7 +34,11 @@ test('a ride with watch HR and power loses no sample in a 60 s disconnection', a
   }));
   await app.presetStandIn('watch', PAIRED_WATCH);
   await app.start();
-  await startRide({ app, page }, 'Trainer');
+  await app.press('Start a ride');
+  await app.choose('Trainer');
+  await page.getByRole('switch', { name: /Apple Watch/ }).click();
+  await app.press('Start');
+  await expect(getRideStatus(page, 'Recording')).toBeVisible();
   await rideEfforts(page, efforts.slice(0, 20));
   await expect(app.getStat('Heart rate')).toContainText('99');
   await expect(app.getStat('3 s power')).toContainText('168');
@@ -90,7 +94,6 @@ test('earbuds give heart rate once switched on, and the guide lists other source
   await app.start();
   await app.press('Start a ride');
   await app.choose('Spin');
-  await page.getByRole('switch', { name: /Apple Watch/ }).click();
   await page.getByRole('switch', { name: /Heart rate from earbuds/ }).click();
   await app.checkScreen('ride-setup-wearables');
   await app.press(/Watches, bands and rings/);

@@ -1,6 +1,8 @@
 import { getSampleTimeMs } from '@cycling/core/rides/segments';
+import { writeSetting } from '@cycling/mobile/src/storage/account/settingRepository';
 import { startTicker } from '@cycling/mobile/src/use-cases/recording/rideInputs';
 import { getStoredRide, type StoredRide } from '@cycling/mobile/src/use-cases/rides/storedRide';
+import { USES_WATCH } from '@cycling/mobile/src/use-cases/watch/watchContext';
 import { createFakeHrPeripheral } from '../fakes/hrPeripheral';
 import { createFakeWatch, type FakeWatch } from '../fakes/watch';
 import { createFakeWidgetPublisher } from '../fakes/widgetPublisher';
@@ -34,7 +36,7 @@ export function listWrongSampleIndexes({ streams }: StoredRide): number[] {
   });
 }
 
-export async function createWatchTest(): Promise<WatchTest> {
+export async function createWatchTest({ enablesWatch = true } = {}): Promise<WatchTest> {
   const services = createTestServices({ hrPeripheral: createFakeHrPeripheral() });
   const { clock } = services;
   let speedMs = 0;
@@ -47,6 +49,7 @@ export async function createWatchTest(): Promise<WatchTest> {
   );
   const options = { ...services, watchLink: watch, widgetPublisher: createFakeWidgetPublisher() };
   const session = await createTestSession(options);
+  if (enablesWatch) await writeSetting(session.store, USES_WATCH, true);
   const flushPromises = (): Promise<void> => new Promise((resolve) => setImmediate(resolve));
   await flushPromises();
   return {

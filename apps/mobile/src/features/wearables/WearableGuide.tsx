@@ -39,7 +39,7 @@ export function WearableGuide(): ReactNode {
   const { watchLink, earbudHrSource, healthSource } = useSession().services;
   const appleDevices = {
     'Apple Watch': watchLink
-      ? 'Install Cycling in the Watch app, then start on either device. A power meter paired with the watch is recorded too.'
+      ? 'Install Cycling in the Watch app. Start there, or turn on Apple Watch before you ride. A power meter paired with the watch is recorded too.'
       : 'Needs this app on an iPhone.',
     'AirPods Pro 3': earbudHrSource
       ? 'Turn on Heart rate from earbuds before you ride. Powerbeats Pro 2 work this way too.'

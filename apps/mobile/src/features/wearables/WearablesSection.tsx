@@ -41,7 +41,7 @@ function WatchRow(): ReactNode {
       subtitle={
         usesWatch
           ? 'Starts with your ride, in place of any other watch workout'
-          : 'Used only for rides that you start on the watch'
+          : 'Turn on for its heart rate and power, or start the ride on the watch'
       }
       value={usesWatch}
       onChange={setUsesWatch}

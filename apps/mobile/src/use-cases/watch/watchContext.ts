@@ -8,8 +8,11 @@ import { startBackgroundJob } from '../backgroundJob';
 import { getToday, type RiderContext } from '../riderContext';
 import type { WidgetSync } from '../widgets/widgetSync';
 
-/** Whether a ride or broadcast that starts on the phone opens the watch app. */
-export const USES_WATCH: Setting<boolean> = { key: 'usesWatch', defaultValue: true };
+/**
+ * Whether a ride or broadcast that starts on the phone opens the watch app. It is opt-in, because iOS
+ * installs the watch app by itself, and its workout session ends that of any other app.
+ */
+export const USES_WATCH: Setting<boolean> = { key: 'usesWatch', defaultValue: false };
 
 interface WatchContext {
   /** Null before onboarding. */

@@ -1,9 +1,7 @@
 import { createTestSession } from '@cycling/test/support/testSession';
 import { createWatchTest, listWrongSampleIndexes } from '@cycling/test/support/testWatch';
 import { expect, test, vi } from 'vitest';
-import { writeSetting } from '../../storage/account/settingRepository';
 import { connectHealthStore } from '../health/healthConnection';
-import { USES_WATCH } from './watchContext';
 
 test('the watch follows a ride that is controlled on the phone, and measures its HR recovery', async () => {
   const { recorder, watch, advanceSeconds, listRides } = await createWatchTest();
@@ -81,14 +79,55 @@ test('a broadcast runs the watch without a ride', async () => {
   expect(watch.display.getSnapshot().sample).toBeNull();
 });
 
-test('with usesWatch off, a ride on the phone leaves the watch idle', async () => {
-  const { recorder, store, watch, advanceSeconds } = await createWatchTest();
-  await writeSetting(store, USES_WATCH, false);
-  await advanceSeconds(0);
+test('by default, a ride or broadcast on the phone starts no workout session on the watch', async () => {
+  const { recorder, hrBroadcast, watch, advanceSeconds } = await createWatchTest({
+    enablesWatch: false,
+  });
+  hrBroadcast.start();
   await recorder.startRide({ type: 'indoor' });
   watch.updateControls({ isInRange: true });
   await advanceSeconds(3);
   expect(watch.display.getSnapshot()).toMatchObject({ ride: null, sample: null });
+});
+
+test('by default, a start on the watch joins the ride of the phone and its HR recovery, but not the next ride', async () => {
+  const { recorder, watch, advanceSeconds, listRides } = await createWatchTest({
+    enablesWatch: false,
+  });
+  await recorder.startRide({ type: 'indoor' });
+  await advanceSeconds(10);
+  watch.startRide('indoor');
+  await advanceSeconds(60);
+  expect(watch.display.getSnapshot().ride).toEqual({ movingSec: 70, isPaused: false });
+  await recorder.finishRide();
+  await advanceSeconds(62);
+  expect(await listRides()).toMatchObject([{ ride: { hrRecovery: expect.any(Number) } }]);
+
+  await recorder.startRide({ type: 'indoor' });
+  watch.updateControls({ isInRange: true });
+  await advanceSeconds(3);
+  expect(watch.display.getSnapshot()).toMatchObject({ ride: null, sample: null });
+});
+
+test('joining a paused ride from the watch leaves no ride of a few seconds', async () => {
+  const { recorder, watch, advanceSeconds, listRides } = await createWatchTest({
+    enablesWatch: false,
+  });
+  await recorder.startRide({ type: 'indoor' });
+  await advanceSeconds(10);
+  recorder.pauseRide();
+  await advanceSeconds(30);
+  watch.updateControls({ isInRange: false });
+  watch.startRide('indoor');
+  await advanceSeconds(2);
+  watch.updateControls({ isInRange: true });
+  await advanceSeconds(30);
+  recorder.resumeRide();
+  await advanceSeconds(60);
+  await recorder.finishRide();
+  await advanceSeconds(5);
+  expect((await listRides()).map(({ ride }) => ride.movingSec)).toEqual([70]);
+  expect(watch.display.getSnapshot().unsentRideCount).toBe(0);
 });
 
 test('the context holds the zones and the widget snapshot until sign-out', async () => {

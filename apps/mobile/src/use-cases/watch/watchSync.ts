@@ -34,6 +34,9 @@ export async function startWatchSync(
   let cancelTimeout: Unsubscribe | undefined;
   let lastReply = Promise.resolve();
   let previousDemand: HrDemand = null;
+  /** Whether the watch has uploaded a ride since heart rate has been needed. */
+  let hasJoined = false;
+  const usesWatch = (): boolean => hasJoined || watchContext.isEnabled();
 
   function resetRideState(): void {
     cancelTimeout?.();
@@ -41,10 +44,9 @@ export async function startWatchSync(
     missingSec.setValue(receiver.getMissingSec());
   }
 
-  function describeRide(uploadedRideId: string | undefined): PhoneRide | null {
+  function describeRide(): PhoneRide | null {
     const { ride, status, progress } = recorder.getState();
-    if (!ride || status === 'interrupted' || status === 'finishing') return null;
-    if (ride.id !== uploadedRideId && !watchContext.isEnabled()) return null;
+    if (!ride || status === 'interrupted' || status === 'finishing' || !usesWatch()) return null;
     return {
       id: ride.id,
       type: ride.type,
@@ -62,6 +64,7 @@ export async function startWatchSync(
     const { liveSample, upload } = request;
     const receipt =
       upload?.riderId === dependencies.store.userId ? await receiver.receiveUpload(upload) : null;
+    if (receipt && hrDemand.getSnapshot()) hasJoined = true;
     if (liveSample)
       dependencies.sensors.addReadings([createWatchReading(liveSample, clock.getNowMs())]);
     if (upload && upload.id === recorder.getState().ride?.id) {
@@ -70,9 +73,9 @@ export async function startWatchSync(
     }
     return encodeReply({
       rider: watchContext.getRider(),
-      ride: describeRide(upload?.id),
+      ride: describeRide(),
       receipt,
-      needsHr: watchContext.isEnabled() && hrDemand.getSnapshot() !== null,
+      needsHr: usesWatch() && hrDemand.getSnapshot() !== null,
     });
   }
 
@@ -90,6 +93,7 @@ export async function startWatchSync(
     }),
     hrDemand.subscribe((demand) => {
       if (demand && demand !== previousDemand) launchWatchApp().catch(console.warn);
+      if (!demand) hasJoined = false;
       previousDemand = demand;
     }),
     recorder.onEvent(({ type }) => {
