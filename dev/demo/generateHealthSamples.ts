@@ -1,3 +1,4 @@
+import { sumBy } from '@cycling/core/collections';
 import {
   createHealthSample,
   type HealthSample,
@@ -39,7 +40,7 @@ function drawStages(random: Random, inBedMin: number): [SleepStage, number][] {
     ['rem', drawBetween(random, 8, 16) + 5 * cycleIndex],
     [cycleIndex < 4 && random() < 0.6 ? 'awake' : 'light', drawBetween(random, 2, 9)],
   ]);
-  const totalMin = stages.reduce((sumMin, [, durationMin]) => sumMin + durationMin, 0);
+  const totalMin = sumBy(stages, ([, durationMin]) => durationMin);
   return stages.map(([stage, durationMin]) => [
     stage,
     Math.round((durationMin * inBedMin) / totalMin),

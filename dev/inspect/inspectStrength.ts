@@ -1,3 +1,4 @@
+import { sumBy } from '@cycling/core/collections';
 import { calculateTotals } from '@cycling/core/strength/metrics';
 import { readStrengthCsv } from '@cycling/formats/strength/readStrengthCsv';
 import { decodeText } from '@cycling/formats/text';
@@ -19,7 +20,7 @@ export const inspectStrength: Inspector = ({ bytes }, options) => {
   return {
     recordType: 'strength',
     sessionCount: result.workouts.length,
-    setCount: entries.reduce((sum, { sets }) => sum + sets.length, 0),
+    setCount: sumBy(entries, ({ sets }) => sets.length),
     volumeKg: calculateTotals(entries, 0).volumeKg,
     ...(skippedRow && {
       skippedRowCount: result.skippedRows.length,

@@ -12,3 +12,20 @@ export function groupBy<Item, Key>(
   }
   return groups;
 }
+
+export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}
+
+export function sumValues(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+/** Null where `values` is empty. */
+export function calculateMean(values: readonly number[]): number | null {
+  return values.length > 0 ? sumValues(values) / values.length : null;
+}
+
+export function calculateMeanValue(samples: readonly { readonly value: number }[]): number | null {
+  return calculateMean(samples.map(({ value }) => value));
+}

@@ -1,9 +1,11 @@
+import { sumBy } from '@cycling/core/collections';
+
 export function createDataView(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 }
 
 export function concatBytes(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
+  const bytes = new Uint8Array(sumBy(chunks, ({ length }) => length));
   let offset = 0;
   for (const chunk of chunks) {
     bytes.set(chunk, offset);

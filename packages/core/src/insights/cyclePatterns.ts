@@ -1,5 +1,5 @@
 import { mean } from 'simple-statistics';
-import { groupBy } from '../collections';
+import { calculateMeanValue, groupBy } from '../collections';
 import type { DatedValue } from './datedValue';
 import { type CycleSample, findExtremeDay } from './rotationTest';
 
@@ -37,10 +37,6 @@ export interface CyclePattern<Key> extends Pick<CycleSeries<Key>, 'key' | 'minDi
     readonly mean: number;
     readonly otherMean: number;
   } | null;
-}
-
-export function calculateMeanValue(samples: readonly { readonly value: number }[]): number | null {
-  return samples.length > 0 ? mean(samples.map(({ value }) => value)) : null;
 }
 
 /** One sample a day. Days an interval or more after the last dose belong to no cycle. */

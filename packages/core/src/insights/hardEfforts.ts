@@ -1,4 +1,5 @@
-import { calculateMeanValue, type CycleDay } from './cyclePatterns';
+import { calculateMeanValue } from '../collections';
+import { type CycleDay } from './cyclePatterns';
 import type { DatedValue } from './datedValue';
 
 export const EFFORT_DURATION_SEC = 1200;

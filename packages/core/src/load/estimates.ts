@@ -1,3 +1,4 @@
+import { calculateMean } from '../collections';
 import { resolveThresholds, type ThresholdHistory } from '../rider/thresholds';
 import { addDays, type LocalDate } from '../time/localDate';
 
@@ -31,8 +32,6 @@ export function estimateVo2Max(
     (_, dayIndex) => restingHrByDate.get(addDays(localDate, -dayIndex)) ?? [],
   );
   const isMeasured = readings.length > 0;
-  const restingHr = isMeasured
-    ? readings.reduce((sum, hr) => sum + hr) / readings.length
-    : thresholds.restingHr;
+  const restingHr = calculateMean(readings) ?? thresholds.restingHr;
   return { localDate, vo2Max: (15.3 * thresholds.maxHr) / restingHr, isMeasured };
 }

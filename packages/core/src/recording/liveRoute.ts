@@ -1,5 +1,6 @@
 import simplify from 'simplify-js';
 
+import { sumBy } from '../collections';
 import { calculateHaversineM } from '../rides/geo';
 import type { RecordedSample } from './sample';
 
@@ -36,7 +37,7 @@ function moveTailToHistory({ history, tail }: LiveRoute): readonly RouteLine[] {
     lastLine && calculateHaversineM(...lastLine.at(-1)!, ...line[0]!) === 0
       ? [...history.slice(0, -1), lastLine.concat(line.slice(1))]
       : [...history, line].slice(-MAX_HISTORY_LINE_COUNT);
-  const countPoints = (): number => lines.reduce((count, { length }) => count + length, 0);
+  const countPoints = (): number => sumBy(lines, ({ length }) => length);
   if (countPoints() <= MAX_HISTORY_POINT_COUNT) return lines;
   // Reducing well below the limit makes this pass rare.
   for (

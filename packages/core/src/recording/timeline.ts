@@ -1,3 +1,4 @@
+import { calculateMean } from '../collections';
 import { MAX_VALID_POWER_W } from '../rides/power';
 import { MS_PER_HOUR } from '../time/localDate';
 import { isAccurateFix, type LocationFix } from './gpsFilter';
@@ -46,9 +47,7 @@ function smoothPowerW(samples: readonly RecordedSample[], nowMs: number): number
     .slice(-POWER_SMOOTHING_SEC)
     .filter(({ atMs }) => nowMs - atMs < (POWER_SMOOTHING_SEC + 1) * 1000)
     .flatMap(({ powerW }) => (powerW === null || powerW > MAX_VALID_POWER_W ? [] : powerW));
-  return powersW.length === 0
-    ? null
-    : powersW.reduce((sum, powerW) => sum + powerW) / powersW.length;
+  return calculateMean(powersW);
 }
 
 export function createRideTimeline(log: SampleLog, hasAutoPause: boolean): RideTimeline {

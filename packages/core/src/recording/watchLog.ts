@@ -1,4 +1,4 @@
-import { groupBy } from '../collections';
+import { groupBy, sumBy } from '../collections';
 import { isInInterval } from '../recovery/intervals';
 import { createRideStreams, type RideRecord } from '../rides/samples';
 import { getSampleTimeMs } from '../rides/segments';
@@ -40,7 +40,7 @@ export function listMissingSeconds(records: readonly RideRecord[], log: WatchLog
   const progress = { movingSec: records.length, distanceM: records.at(-1)?.distanceM ?? null };
   if (log.type !== 'outdoor' || isShortRide(log.type, progress)) return seconds;
   return [...groupBy(seconds, findNextIndex).values()]
-    .filter((gap) => gap.reduce((sumM, { stepM }) => sumM + stepM, 0) >= MIN_GAP_DISTANCE_M)
+    .filter((gap) => sumBy(gap, ({ stepM }) => stepM) >= MIN_GAP_DISTANCE_M)
     .flat();
 }
 

@@ -1,4 +1,5 @@
-import { mean, median, rootMeanSquare, sum } from 'simple-statistics';
+import { mean, median, rootMeanSquare } from 'simple-statistics';
+import { sumValues } from '../collections';
 import { isInRange, RESTING_HR_RANGE } from '../limits';
 import { MS_PER_MINUTE } from '../time/localDate';
 import type { MorningReading } from './dailyMetrics';
@@ -44,7 +45,7 @@ export function analyzeRrIntervals(intervalsMs: readonly (number | null)[]): Rea
   });
   if (
     beatCount - normalMs.length > MAX_ARTIFACT_SHARE * beatCount ||
-    sum(normalMs) < MIN_COVERAGE * READING_DURATION_MS ||
+    sumValues(normalMs) < MIN_COVERAGE * READING_DURATION_MS ||
     differencesMs.length < MIN_COVERAGE * normalMs.length
   )
     return { status: 'refused', cause: 'poorSignal' };

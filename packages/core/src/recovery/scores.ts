@@ -1,4 +1,4 @@
-import { sum } from 'simple-statistics';
+import { sumValues } from '../collections';
 import { clamp, type ValueRange } from '../limits';
 import { calculateBaseline } from './baseline';
 import type { DailyMetrics } from './dailyMetrics';
@@ -59,14 +59,16 @@ export function calculateRecovery(
   ).length;
   const inputs = INPUTS.map((input) => scoreInput(input, day, previousDays));
   const scoredInputs = inputs.filter(({ score }) => score !== null);
-  const totalWeight = sum(scoredInputs.map(({ input }) => INPUT_WEIGHTS[input]));
+  const totalWeight = sumValues(scoredInputs.map(({ input }) => INPUT_WEIGHTS[input]));
   const components = inputs.map((component) => ({
     ...component,
     weight: component.score === null ? 0 : INPUT_WEIGHTS[component.input] / totalWeight,
   }));
   const hasScore = nightCount >= REQUIRED_NIGHT_COUNT && scoredInputs.length >= 2;
   return {
-    score: hasScore ? sum(components.map(({ score, weight }) => (score ?? 0) * weight)) : null,
+    score: hasScore
+      ? sumValues(components.map(({ score, weight }) => (score ?? 0) * weight))
+      : null,
     components,
     nightCount,
   };
@@ -94,6 +96,6 @@ export function calculateStress(
 ): number | null {
   const previousRates = previousDays.flatMap((day) => day.awakeHr ?? []);
   if (awakeHr === null || previousRates.length < REQUIRED_STRESS_DAY_COUNT) return null;
-  const rank = sum(previousRates.map((rate) => (Math.sign(awakeHr - rate) + 1) / 2));
+  const rank = sumValues(previousRates.map((rate) => (Math.sign(awakeHr - rate) + 1) / 2));
   return (100 * rank) / previousRates.length;
 }

@@ -1,5 +1,4 @@
-import { mean, sum } from 'simple-statistics';
-import { groupBy } from '../collections';
+import { calculateMeanValue, groupBy, sumBy } from '../collections';
 import type { TimeInterval } from '../rides/segments';
 import {
   type DateRange,
@@ -37,12 +36,8 @@ function getWallClockMs({ startAtMs, utcOffsetMin }: Measurement): number {
   return startAtMs + utcOffsetMin * MS_PER_MINUTE;
 }
 
-function sumValues(samples: readonly Measurement[]): number {
-  return sum(samples.map(({ value }) => value));
-}
-
-function calculateMean(samples: readonly Measurement[]): number | null {
-  return samples.length > 0 ? mean(samples.map(({ value }) => value)) : null;
+function sumMeasurements(samples: readonly Measurement[]): number {
+  return sumBy(samples, ({ value }) => value);
 }
 
 /** The samples of the source with the highest rank. Names break a tie, so that the choice is stable. */
@@ -98,8 +93,8 @@ function summarizeHeartRate(day: DayInput): Pick<DailyMetrics, 'sleepingHr' | 'a
     ({ startAtMs }) => night && isInInterval(startAtMs, night),
   );
   return {
-    sleepingHr: calculateMean(asleepSamples),
-    awakeHr: awakeSamples.length >= MIN_AWAKE_HR_COUNT ? calculateMean(awakeSamples) : null,
+    sleepingHr: calculateMeanValue(asleepSamples),
+    awakeHr: awakeSamples.length >= MIN_AWAKE_HR_COUNT ? calculateMeanValue(awakeSamples) : null,
   };
 }
 
@@ -109,17 +104,17 @@ function summarizeDay(day: DayInput): Omit<DailyMetrics, 'localDate'> {
   const hrvSamples = rmssdSamples[0] ? rmssdSamples : selectOvernightSamples('hrvSdnn', day);
   const restingHrSamples = selectWearable(getSamples('restingHr', epochDay), day);
   const getOvernightMean = (type: HealthSampleType): number | null =>
-    calculateMean(selectOvernightSamples(type, day));
+    calculateMeanValue(selectOvernightSamples(type, day));
   // Two nutrition apps often mirror one diary, so their totals are never added.
   const getIntake = (type: HealthSampleType): number | null =>
-    sumValues(selectSource(getSamples(type, epochDay), sumValues)) || null;
+    sumMeasurements(selectSource(getSamples(type, epochDay), sumMeasurements)) || null;
   return {
     ...summarizeHeartRate(day),
     sleepMin: night?.sleepMin ?? null,
-    hrvMs: calculateMean(hrvSamples),
+    hrvMs: calculateMeanValue(hrvSamples),
     hrvMethod: rmssdSamples[0] ? 'rmssd' : hrvSamples[0] ? 'sdnn' : null,
     hrvSource: hrvSamples[0]?.source ?? null,
-    restingHr: calculateMean(restingHrSamples),
+    restingHr: calculateMeanValue(restingHrSamples),
     restingHrSource: restingHrSamples[0]?.source ?? null,
     respiratoryRate: getOvernightMean('respiratoryRate'),
     spo2Percent: getOvernightMean('oxygenSaturation'),

@@ -31,7 +31,7 @@ function splitRange({ startIndex, endIndex }: SampleRange, length: number): Samp
   return ranges;
 }
 
-function calculateMean(
+function calculateChannelMean(
   streams: RideStreams,
   channel: RideChannel,
   range: SampleRange,
@@ -49,7 +49,7 @@ export function downsampleChannel(
   const endIndex = streams.channels[channel]?.length;
   if (!endIndex) return [];
   return splitRange({ startIndex: 0, endIndex }, Math.ceil(endIndex / MAX_CHART_POINT_COUNT)).map(
-    (range) => [range.startIndex, calculateMean(streams, channel, range)],
+    (range) => [range.startIndex, calculateChannelMean(streams, channel, range)],
   );
 }
 
@@ -78,8 +78,8 @@ export function createRouteSections(streams: RideStreams): RouteSection[] {
       sections.push({
         positions: previousEnd ? [previousEnd, ...positions] : positions,
         continuesPrevious: previousEnd !== undefined,
-        speedMs: calculateMean(streams, 'speedMs', range),
-        hr: calculateMean(streams, 'hr', range),
+        speedMs: calculateChannelMean(streams, 'speedMs', range),
+        hr: calculateChannelMean(streams, 'hr', range),
       });
       previousEnd = positions.at(-1);
     }

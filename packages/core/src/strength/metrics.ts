@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import type { ExerciseKind } from './exercise';
 import { selectWorkingSets, type StrengthSet, type WorkoutEntry } from './workout';
 
@@ -49,10 +50,7 @@ export function summarizeEntry(
   const workingSets = selectWorkingSets(sets);
   return {
     workingSetCount: workingSets.length,
-    volumeKg: workingSets.reduce(
-      (sum, set) => sum + calculateLoadKg(kind, set, bodyWeightKg) * set.repCount,
-      0,
-    ),
+    volumeKg: sumBy(workingSets, (set) => calculateLoadKg(kind, set, bodyWeightKg) * set.repCount),
     bestScore: Math.max(0, ...workingSets.map((set) => calculateScore(kind, set, bodyWeightKg))),
   };
 }
@@ -61,8 +59,8 @@ export type WorkoutTotals = Omit<EntrySummary, 'bestScore'>;
 
 export function sumTotals(totals: readonly WorkoutTotals[]): WorkoutTotals {
   return {
-    workingSetCount: totals.reduce((sum, { workingSetCount }) => sum + workingSetCount, 0),
-    volumeKg: totals.reduce((sum, { volumeKg }) => sum + volumeKg, 0),
+    workingSetCount: sumBy(totals, ({ workingSetCount }) => workingSetCount),
+    volumeKg: sumBy(totals, ({ volumeKg }) => volumeKg),
   };
 }
 

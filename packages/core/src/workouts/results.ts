@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import { clamp } from '../limits';
 import { getSampleTimeMs, type SampleRange } from '../rides/segments';
 import { sliceRideStreams } from '../rides/slice';
@@ -62,14 +63,14 @@ function calculateMeanTarget(
       weight,
     }));
   });
-  const calculateMean = (getValue: (target: ResolvedTarget) => number): number =>
-    Math.round(weightedTargets.reduce((sum, target) => sum + target.weight * getValue(target), 0));
+  const calculateWeightedMean = (getValue: (target: ResolvedTarget) => number): number =>
+    Math.round(sumBy(weightedTargets, (target) => target.weight * getValue(target)));
   return {
     kind: firstTarget.kind,
-    value: calculateMean(({ value }) => value),
+    value: calculateWeightedMean(({ value }) => value),
     range: {
-      min: calculateMean(({ range }) => range.min),
-      max: calculateMean(({ range }) => range.max),
+      min: calculateWeightedMean(({ range }) => range.min),
+      max: calculateWeightedMean(({ range }) => range.max),
     },
   };
 }

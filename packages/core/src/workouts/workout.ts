@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import { UserFacingError } from '../errors';
 import { isInRange, MAX_WORKOUT_STEP_COUNT, type ValueRange } from '../limits';
 import { ZONE_COUNTS } from '../rider/zones';
@@ -69,11 +70,7 @@ function sumOverSteps(
   blocks: readonly WorkoutBlock[],
   getValue: (step: WorkoutStep) => number,
 ): number {
-  return blocks.reduce(
-    (total, { repeatCount, steps }) =>
-      total + repeatCount * steps.reduce((sum, step) => sum + getValue(step), 0),
-    0,
-  );
+  return sumBy(blocks, ({ repeatCount, steps }) => repeatCount * sumBy(steps, getValue));
 }
 
 export function calculateDurationSec(blocks: readonly WorkoutBlock[]): number {

@@ -1,3 +1,4 @@
+import { groupBy } from '@cycling/core/collections';
 import type { ReactNode } from 'react';
 import { ExpandableList } from '../../ui/ExpandableList';
 import { formatNumber } from '../../ui/format/numbers';
@@ -11,26 +12,23 @@ const CAUSE_COUNT = 20;
 
 /** Rare causes come first: one damaged ride matters more than a thousand runs. */
 export function SkippedItems({ items }: { readonly items: readonly SkippedItem[] }): ReactNode {
-  const namesByCause = new Map<string, string[]>();
-  for (const { name, cause } of items) {
-    if (!namesByCause.has(cause)) namesByCause.set(cause, []);
-    namesByCause.get(cause)!.push(name);
-  }
-  const groups = [...namesByCause].sort(([, first], [, second]) => first.length - second.length);
+  const groups = [...groupBy(items, ({ cause }) => cause)].sort(
+    ([, first], [, second]) => first.length - second.length,
+  );
   return (
     <Section title="Skipped files">
       <ExpandableList initialCount={CAUSE_COUNT}>
-        {groups.map(([cause, names]) => (
+        {groups.map(([cause, causeItems]) => (
           <Stack key={cause}>
             <Stack gap="xs">
               <Row align="flex-start" justify="space-between">
                 <Text variant="strong">{cause}</Text>
                 <Text variant="numeralSmall" style={{ flexShrink: 0 }}>
-                  {formatNumber(names.length)}
+                  {formatNumber(causeItems.length)}
                 </Text>
               </Row>
               <ExpandableList initialCount={NAMES_PER_CAUSE}>
-                {names.map((name, index) => (
+                {causeItems.map(({ name }, index) => (
                   <Text key={index} variant="caption" color="muted" numberOfLines={2}>
                     {name}
                   </Text>

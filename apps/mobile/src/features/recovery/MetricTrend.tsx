@@ -1,3 +1,4 @@
+import { calculateMean } from '@cycling/core/collections';
 import { getSeriesKey } from '@cycling/core/recovery/baseline';
 import { type ReactNode, useMemo } from 'react';
 import { Chart } from '../../ui/chart/Chart';
@@ -75,7 +76,7 @@ function MetricChart({ metric, ...trend }: TrendProps & { readonly metric: Metri
   if (values.length === 0)
     return <Text color="muted">Nothing to show for the last {dayCount} days.</Text>;
   const statistics = {
-    Average: values.reduce((sum, value) => sum + value) / values.length,
+    Average: calculateMean(values)!,
     Lowest: Math.min(...values),
     Highest: Math.max(...values),
   };

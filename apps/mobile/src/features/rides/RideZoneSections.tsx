@@ -1,3 +1,4 @@
+import { sumValues } from '@cycling/core/collections';
 import type { ZoneKind } from '@cycling/core/rider/zones';
 import { type ReactNode, useState } from 'react';
 import { PaidGate } from '../../context/paidFeature';
@@ -25,7 +26,7 @@ function createShareColumn(
   secondsPerZone: readonly number[],
   color: ColorName,
 ): TableColumn<number> {
-  const totalSec = secondsPerZone.reduce((sum, seconds) => sum + seconds);
+  const totalSec = sumValues(secondsPerZone);
   return {
     title,
     renderCell: (_, zoneIndex) => (

@@ -1,3 +1,4 @@
+import { sumBy } from '@cycling/core/collections';
 import { addDays, countDaysBetween, type LocalDate } from '@cycling/core/time/localDate';
 import type { ReactNode } from 'react';
 import { useToday, useUnits } from '../../context/useRider';
@@ -25,7 +26,7 @@ function formatWeek(weekStart: LocalDate, today: LocalDate): string {
 export function WeekHeader({ weekStart, rides }: HistoryWeek): ReactNode {
   const units = useUnits();
   const sumFigure = (figure: 'movingSec' | 'distanceM' | 'load'): number =>
-    rides.reduce((sum, ride) => sum + (ride[figure] ?? 0), 0);
+    sumBy(rides, (ride) => ride[figure] ?? 0);
   const totals = {
     movingSec: sumFigure('movingSec'),
     distanceM: sumFigure('distanceM'),

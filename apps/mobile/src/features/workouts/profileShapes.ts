@@ -1,3 +1,4 @@
+import { sumBy } from '@cycling/core/collections';
 import type { RiderThresholds } from '@cycling/core/rider/thresholds';
 import { getPowerZoneIndex, POWER_ZONE_UPPER_PERCENTS } from '@cycling/core/rider/zones';
 import { applyNominalFtp } from '@cycling/core/workouts/estimate';
@@ -39,7 +40,7 @@ export function createProfileShapes(
   steps: readonly WorkoutStep[],
   thresholds: RiderThresholds,
 ): ProfileShapes {
-  const totalSec = steps.reduce((sum, { durationSec }) => sum + durationSec, 0);
+  const totalSec = sumBy(steps, ({ durationSec }) => durationSec);
   const pathsByColor = new Map<string | null, string>();
   let topPercent = MIN_TOP_PERCENT;
   let startSec = 0;

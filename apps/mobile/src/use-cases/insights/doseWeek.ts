@@ -1,5 +1,5 @@
+import { calculateMeanValue } from '@cycling/core/collections';
 import {
-  calculateMeanValue,
   countCompletedCycles,
   type CyclePattern,
   type CycleSeries,

@@ -1,4 +1,4 @@
-import { calculateMeanValue } from '@cycling/core/insights/cyclePatterns';
+import { calculateMeanValue, sumBy } from '@cycling/core/collections';
 import { FUELLING_WINDOW_DAY_COUNT, needsFuellingNotice } from '@cycling/core/insights/fuelling';
 import { addDays, getTrailingRange } from '@cycling/core/time/localDate';
 import type { WeeklyRate } from '@cycling/core/weight/trend';
@@ -33,8 +33,7 @@ export async function loadFuelling(context: RiderContext): Promise<Fuelling | nu
     context.store,
     getTrailingRange(today, FUELLING_WINDOW_DAY_COUNT),
   );
-  const weeklyLoad =
-    (7 * loads.reduce((total, { load }) => total + load, 0)) / FUELLING_WINDOW_DAY_COUNT;
+  const weeklyLoad = (7 * sumBy(loads, ({ load }) => load)) / FUELLING_WINDOW_DAY_COUNT;
   // Today's food log is incomplete and would lower the means.
   const days = await listDailyMetrics(
     context.store,

@@ -1,3 +1,4 @@
+import { sumBy } from '@cycling/core/collections';
 import { estimateVo2Max, type Vo2MaxEstimate } from '@cycling/core/load/estimates';
 import type { TrainingDay } from '@cycling/core/load/trainingDays';
 import {
@@ -67,7 +68,7 @@ export function loadDailyTotals(
 
 export function sumTotals(localDate: LocalDate, periods: readonly PeriodTotals[]): PeriodTotals {
   const sumFigure = (figure: Exclude<keyof PeriodTotals, 'localDate'>): number =>
-    periods.reduce((sum, period) => sum + period[figure], 0);
+    sumBy(periods, (period) => period[figure]);
   return {
     localDate,
     rideCount: sumFigure('rideCount'),

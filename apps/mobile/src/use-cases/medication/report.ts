@@ -1,4 +1,4 @@
-import { calculateMeanValue } from '@cycling/core/insights/cyclePatterns';
+import { calculateMeanValue, sumBy } from '@cycling/core/collections';
 import type { Dose } from '@cycling/core/medication/medication';
 import { findInterruption, listScheduledDoses } from '@cycling/core/medication/schedule';
 import { summarizeSymptoms } from '@cycling/core/medication/symptoms';
@@ -112,10 +112,7 @@ export async function loadReport(context: RiderContext): Promise<Report> {
   const weights = await readWeightByStep(store, steps);
   const reportSteps = steps.map(async (step, stepIndex): Promise<ReportStep> => {
     const restingHrs = listMetricValues(await listDailyMetrics(store, step), 'restingHr');
-    const ridingSec = (await listDailyTotals(store, step)).reduce(
-      (total, { movingSec }) => total + movingSec,
-      0,
-    );
+    const ridingSec = sumBy(await listDailyTotals(store, step), ({ movingSec }) => movingSec);
     return {
       ...step,
       ...(await countDoses(store, step, today)),

@@ -1,3 +1,4 @@
+import { sumValues } from '@cycling/core/collections';
 import { UserFacingError } from '@cycling/core/errors';
 import type { MorningReading } from '@cycling/core/recovery/dailyMetrics';
 import {
@@ -51,7 +52,7 @@ async function collectIntervals(
     for (const { sourceId, atMs, rrIntervalsMs } of readings) {
       if (!rrIntervalsMs?.length || atMs > endAtMs) continue;
       if (previous && previous.sourceId !== sourceId) continue;
-      const beatsMs = rrIntervalsMs.reduce((sumMs, intervalMs) => sumMs + intervalMs);
+      const beatsMs = sumValues(rrIntervalsMs);
       if (previous && atMs - previous.atMs - beatsMs > MAX_UNEXPLAINED_GAP_MS)
         intervalsMs.push(null);
       intervalsMs.push(...rrIntervalsMs);

@@ -1,3 +1,4 @@
+import { sumBy } from '@cycling/core/collections';
 import type { RunStep } from '@cycling/core/workouts/run';
 import { getCompliance, type ResolvedTarget } from '@cycling/core/workouts/targets';
 import { type ReactNode, useMemo } from 'react';
@@ -47,7 +48,7 @@ function ProfileWithCursor({
     () => run.steps.map(({ target, adjustedSec }) => ({ target, durationSec: adjustedSec })),
     [run.steps],
   );
-  const totalSec = steps.reduce((sum, { durationSec }) => sum + durationSec, 0);
+  const totalSec = sumBy(steps, ({ durationSec }) => durationSec);
   const offset = `${(100 * elapsedSec) / totalSec}%` as const;
   return (
     <View
