@@ -135,11 +135,15 @@ function getWrittenInterval({ atMs, endAtMs, movingSec }: RideSummary): TimeInte
 }
 
 /** Skips a ride that another device has put in the store, where its energy would count twice. */
-export async function writeRides(context: SyncContext): Promise<void> {
+export async function writeRides(
+  context: SyncContext,
+  onlyRideIds?: readonly string[],
+): Promise<void> {
   const { store, source } = context;
   const range = getTrailingRange(getToday(context), WRITE_BACK_DAY_COUNT);
   for (const ride of await listOutstandingRides(store, range, 'unwritten')) {
     const { id, title, type, distanceM } = ride;
+    if (onlyRideIds && !onlyRideIds.includes(id)) continue;
     const span = { startAtMs: ride.atMs, endAtMs: ride.endAtMs };
     const energyKcal = estimateRideEnergyKcal(ride, await findWeightKg(store, ride.localDate));
     const streams = await findRideStreams(store, id);
