@@ -1,4 +1,4 @@
-import { groupBy } from '@cycling/core/collections';
+import { groupBy, sumBy } from '@cycling/core/collections';
 import { MAX_RIDE_SAMPLE_COUNT } from '@cycling/core/limits';
 import { type HealthSample, WORKOUT_ACTIVITIES } from '@cycling/core/recovery/healthSample';
 import { isInInterval, subtractIntervals } from '@cycling/core/recovery/intervals';
@@ -70,7 +70,7 @@ async function readDistanceM(context: SyncContext, workout: Workout): Promise<nu
   const { source, totalDistanceM } = workout.parts[0]!;
   if (totalDistanceM) return totalDistanceM;
   const samples = await readOneSource(context, 'distance', workout, source);
-  return samples.reduce((sumM, { value }) => sumM + value, 0) || null;
+  return sumBy(samples, ({ value }) => value) || null;
 }
 
 async function importWorkout(context: SyncContext, workout: Workout): Promise<void> {
