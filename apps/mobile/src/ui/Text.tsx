@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { type ColorName, TEXT_VARIANTS, type TextVariant, useColors } from './theme';
 
 interface TextProps extends NativeTextProps {
@@ -7,6 +7,9 @@ interface TextProps extends NativeTextProps {
   readonly color?: ColorName;
   readonly align?: 'left' | 'center' | 'right';
 }
+
+/** On the web these become CSS classes once; an inline style is converted on every render. */
+const STYLES = StyleSheet.create({ ...TEXT_VARIANTS, base: { flexShrink: 1 } });
 
 export function Text({
   variant = 'body',
@@ -16,11 +19,10 @@ export function Text({
   ...props
 }: TextProps): ReactNode {
   const colors = useColors();
-  const variantStyle = TEXT_VARIANTS[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={variantStyle.fontSize > 24 ? 1.2 : 2}
-      style={[variantStyle, { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+      maxFontSizeMultiplier={TEXT_VARIANTS[variant].fontSize > 24 ? 1.2 : 2}
+      style={[STYLES.base, STYLES[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />
   );
