@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, Suspense } from 'react';
+import type { ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { RuntimeContext, useRuntime } from '../context/runtimeContext';
@@ -30,6 +30,7 @@ function AppContent(): ReactNode {
       return (
         <RiderApp
           key={state.sessionNumber}
+          fallback={<LaunchView />}
           session={state.session}
           sessionNumber={state.sessionNumber}
         />
@@ -47,9 +48,7 @@ export function App({ runtime }: { readonly runtime: Runtime }): ReactNode {
             <FailureView error={error} onRetry={resetErrorBoundary} />
           )}
         >
-          <Suspense fallback={<LaunchView />}>
-            <AppContent />
-          </Suspense>
+          <AppContent />
           <HealthRationaleSheet />
         </ErrorBoundary>
       </SafeAreaProvider>

@@ -1,21 +1,39 @@
-import { type ComponentType, createElement, lazy, type ReactNode } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { createObservable } from '@cycling/core/observable';
+import {
+  type ComponentType,
+  createElement,
+  type ReactNode,
+  useEffect,
+  useSyncExternalStore,
+} from 'react';
+import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import { ErrorBanner } from './Banner';
 
-/** Like `lazy`, but a failed load stays inside the component and can be retried. */
+/** `fallback` is rendered until the module has loaded. */
+type LazyProps<Props> = Props & { readonly fallback?: ReactNode };
+
+/**
+ * Unlike React's `lazy`, a failed load stays inside the component and can be retried, and the fallback
+ * is not kept on screen for a minimum of 300 ms.
+ */
 export function createLazyComponent<Props extends object>(
   loadModule: () => Promise<{ default: ComponentType<Props> }>,
   ErrorView: ComponentType<{ error: unknown; onRetry: () => void }> = ErrorBanner,
-): ComponentType<Props> {
-  let component = lazy(loadModule);
-  const Content = (props: Props): ReactNode => createElement<Props>(component, props);
-  // `lazy` caches a rejection for good.
-  const resetComponent = (): void => void (component = lazy(loadModule));
+): ComponentType<LazyProps<Props>> {
+  const { subscribe, getSnapshot, setValue } = createObservable<ComponentType<Props> | null>(null);
 
-  return function LazyComponent(props: Props): ReactNode {
+  function Content({ fallback, ...props }: LazyProps<Props>): ReactNode {
+    const component = useSyncExternalStore(subscribe, getSnapshot);
+    const { showBoundary } = useErrorBoundary();
+    useEffect(() => {
+      if (!component) loadModule().then((module) => setValue(module.default), showBoundary);
+    }, [component, showBoundary]);
+    return component ? createElement(component, props as Props) : fallback;
+  }
+
+  return function LazyComponent(props: LazyProps<Props>): ReactNode {
     return (
       <ErrorBoundary
-        onError={resetComponent}
         fallbackRender={({ error, resetErrorBoundary }) => (
           <ErrorView error={error} onRetry={resetErrorBoundary} />
         )}

@@ -1,5 +1,5 @@
 import { clamp } from '@cycling/core/limits';
-import { type ReactNode, Suspense, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { createLazyComponent } from '../createLazyComponent';
 import { Stack } from '../layout';
@@ -72,9 +72,14 @@ export function Chart({
         }
       >
         <View aria-hidden style={[StyleSheet.absoluteFill, { overflow: 'hidden' }]}>
-          <Suspense fallback={<Skeleton height={height} />}>
-            {width > 0 && <Plot option={option} width={width} height={height} />}
-          </Suspense>
+          {width > 0 && (
+            <Plot
+              fallback={<Skeleton height={height} />}
+              option={option}
+              width={width}
+              height={height}
+            />
+          )}
         </View>
         {cursorX !== null && width > 0 && (
           <>

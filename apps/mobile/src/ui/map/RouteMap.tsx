@@ -1,4 +1,4 @@
-import { type ReactNode, Suspense } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createLazyComponent } from '../createLazyComponent';
 import { RADIUS, useColors } from '../theme';
@@ -23,9 +23,7 @@ export function RouteMap({
         backgroundColor: useColors().panel,
       }}
     >
-      <Suspense>
-        <TileMap {...props} />
-      </Suspense>
+      <TileMap {...props} />
     </View>
   );
 }
