@@ -17,7 +17,7 @@ test('acceptance 09: a free rider who opens the Interval Builder sees the upgrad
   await app.start();
   await app.openTab('Workouts');
   await app.checkScreen('workouts');
-  await app.press('Interval builder');
+  await app.press('Interval builder Pro');
   await expect(page.getByRole('heading', { name: 'Upgrade to Pro' })).toBeVisible();
 
   await page.goto('/interval-builder');

@@ -23,8 +23,11 @@ function getGroupTitle(workout: Workout): (typeof GROUP_TITLES)[number] {
 /** The rider's own workouts, then the built-in ones. */
 export function WorkoutLibrary({
   onSelect,
+  actions,
 }: {
   readonly onSelect: (workoutId: string) => void;
+  /** Rows that add a workout, below the rider's own. */
+  readonly actions?: ReactNode;
 }): ReactNode {
   const [searchText, setSearchText] = useState<string | null>(null);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
@@ -39,7 +42,7 @@ export function WorkoutLibrary({
     <>
       <QueryView query={query} skeletonHeight={0}>
         {(workouts) =>
-          (workouts.length > 0 || isSearching) && (
+          (workouts.length > 0 || isSearching || !!actions) && (
             <Section title="Your workouts" gap="none">
               {(workouts.length > PAGE_SIZE || isSearching) && (
                 <Input
@@ -51,7 +54,7 @@ export function WorkoutLibrary({
                 />
               )}
               {workouts.slice(0, visibleCount).map(renderRow)}
-              {workouts.length === 0 && (
+              {workouts.length === 0 && isSearching && (
                 <Text color="muted" style={{ paddingTop: SPACE.md }}>
                   None of your workouts has that name.
                 </Text>
@@ -63,6 +66,7 @@ export function WorkoutLibrary({
                   onPress={() => setVisibleCount(2 * visibleCount)}
                 />
               )}
+              {actions}
             </Section>
           )
         }

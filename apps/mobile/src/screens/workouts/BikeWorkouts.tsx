@@ -1,34 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { usePaidFeature } from '../../context/paidFeature';
-import { ImportWorkoutsButton } from '../../features/workouts/ImportWorkoutsButton';
+import { ProBadge, usePaidFeature } from '../../context/paidFeature';
+import { ImportWorkoutsRow } from '../../features/workouts/ImportWorkoutsRow';
 import { WorkoutLibrary } from '../../features/workouts/WorkoutLibrary';
-import { Button } from '../../ui/Button';
-import { Row, Stack } from '../../ui/layout';
-import { Text } from '../../ui/Text';
+import { ListRow } from '../../ui/ListRow';
 
 export function BikeWorkouts(): ReactNode {
   const { navigate } = useNavigation();
   const { isUnlocked, showUpgradeSheet } = usePaidFeature('intervalBuilder');
   return (
-    <>
-      <Stack gap="sm">
-        <Row gap="sm">
-          <Button
-            fill
-            icon={isUnlocked ? Plus : Lock}
-            label="Interval builder"
+    <WorkoutLibrary
+      onSelect={(workoutId) => navigate('WorkoutDetail', { workoutId })}
+      actions={
+        <>
+          <ListRow
+            icon={Plus}
+            title="Interval builder"
+            trailing={!isUnlocked && <ProBadge />}
             onPress={isUnlocked ? () => navigate('IntervalBuilder') : showUpgradeSheet}
           />
-          <ImportWorkoutsButton />
-        </Row>
-        <Text variant="caption" color="muted">
-          Build your own, or import ZWO, ERG and MRC files.
-        </Text>
-      </Stack>
-      <WorkoutLibrary onSelect={(workoutId) => navigate('WorkoutDetail', { workoutId })} />
-    </>
+          <ImportWorkoutsRow />
+        </>
+      }
+    />
   );
 }

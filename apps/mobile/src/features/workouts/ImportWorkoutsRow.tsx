@@ -5,12 +5,13 @@ import { useSession } from '../../context/runtimeContext';
 import { Banner, ErrorBanner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { formatCount } from '../../ui/format/numbers';
+import { ListRow } from '../../ui/ListRow';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { importWorkouts, type WorkoutImportReport } from '../../use-cases/workouts/library';
 
-export function ImportWorkoutsButton(): ReactNode {
+export function ImportWorkoutsRow(): ReactNode {
   const session = useSession();
   const [progress, setProgress] = useState<WorkoutImportReport | null>(null);
   const task = useMutation({
@@ -31,11 +32,9 @@ export function ImportWorkoutsButton(): ReactNode {
 
   return (
     <>
-      <Button
-        variant="secondary"
+      <ListRow
         icon={FileDown}
-        label="Import"
-        accessibleLabel="Import ZWO, ERG or MRC files"
+        title="Import ZWO, ERG or MRC files"
         onPress={() => task.mutate(new AbortController())}
       />
       {(report !== null || task.isError) && (
