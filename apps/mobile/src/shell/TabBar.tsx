@@ -6,8 +6,14 @@ import { useIsWideLayout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { SPACE, useColors } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+import { useIsShortLayout } from '../ui/useIsShortLayout';
 
-/** A bottom bar, or a side rail in a wide window. */
+export function useIsTabRail(): boolean {
+  const isShortLayout = useIsShortLayout();
+  return useIsWideLayout() || isShortLayout;
+}
+
+/** A bottom bar, or a side rail in a wide or short window. */
 export function TabBar({
   state,
   navigation,
@@ -15,7 +21,7 @@ export function TabBar({
   icons,
 }: BottomTabBarProps & { readonly icons: Record<string, IconSource> }): ReactNode {
   const colors = useColors();
-  const isRail = useIsWideLayout();
+  const isRail = useIsTabRail();
   return (
     <View
       role="tablist"
@@ -43,7 +49,7 @@ export function TabBar({
                 borderColor: isSelected ? colors.accent : colors.bar,
               },
               isRail
-                ? { width: 96, height: 72, borderLeftWidth: 4 }
+                ? { flexShrink: 1, width: 96, height: 72, borderLeftWidth: 4 }
                 : { flex: 1, height: 58, borderTopWidth: 3 },
             ]}
           >

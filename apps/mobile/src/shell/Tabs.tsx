@@ -9,9 +9,8 @@ import { HistoryScreen } from '../screens/HistoryScreen';
 import { TodayScreen } from '../screens/TodayScreen';
 import { TrendsScreen } from '../screens/TrendsScreen';
 import { WorkoutsScreen } from '../screens/WorkoutsScreen';
-import { useIsWideLayout } from '../ui/layout';
 import { renderScreenLayout } from './ScreenLayout';
-import { TabBar } from './TabBar';
+import { TabBar, useIsTabRail } from './TabBar';
 
 const TAB_ICONS = {
   Today: Sun,
@@ -34,7 +33,7 @@ export const Tabs = createBottomTabNavigator({
 }).with(function TabNavigator({ Navigator }) {
   return (
     <Navigator
-      screenOptions={{ headerShown: false, tabBarPosition: useIsWideLayout() ? 'left' : 'bottom' }}
+      screenOptions={{ headerShown: false, tabBarPosition: useIsTabRail() ? 'left' : 'bottom' }}
     />
   );
 });

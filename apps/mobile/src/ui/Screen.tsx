@@ -7,7 +7,8 @@ import { Divider, Row, Stack } from './layout';
 import { CONTENT_STYLE, ScreenFrame, type ScreenFrameProps, useHeaderInsets } from './ScreenFrame';
 import { StageProfile } from './StageProfile';
 import { Text } from './Text';
-import { SPACE, useColors } from './theme';
+import { MIN_TARGET_SIZE, SPACE, useColors } from './theme';
+import { useIsShortLayout } from './useIsShortLayout';
 
 interface ScreenProps extends ScreenFrameProps {
   readonly title: string;
@@ -18,9 +19,10 @@ interface ScreenProps extends ScreenFrameProps {
 /** A pushed screen, with a back button. */
 export function Screen({ title, actions, ...frameProps }: ScreenProps): ReactNode {
   const navigation = useNavigation();
+  const minHeight = useIsShortLayout() ? MIN_TARGET_SIZE : 56;
   const header = (
     <View style={useHeaderInsets()}>
-      <Row gap="xs" style={[CONTENT_STYLE, { minHeight: 56, paddingHorizontal: SPACE.xs }]}>
+      <Row gap="xs" style={[CONTENT_STYLE, { minHeight, paddingHorizontal: SPACE.xs }]}>
         <IconButton icon={ArrowLeft} label="Back" onPress={navigation.goBack} />
         <Text role="heading" variant="title" numberOfLines={1} style={{ flex: 1 }}>
           {title}
@@ -38,19 +40,37 @@ interface MastheadProps extends Pick<ScreenProps, 'title' | 'actions'> {
 }
 
 export function Masthead({ title, subtitle, actions }: MastheadProps): ReactNode {
-  const colors = useColors();
+  const style = [useHeaderInsets(), { backgroundColor: useColors().masthead }];
+  const isShort = useIsShortLayout();
   return (
-    <View style={[useHeaderInsets(), { backgroundColor: colors.masthead }]}>
+    <View style={style}>
       <Row
         gap="none"
-        align="flex-start"
+        align={isShort ? 'center' : 'flex-start'}
         style={[
           CONTENT_STYLE,
-          { paddingTop: SPACE.md, paddingRight: SPACE.xs, marginBottom: -SPACE.sm },
+          { paddingRight: SPACE.xs },
+          !isShort && { paddingTop: SPACE.md, marginBottom: -SPACE.sm },
         ]}
       >
-        <Stack gap="none" fill>
-          <Text role="heading" variant="display" color="mastheadTitle" numberOfLines={1}>
+        <Stack
+          gap="none"
+          fill
+          style={
+            isShort && {
+              flexDirection: 'row',
+              alignItems: 'baseline',
+              gap: SPACE.md,
+              paddingVertical: 7,
+            }
+          }
+        >
+          <Text
+            role="heading"
+            variant={isShort ? 'title' : 'display'}
+            color="mastheadTitle"
+            numberOfLines={1}
+          >
             {title}
           </Text>
           {subtitle !== undefined && (
@@ -61,7 +81,7 @@ export function Masthead({ title, subtitle, actions }: MastheadProps): ReactNode
         </Stack>
         {actions}
       </Row>
-      <StageProfile height={26} color="background" />
+      {!isShort && <StageProfile height={26} color="background" />}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Divider, Stack } from './layout';
 import { MAX_CONTENT_WIDTH, SPACE, useColors } from './theme';
+import { useIsShortLayout } from './useIsShortLayout';
 
 /** The centred column of every screen. A virtualized list applies it to its rows. */
 export const CONTENT_STYLE: ViewStyle = {
@@ -29,6 +30,7 @@ export function ScreenFrame({
 }: ScreenFrameProps & { readonly header: ReactNode; readonly hasTabBar?: boolean }): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const footerPadding = useIsShortLayout() ? SPACE.xs : SPACE.md;
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -60,7 +62,7 @@ export function ScreenFrame({
         {footer && (
           <>
             <Divider />
-            <Stack gap="sm" style={[CONTENT_STYLE, { paddingVertical: SPACE.md }]}>
+            <Stack gap="sm" style={[CONTENT_STYLE, { paddingVertical: footerPadding }]}>
               {footer}
             </Stack>
           </>

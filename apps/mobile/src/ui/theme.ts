@@ -76,6 +76,8 @@ export const MIN_TARGET_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 760;
 /** From this window width, tabs become a side rail and sheets become centred dialogs. */
 export const WIDE_LAYOUT_WIDTH = 900;
+/** In a window lower and wider than this, tabs become a side rail and headers and footers shrink. */
+export const SHORT_LAYOUT_SIZE = 500;
 
 export const FONTS = {
   regular: 'Barlow_400Regular',
