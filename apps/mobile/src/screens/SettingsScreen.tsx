@@ -17,6 +17,7 @@ import { RecordsSection } from '../features/backup/RecordsSection';
 import { BroadcastRow } from '../features/broadcast/BroadcastRow';
 import { MedicationSwitch } from '../features/medication/MedicationSwitch';
 import { CurrentWeightRow } from '../features/weight/AddWeight';
+import { LegalLinks } from '../ui/LegalLinks';
 import { ListRow } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
@@ -67,6 +68,7 @@ export function SettingsScreen(): ReactNode {
           isRiding ? 'Finish your ride before you sign out or delete your data.' : undefined
         }
       />
+      <LegalLinks />
     </Screen>
   );
 }

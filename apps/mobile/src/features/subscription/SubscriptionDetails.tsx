@@ -6,6 +6,7 @@ import { useRiderMutation } from '../../context/useRiderMutation';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { formatDate } from '../../ui/format/dates';
+import { LegalLinks } from '../../ui/LegalLinks';
 import { Section } from '../../ui/Section';
 import { Stat } from '../../ui/Stat';
 import { Text } from '../../ui/Text';
@@ -50,6 +51,7 @@ export function SubscriptionDetails(): ReactNode {
         <PaidFeatureList />
       </Section>
       {isPaid(entitlement) ? <ManageAction /> : <PurchaseActions />}
+      <LegalLinks />
     </>
   );
 }

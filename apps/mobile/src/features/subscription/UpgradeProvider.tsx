@@ -2,8 +2,11 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { ShowUpgradeContext } from '../../context/paidFeature';
 import { useSession } from '../../context/runtimeContext';
 import { Card } from '../../ui/Card';
+import { Stack } from '../../ui/layout';
+import { LegalLinks } from '../../ui/LegalLinks';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { useIsShortLayout } from '../../ui/useIsShortLayout';
 import { isPaid } from '../../use-cases/subscription/entitlementMonitor';
 import { PAID_FEATURES, type PaidFeature } from '../../use-cases/subscription/paidFeatures';
 import { PaidFeatureList } from './PaidFeatureList';
@@ -17,16 +20,28 @@ export function UpgradeProvider({ children }: { readonly children: ReactNode }):
     () => entitlement.subscribe((value) => isPaid(value) && setFeature(null)),
     [entitlement],
   );
+  const isShortLayout = useIsShortLayout();
+  const actions = (
+    <Stack gap="none">
+      <PurchaseActions />
+      <LegalLinks />
+    </Stack>
+  );
   return (
     <ShowUpgradeContext value={setFeature}>
       {children}
       {feature && (
-        <Sheet title="Upgrade to Pro" onClose={() => setFeature(null)} footer={<PurchaseActions />}>
+        <Sheet
+          title="Upgrade to Pro"
+          onClose={() => setFeature(null)}
+          footer={!isShortLayout && actions}
+        >
           <Card gap="xs">
             <Text variant="heading">{PAID_FEATURES[feature].name}</Text>
             <Text>{PAID_FEATURES[feature].benefit}</Text>
           </Card>
           <PaidFeatureList excludedFeature={feature} />
+          {isShortLayout && actions}
         </Sheet>
       )}
     </ShowUpgradeContext>
