@@ -147,8 +147,8 @@ test("each of the demo rider's scores and vitals opens its details", async ({ ap
     await app.press('Back');
   }
   await getVisible(page, 'metric-restingHr').click();
-  for (const dayCount of [7, 90]) {
-    await app.choose(`${dayCount} days`);
+  for (const [dayCount, label] of Object.entries({ 7: '1 wk', 90: '3 mo' })) {
+    await app.choose(label);
     await expect(
       page.getByRole('img', { name: `Resting heart rate over ${dayCount} days` }),
     ).toBeVisible();

@@ -24,7 +24,7 @@ import { TransferSheet } from './TransferSheet';
 
 const COUNTED_TABLES: readonly [TableName, string][] = [
   ['ride', 'Rides'],
-  ['strengthWorkout', 'Strength workouts'],
+  ['strengthWorkout', 'Gym workouts'],
   ['weightEntry', 'Weights'],
   ['dose', 'Doses'],
 ];

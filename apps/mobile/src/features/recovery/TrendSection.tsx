@@ -1,13 +1,11 @@
 import { toEpochDay } from '@cycling/core/time/localDate';
 import { type ReactNode, useState } from 'react';
 import type { ChartMarker, ChartPoint } from '../../ui/chart/chartSpec';
-import { Choice } from '../../ui/Choice';
 import { QueryView } from '../../ui/QueryView';
+import { RangeChoice } from '../../ui/RangeChoice';
 import { Section } from '../../ui/Section';
 import type { RecoveryDay } from '../../use-cases/recovery/recoveryDays';
 import { useRecentDays } from './useRecentDays';
-
-const RANGE_OPTIONS = [7, 30, 90].map((value) => ({ value, label: `${value} days` }));
 
 export interface TrendProps {
   /** Ascending, and possibly more than `dayCount`. */
@@ -35,15 +33,10 @@ export function TrendSection({
   readonly title: string;
   readonly children: (trend: TrendProps) => ReactNode;
 }): ReactNode {
-  const [dayCount, setDayCount] = useState(30);
+  const [dayCount, setDayCount] = useState<7 | 30 | 90>(30);
   return (
     <Section title={title}>
-      <Choice
-        label={`Range of ${title}`}
-        options={RANGE_OPTIONS}
-        value={dayCount}
-        onChange={setDayCount}
-      />
+      <RangeChoice ranges={[7, 30, 90]} value={dayCount} onChange={setDayCount} />
       <QueryView query={useRecentDays(dayCount)} skeletonHeight={290}>
         {(days) => children({ days, dayCount })}
       </QueryView>

@@ -5,29 +5,28 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useToday, useUnits } from '../../context/useRider';
 import { Chart } from '../../ui/chart/Chart';
 import type { ChartPoint, ChartSpec } from '../../ui/chart/chartSpec';
-import { Choice } from '../../ui/Choice';
 import { TERMS } from '../../ui/glossary';
+import { type ChartRange, RangeChoice } from '../../ui/RangeChoice';
 import { Section } from '../../ui/Section';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme';
 import type { ExerciseProgress } from '../../use-cases/strength/progress';
 import { getScoreName, VOLUME_TERM } from './labels';
 
-const RANGE_OPTIONS = [
-  { value: 91, label: '3 months' },
-  { value: 365, label: '1 year' },
-  { value: Infinity, label: 'All' },
-];
+const RANGES: readonly ChartRange[] = [91, 365, 'all'];
+
+function isWithinRange(ageDays: number, range: ChartRange): boolean {
+  return range === 'all' || ageDays < range;
+}
 
 export function ExerciseCharts({ exercise: { kind }, entries }: ExerciseProgress): ReactNode {
   const colors = useColors();
   const { weight } = useUnits();
   const todayEpochDay = toEpochDay(useToday());
-  const [dayCount, setDayCount] = useState(
-    () =>
-      RANGE_OPTIONS.find(
-        ({ value }) => todayEpochDay - toEpochDay(entries.at(-1)!.localDate) < value,
-      )!.value,
+  const [range, setRange] = useState(() =>
+    RANGES.find((candidate) =>
+      isWithinRange(todayEpochDay - toEpochDay(entries.at(-1)!.localDate), candidate),
+    )!,
   );
   const specs = useMemo((): Record<'score' | 'volume', ChartSpec> | null => {
     const days = [
@@ -35,7 +34,7 @@ export function ExerciseCharts({ exercise: { kind }, entries }: ExerciseProgress
         entries.filter(({ bestScore }) => bestScore > 0),
         ({ localDate }) => toEpochDay(localDate),
       ),
-    ].filter(([epochDay]) => todayEpochDay - epochDay < dayCount);
+    ].filter(([epochDay]) => isWithinRange(todayEpochDay - epochDay, range));
     if (days.length === 0) return null;
     const scorePoints = days.map(([epochDay, dayEntries]): ChartPoint => {
       const score = Math.max(...dayEntries.map(({ bestScore }) => bestScore));
@@ -65,11 +64,11 @@ export function ExerciseCharts({ exercise: { kind }, entries }: ExerciseProgress
         series: [{ name: 'Volume', type: 'bar', color: colors.blue, points: volumePoints }],
       },
     };
-  }, [entries, kind, dayCount, todayEpochDay, weight, colors]);
+  }, [entries, kind, range, todayEpochDay, weight, colors]);
 
   return (
     <>
-      <Choice label="Range" options={RANGE_OPTIONS} value={dayCount} onChange={setDayCount} />
+      <RangeChoice ranges={RANGES} value={range} onChange={setRange} />
       {specs ? (
         <Section title={getScoreName(kind)} term={kind === 'timed' ? undefined : TERMS.oneRepMax}>
           <Chart label={`${getScoreName(kind)} by day`} spec={specs.score} />

@@ -4,13 +4,13 @@ import { useToday, useUnits } from '../../context/useRider';
 import { useRiderQuery } from '../../context/useRiderQuery';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { Choice, type ChoiceOption } from '../../ui/Choice';
 import { EmptyState } from '../../ui/EmptyState';
 import type { Term } from '../../ui/Explained';
 import { formatRelativeDate } from '../../ui/format/dates';
 import { formatSigned } from '../../ui/format/numbers';
 import { Row } from '../../ui/layout';
 import { QueryView } from '../../ui/QueryView';
+import { type ChartRange, RangeChoice } from '../../ui/RangeChoice';
 import { Section } from '../../ui/Section';
 import { Stat } from '../../ui/Stat';
 import {
@@ -20,13 +20,6 @@ import {
 } from '../../use-cases/weight/weightTrend';
 import { GoalCard } from './GoalCard';
 import { WeightChart } from './WeightChart';
-
-const RANGE_OPTIONS: ChoiceOption<number | 'all'>[] = [
-  { value: 30, label: '30 days' },
-  { value: 90, label: '90 days' },
-  { value: 365, label: 'Year' },
-  { value: 'all', label: 'All' },
-];
 
 const TREND_TERM: Term = {
   name: 'Weight trend',
@@ -67,7 +60,7 @@ function WeightFigures({
 }
 
 export function WeightSection({ onOpenLog }: { readonly onOpenLog: () => void }): ReactNode {
-  const [dayCount, setDayCount] = useState<number | 'all'>(90);
+  const [dayCount, setDayCount] = useState<ChartRange>(90);
   const summaryQuery = useRiderQuery(loadWeightSummary, []);
   const trendQuery = useRiderQuery(loadWeightTrend, [dayCount], { keepsPreviousData: true });
   return (
@@ -80,6 +73,7 @@ export function WeightSection({ onOpenLog }: { readonly onOpenLog: () => void })
           summary ? (
             <>
               <WeightFigures summary={summary} />
+              <RangeChoice ranges={[30, 90, 365, 'all']} value={dayCount} onChange={setDayCount} />
               <QueryView query={trendQuery} skeletonHeight={223}>
                 {(trend) =>
                   trend.length > 0 ? (
@@ -89,12 +83,6 @@ export function WeightSection({ onOpenLog }: { readonly onOpenLog: () => void })
                   )
                 }
               </QueryView>
-              <Choice
-                label="Weight range"
-                options={RANGE_OPTIONS}
-                value={dayCount}
-                onChange={setDayCount}
-              />
               <GoalCard summary={summary} />
             </>
           ) : (
