@@ -1,3 +1,4 @@
+import { sumValues } from '@cycling/core/collections';
 import type { ZoneKind } from '@cycling/core/rider/zones';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -50,7 +51,7 @@ export function ZoneBars({
   readonly kind: ZoneKind;
   readonly secondsPerZone: readonly number[];
 }): ReactNode {
-  const totalSec = secondsPerZone.reduce((sum, seconds) => sum + seconds, 0) || 1;
+  const totalSec = sumValues(secondsPerZone) || 1;
   return (
     <Table
       label={kind === 'power' ? 'Time in power zones' : 'Time in heart rate zones'}
