@@ -13,6 +13,7 @@ import {
 import { createApiClient } from '../use-cases/apiClient';
 import type { RiderSession } from '../use-cases/riderSession';
 import type { Runtime, RuntimeState } from '../use-cases/runtime';
+import { loadSessionFactory } from './loadSessionFactory';
 
 export function createRuntime(services: Services): Runtime {
   const state = createObservable<RuntimeState>({ status: 'starting' });
@@ -25,13 +26,13 @@ export function createRuntime(services: Services): Runtime {
   }
 
   async function restoreSession(): Promise<RuntimeState> {
-    const [{ db, onTablesChanged }, userId] = await Promise.all([
-      getDatabase(),
-      readSignedInUserId(services),
-    ]);
+    const userId = await readSignedInUserId(services);
+    // Loads while the database opens. A failure is reported by the second call.
+    if (userId) loadSessionFactory().catch(() => {});
+    const { db, onTablesChanged } = await getDatabase();
     const email = userId && (await findAccountEmail({ db, userId }));
     if (!userId || !email) return { status: 'signedOut' };
-    const { createRiderSession } = await import('./createRiderSession');
+    const createRiderSession = await loadSessionFactory();
     const context = { email, store: { db, userId }, services, api, onTablesChanged };
     return {
       status: 'signedIn',
