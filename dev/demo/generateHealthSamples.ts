@@ -8,12 +8,16 @@ import {
   WORKOUT_ACTIVITIES,
 } from '@cycling/core/recovery/healthSample';
 import { resolveWallClockTime } from '@cycling/core/time/instant';
-import { type LocalDate, MS_PER_MINUTE, toEpochDay } from '@cycling/core/time/localDate';
+import {
+  type LocalDate,
+  MINUTES_PER_DAY,
+  MS_PER_MINUTE,
+  toEpochDay,
+} from '@cycling/core/time/localDate';
 import type { Clock } from '@cycling/mobile/src/services/clock';
 import { createRandom, drawBetween, type Random } from './random';
 
 const WEARABLE = 'Watch';
-const MINUTES_PER_DAY = 1440;
 const MEALS = [
   { minuteOfDay: 460, share: 0.25 },
   { minuteOfDay: 760, share: 0.35 },

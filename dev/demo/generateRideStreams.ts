@@ -1,7 +1,7 @@
 import { clamp } from '@cycling/core/limits';
 import { getEffectiveLthr, type HrThresholds } from '@cycling/core/rider/thresholds';
 import { createChannels, quantizeChannel } from '@cycling/core/rides/channels';
-import { RADIANS_PER_DEGREE } from '@cycling/core/rides/geo';
+import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '@cycling/core/rides/geo';
 import { createEmptyStreams } from '@cycling/core/rides/primaryRecording';
 import type { RideStreams } from '@cycling/core/rides/streams';
 import { calculateSpeedMs } from '../simulator/riderModel';
@@ -12,7 +12,6 @@ type Physiology = HrThresholds & { readonly ftpW: number };
 type Channels = RideStreams['channels'];
 
 const HOME = { latitudeDeg: 47.93, longitudeDeg: 11.75, altitudeM: 580 };
-const METERS_PER_DEGREE = 111_195;
 const WAYPOINT_COUNT = 90;
 
 /** A closed loop from home, as long as the ride. */

@@ -1,6 +1,5 @@
-import { RADIANS_PER_DEGREE } from '@cycling/core/rides/geo';
+import { METERS_PER_DEGREE, RADIANS_PER_DEGREE } from '@cycling/core/rides/geo';
 
-const METERS_PER_DEGREE = 111_195;
 const CENTER = { latitudeDeg: 47.82, longitudeDeg: 11.42 };
 const MEAN_RADIUS_M = 3200;
 const ANGLE_STEP_RAD = 1e-4;

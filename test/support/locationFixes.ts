@@ -1,6 +1,5 @@
 import type { LocationFix } from '@cycling/core/recording/gpsFilter';
-
-const METERS_PER_DEGREE = 111_195.08;
+import { METERS_PER_DEGREE } from '@cycling/core/rides/geo';
 
 /** An accurate fix `northM` north of a fixed origin. */
 export function createFix(

@@ -1,4 +1,5 @@
 import type { RiderThresholds } from '@cycling/core/rider/thresholds';
+import { METERS_PER_DEGREE } from '@cycling/core/rides/geo';
 import { createRideStreams, type RideRecord } from '@cycling/core/rides/samples';
 import type { RideStreams } from '@cycling/core/rides/streams';
 
@@ -13,7 +14,6 @@ export const TEST_THRESHOLDS: RiderThresholds = {
   hrZoneMethod: 'max',
 };
 
-const METERS_PER_DEGREE = 111_195.08;
 const ROUTE_RADIUS_M = 3000;
 const ORIGIN = { latitudeDeg: 47, longitudeDeg: 8 };
 

@@ -14,3 +14,11 @@ export function countOccurrences(text: string, searchText: string, maxCount: num
   for (; offset >= 0 && count <= maxCount; offset = text.indexOf(searchText, offset + 1)) count++;
   return count;
 }
+
+/** One line of at most `maxLength` code points. The copy releases a document that `text` is a slice of. */
+export function normalizeText(text: string, maxLength: number): string {
+  const line = text.replace(/[\s\0-\x1f]+/g, ' ').trim();
+  return Array.from(line.slice(0, 2 * maxLength))
+    .slice(0, maxLength)
+    .join('');
+}

@@ -1,7 +1,7 @@
 import type { Clock } from '../services/clock';
 
 /** setTimeout fires at once for a delay that overflows a signed 32-bit integer. */
-const MAX_TIMEOUT_MS = 2 ** 31 - 1;
+export const MAX_TIMEOUT_MS = 2 ** 31 - 1;
 
 export const systemClock: Clock = {
   getNowMs: () => Date.now(),

@@ -1,3 +1,4 @@
+import { createTaskQueue } from '@cycling/core/taskQueue';
 import {
   AuthorizationStatus,
   authorizationStatusFor,
@@ -7,7 +8,6 @@ import { Platform } from 'react-native';
 import type { EarbudHrSource } from '../services/earbuds';
 import { HEALTH_KIT_TYPES } from './health/healthKitQueries';
 import { getNativeModule } from './nativeModules';
-import { createTaskQueue } from './taskQueue';
 
 const MIN_IOS_VERSION = 26;
 

@@ -1,7 +1,7 @@
+import { createTaskQueue } from '@cycling/core/taskQueue';
 import { PermissionsAndroid, Platform } from 'react-native';
 import type { HrPeripheral } from '../services/broadcast';
 import { getNativeModule } from './nativeModules';
-import { createTaskQueue } from './taskQueue';
 
 /** iOS prompts by itself, and reports a refusal as a state. Before Android 12, nothing is asked. */
 async function requestPermission(): Promise<boolean> {

@@ -1,10 +1,10 @@
+import { createTaskQueue } from '@cycling/core/taskQueue';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { AppState } from 'react-native';
 import type { LocationListener, LocationSource } from '../services/location';
 import type { PermissionStatus } from '../services/permission';
 import { toLocationFix } from './locationFix';
-import { createTaskQueue } from './taskQueue';
 
 const TASK_NAME = 'ride-location';
 

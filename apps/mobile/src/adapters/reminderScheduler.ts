@@ -1,3 +1,4 @@
+import { createTaskQueue } from '@cycling/core/taskQueue';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import type { PermissionStatus } from '../services/permission';
@@ -77,7 +78,7 @@ async function replaceNotifications(
 }
 
 export function createReminderScheduler(): ReminderScheduler | null {
-  let lastReplacement = Promise.resolve();
+  const enqueueTask = createTaskQueue();
   return {
     deliversWhenClosed: true,
     openExactAlarmSettings:
@@ -90,9 +91,7 @@ export function createReminderScheduler(): ReminderScheduler | null {
       await createChannels();
       return toPermissionStatus(await Notifications.requestPermissionsAsync());
     },
-    replaceReminders(group, reminders) {
-      const runReplacement = (): Promise<void> => replaceNotifications(group, reminders);
-      return (lastReplacement = lastReplacement.then(runReplacement, runReplacement));
-    },
+    replaceReminders: (group, reminders) =>
+      enqueueTask(() => replaceNotifications(group, reminders)),
   };
 }

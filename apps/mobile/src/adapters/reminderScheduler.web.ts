@@ -5,9 +5,7 @@ import {
   type ReminderScheduler,
   selectPendingReminders,
 } from '../services/reminders';
-
-/** setTimeout fires at once for a delay that does not fit an int32. */
-const MAX_TIMEOUT_MS = 2 ** 31 - 1;
+import { MAX_TIMEOUT_MS } from './clock';
 
 function toPermissionStatus(permission: NotificationPermission): PermissionStatus {
   return permission === 'default' ? 'undetermined' : permission;

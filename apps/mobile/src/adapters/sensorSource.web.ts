@@ -1,4 +1,5 @@
 import { UserFacingError } from '@cycling/core/errors';
+import { createTaskQueue } from '@cycling/core/taskQueue';
 import {
   BATTERY_LEVEL,
   type GattCharacteristic,
@@ -6,7 +7,6 @@ import {
 } from '@cycling/formats/gatt/characteristics';
 import type { ConnectionOptions, GattConnection, SensorSource } from '../services/sensors';
 import { parseBluetoothUuids } from './bluetoothUuid';
-import { createTaskQueue } from './taskQueue';
 
 function toBytes({ buffer, byteOffset, byteLength }: DataView): Uint8Array {
   return new Uint8Array(buffer, byteOffset, byteLength);

@@ -1,5 +1,6 @@
 import type { ValueRange } from '../limits';
 import type { MeasuredLoad } from '../rides/metrics';
+import { SECONDS_PER_HOUR } from '../time/localDate';
 
 export const RPE_RANGE: ValueRange = { min: 1, max: 10 };
 export const LOAD_OVERRIDE_RANGE: ValueRange = { min: 0, max: 2000 };
@@ -29,5 +30,8 @@ export function resolveRideLoad(inputs: RideLoadInputs): RideLoad {
   if (loadOverride !== null) return { load: loadOverride, loadSource: 'override' };
   if (measuredLoad !== null) return { load: measuredLoad, loadSource: measuredLoadSource };
   if (rpe === null) return { load: null, loadSource: null };
-  return { load: (100 * movingSec * rpe ** 2) / (3600 * THRESHOLD_RPE ** 2), loadSource: 'rpe' };
+  return {
+    load: (100 * movingSec * rpe ** 2) / (SECONDS_PER_HOUR * THRESHOLD_RPE ** 2),
+    loadSource: 'rpe',
+  };
 }

@@ -1,7 +1,7 @@
 import simplify from 'simplify-js';
 
 import { sumBy } from '../collections';
-import { calculateHaversineM } from '../rides/geo';
+import { calculateHaversineM, type Position } from '../rides/geo';
 import type { RecordedSample } from './sample';
 
 const MAX_TAIL_POINT_COUNT = 60;
@@ -12,8 +12,7 @@ const MIN_TOLERANCE_DEG = 0.00002;
 /** A longer step, such as a ferry crossing during a pause, is left undrawn. */
 const MAX_DRAWN_STEP_M = 250;
 
-type RoutePoint = readonly [latitudeDeg: number, longitudeDeg: number];
-type RouteLine = readonly RoutePoint[];
+type RouteLine = readonly Position[];
 
 /** The route for the live map. Its size is bounded, and most samples change only `tail`. */
 export interface LiveRoute {
@@ -56,7 +55,7 @@ export function extendLiveRoute(
   { atMs, latitudeDeg, longitudeDeg }: RecordedSample,
 ): LiveRoute {
   if (latitudeDeg === null || longitudeDeg === null || atMs <= route.lastPointAtMs) return route;
-  const point: RoutePoint = [latitudeDeg, longitudeDeg];
+  const point: Position = [latitudeDeg, longitudeDeg];
   const lastPoint = route.tail.at(-1);
   if (!lastPoint) return { ...route, tail: [point], lastPointAtMs: atMs };
   const stepM = calculateHaversineM(...lastPoint, ...point);

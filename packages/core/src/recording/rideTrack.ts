@@ -1,3 +1,4 @@
+import { MS_PER_MINUTE } from '../time/localDate';
 import type { LocationFix } from './gpsFilter';
 import { EMPTY_LIVE_ROUTE, extendLiveRoute, type LiveRoute } from './liveRoute';
 import {
@@ -12,7 +13,7 @@ import { applyReading, findSecondIndex, type RecordedSample } from './sample';
 import type { SampleLog } from './sampleLog';
 
 /** How long after a second was processed its fix may still arrive. */
-const MAX_FIX_DELAY_MS = 15 * 60_000;
+const MAX_FIX_DELAY_MS = 15 * MS_PER_MINUTE;
 
 interface TrackSecond extends MotionInput {
   /** Holds the sensor values; the track adds those of motion. */

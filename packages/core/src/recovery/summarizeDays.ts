@@ -1,5 +1,6 @@
 import { calculateMeanValue, groupBy, sumBy } from '../collections';
 import type { TimeInterval } from '../rides/segments';
+import { getWallClockMs } from '../time/instant';
 import {
   type DateRange,
   fromEpochDay,
@@ -32,8 +33,8 @@ interface DayInput {
   readonly getSamples: (type: HealthSampleType, epochDay: number) => readonly Measurement[];
 }
 
-function getWallClockMs({ startAtMs, utcOffsetMin }: Measurement): number {
-  return startAtMs + utcOffsetMin * MS_PER_MINUTE;
+function getLocalStartMs({ startAtMs, utcOffsetMin }: Measurement): number {
+  return getWallClockMs(startAtMs, utcOffsetMin);
 }
 
 function sumMeasurements(samples: readonly Measurement[]): number {
@@ -73,7 +74,7 @@ function selectOvernightSamples(type: HealthSampleType, day: DayInput): readonly
     asleepSamples.length > 0
       ? asleepSamples
       : getSamples(type, epochDay).filter(
-          (sample) => getWallClockMs(sample) % MS_PER_DAY < MORNING_END_MS,
+          (sample) => getLocalStartMs(sample) % MS_PER_DAY < MORNING_END_MS,
         ),
     day,
   );
@@ -84,7 +85,7 @@ function summarizeHeartRate(day: DayInput): Pick<DailyMetrics, 'sleepingHr' | 'a
   const samples = getSamples('heartRate', epochDay);
   const awakeSamples = samples.filter(
     (sample) =>
-      (night || getWallClockMs(sample) % MS_PER_DAY >= DEFAULT_WAKE_TIME_MS) &&
+      (night || getLocalStartMs(sample) % MS_PER_DAY >= DEFAULT_WAKE_TIME_MS) &&
       !exclusions.some(
         ({ startAtMs, endAtMs }) => sample.endAtMs >= startAtMs && sample.startAtMs < endAtMs,
       ),
@@ -140,7 +141,7 @@ export function summarizeDays(
   const samplesByTypeAndDay = new Map(
     Object.entries(measurements).map(([type, samples]) => [
       type,
-      groupBy(samples, (sample) => Math.floor(getWallClockMs(sample) / MS_PER_DAY)),
+      groupBy(samples, (sample) => Math.floor(getLocalStartMs(sample) / MS_PER_DAY)),
     ]),
   );
   const exclusions = [

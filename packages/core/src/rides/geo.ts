@@ -1,9 +1,13 @@
 const EARTH_RADIUS_M = 6_371_008.8;
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
+/** Along a meridian. */
+export const METERS_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 /** 144 km/h. A faster step is a positioning error. */
 export const MAX_PLAUSIBLE_SPEED_MS = 40;
+
+export type Position = readonly [latitudeDeg: number, longitudeDeg: number];
 
 export function calculateHaversineM(
   fromLatitudeDeg: number,

@@ -1,3 +1,5 @@
+import { SECONDS_PER_HOUR } from '../time/localDate';
+
 /** A higher reading is a sensor fault. `powerW <= MAX_VALID_POWER_W` is also false for a gap. */
 export const MAX_VALID_POWER_W = 2500;
 
@@ -54,7 +56,7 @@ export function calculateNormalizedPower({ cumulativeWorkJ }: PowerSeries): numb
 }
 
 export function calculateTss(powerSec: number, npW: number, ftpW: number): number {
-  return (100 * powerSec * npW * npW) / (3600 * ftpW * ftpW);
+  return (100 * powerSec * npW * npW) / (SECONDS_PER_HOUR * ftpW * ftpW);
 }
 
 /** The second of each valid sample, on a clock that skips short interruptions. */

@@ -1,4 +1,5 @@
 import { calculateChannelStatistics } from './channels';
+import type { Position } from './geo';
 import { MAX_VALID_POWER_W } from './power';
 import { getSegmentRanges, type SampleRange } from './segments';
 import type { RideChannel, RideStreams } from './streams';
@@ -7,8 +8,6 @@ import type { RideChannel, RideStreams } from './streams';
 const MAX_CHART_POINT_COUNT = 240;
 const MAX_ROUTE_POINT_COUNT = 2000;
 const MAX_ROUTE_SECTION_COUNT = 120;
-
-export type Position = readonly [latitudeDeg: number, longitudeDeg: number];
 
 /** A stretch of the route that is drawn in one colour. */
 export interface RouteSection {

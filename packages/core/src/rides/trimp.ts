@@ -1,5 +1,6 @@
 import { clamp } from '../limits';
 import { getEffectiveLthr, type HrThresholds, type Sex } from '../rider/thresholds';
+import { SECONDS_PER_HOUR } from '../time/localDate';
 
 type TrimpThresholds = HrThresholds & { readonly sex: Sex };
 
@@ -38,6 +39,10 @@ export function calculateTrimp(heartRates: Float64Array, thresholds: TrimpThresh
 
 /** Converts TRIMP to the scale of TSS, on which one hour at LTHR is 100. */
 export function scaleTrimp(trimp: number, thresholds: TrimpThresholds): number {
-  const thresholdHourTrimp = calculateSteadyTrimp(getEffectiveLthr(thresholds), 3600, thresholds);
+  const thresholdHourTrimp = calculateSteadyTrimp(
+    getEffectiveLthr(thresholds),
+    SECONDS_PER_HOUR,
+    thresholds,
+  );
   return thresholdHourTrimp > 0 ? (100 * trimp) / thresholdHourTrimp : 0;
 }

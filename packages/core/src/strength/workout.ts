@@ -1,10 +1,11 @@
 import type { ValueRange } from '../limits';
 import type { Instant } from '../time/instant';
+import { SECONDS_PER_DAY } from '../time/localDate';
 import type { Exercise } from './exercise';
 
 export const SET_WEIGHT_RANGE_KG: ValueRange = { min: 0, max: 1500 };
 export const REP_COUNT_RANGE: ValueRange = { min: 1, max: 1000 };
-export const DURATION_RANGE_SEC: ValueRange = { min: 1, max: 86_400 };
+export const DURATION_RANGE_SEC: ValueRange = { min: 1, max: SECONDS_PER_DAY };
 export const SET_RPE_RANGE: ValueRange = { min: 1, max: 10 };
 
 export interface StrengthSet {

@@ -17,8 +17,13 @@ export interface WallClockTime {
   readonly minuteOfDay: number;
 }
 
+/** The local time of `atMs`, in milliseconds since local midnight of 1970-01-01. */
+export function getWallClockMs(atMs: number, utcOffsetMin: number): number {
+  return atMs + utcOffsetMin * MS_PER_MINUTE;
+}
+
 export function createInstant(atMs: number, utcOffsetMin: number): Instant {
-  const epochDay = Math.floor((atMs + utcOffsetMin * MS_PER_MINUTE) / MS_PER_DAY);
+  const epochDay = Math.floor(getWallClockMs(atMs, utcOffsetMin) / MS_PER_DAY);
   return { atMs, utcOffsetMin, localDate: fromEpochDay(epochDay) };
 }
 
@@ -27,7 +32,7 @@ export function createInstantInZone(atMs: number, timeZone: TimeZone): Instant {
 }
 
 export function getWallClockTime({ atMs, utcOffsetMin, localDate }: Instant): WallClockTime {
-  const sinceMidnightMs = atMs + utcOffsetMin * MS_PER_MINUTE - toEpochDay(localDate) * MS_PER_DAY;
+  const sinceMidnightMs = getWallClockMs(atMs, utcOffsetMin) - toEpochDay(localDate) * MS_PER_DAY;
   return { localDate, minuteOfDay: Math.floor(sinceMidnightMs / MS_PER_MINUTE) };
 }
 

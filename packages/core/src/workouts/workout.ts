@@ -3,6 +3,7 @@ import { UserFacingError } from '../errors';
 import { isInRange, MAX_WORKOUT_STEP_COUNT, type ValueRange } from '../limits';
 import { ZONE_COUNTS } from '../rider/zones';
 import { MAX_VALID_POWER_W } from '../rides/power';
+import { SECONDS_PER_DAY, SECONDS_PER_HOUR } from '../time/localDate';
 
 /** `start` and `end` are in percent of FTP or in watts, by `type`. They differ in a ramp. */
 export interface PowerTarget {
@@ -49,7 +50,7 @@ export interface Workout extends WorkoutPlan {
 
 export const MAX_WORKOUT_NAME_LENGTH = 100;
 export const MAX_WORKOUT_DESCRIPTION_LENGTH = 2000;
-export const MAX_WORKOUT_DURATION_SEC = 24 * 3600;
+export const MAX_WORKOUT_DURATION_SEC = SECONDS_PER_DAY;
 export const CADENCE_RANGE_RPM: ValueRange = { min: 30, max: 200 };
 export const POWER_TARGET_RANGES: Record<PowerTarget['type'], ValueRange> = {
   pctFtp: { min: 0, max: 1000 },
@@ -131,7 +132,7 @@ export function assertValidBlocks(blocks: readonly WorkoutBlock[]): void {
   if (durationSec > MAX_WORKOUT_DURATION_SEC) {
     throw new UserFacingError(
       `durationSec must be at most ${MAX_WORKOUT_DURATION_SEC}, received ${durationSec}`,
-      `The workout is longer than the limit of ${MAX_WORKOUT_DURATION_SEC / 3600} hours.`,
+      `The workout is longer than the limit of ${MAX_WORKOUT_DURATION_SEC / SECONDS_PER_HOUR} hours.`,
     );
   }
 }

@@ -10,6 +10,8 @@ import {
   type LocalDate,
   MS_PER_DAY,
   MS_PER_MINUTE,
+  SECONDS_PER_DAY,
+  SECONDS_PER_HOUR,
   toEpochDay,
 } from '@cycling/core/time/localDate';
 
@@ -33,7 +35,6 @@ export type DateColumn =
       readonly exampleDates: Record<DateOrder, LocalDate>;
     };
 
-const SECONDS_PER_DAY = 86_400;
 const MAX_DATE_LENGTH = 80;
 /** Spreadsheets count days from 1899-12-30. Five digits cover 1927 to 2173. */
 const SERIAL_OF_UNIX_EPOCH = 25_569;
@@ -98,7 +99,7 @@ function parseDateTime(cell: string, dateOrder: DateOrder): ParsedDateTime | nul
   const offsetMin = (sign === '-' ? -1 : 1) * (Number(offsetHours) * 60 + Number(offsetMinutes));
   return {
     localDate,
-    secondOfDay: hour * 3600 + Number(minutes) * 60 + Number(seconds),
+    secondOfDay: hour * SECONDS_PER_HOUR + Number(minutes) * 60 + Number(seconds),
     utcOffsetMin: sign ? offsetMin : utcName ? 0 : null,
   };
 }

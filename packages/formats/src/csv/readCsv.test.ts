@@ -25,12 +25,12 @@ test.each([
   expect(rows.map(({ cells }) => cells)).toEqual([['May 1, 2026', '80']]);
 });
 
-test('readCsvTable keeps row numbers, the preamble and section breaks', () => {
+test('readCsvTable keeps the preamble, and row numbers across an empty row', () => {
   expect(readTable('Body\nDate,Weight (kg)\na,1\n\nFoods')).toMatchObject({
     preambleRows: [{ rowNumber: 1, cells: ['Body'] }],
     rows: [
-      { rowNumber: 3, followsEmptyRow: false },
-      { rowNumber: 5, followsEmptyRow: true },
+      { rowNumber: 3, cells: ['a', '1'] },
+      { rowNumber: 5, cells: ['Foods'] },
     ],
   });
 });

@@ -14,8 +14,6 @@ export interface CsvRow {
   readonly rowNumber: number;
   /** Trimmed. A row can be shorter or longer than the header. */
   readonly cells: readonly string[];
-  /** True when an empty row precedes it, as one does the title of another section. */
-  readonly followsEmptyRow: boolean;
 }
 
 export interface CsvTable {
@@ -89,8 +87,7 @@ function findRowDelimiter(
 function createRows(cellRows: string[][], firstRowNumber: number): CsvRow[] {
   return cellRows.flatMap((cells, index) => {
     const isContent = cells.some(Boolean) && !/^(```\w*|sep=.?)$/i.test(cells[0]!);
-    const followsEmptyRow = cellRows[index - 1]?.some(Boolean) === false;
-    return isContent ? [{ rowNumber: firstRowNumber + index, cells, followsEmptyRow }] : [];
+    return isContent ? [{ rowNumber: firstRowNumber + index, cells }] : [];
   });
 }
 

@@ -2,6 +2,7 @@ import { MAX_RIDE_SAMPLE_COUNT } from '@cycling/core/limits';
 import { assertSampleCount, type RideRecord } from '@cycling/core/rides/samples';
 import type { RideChannel } from '@cycling/core/rides/streams';
 
+import { MS_PER_MINUTE } from '@cycling/core/time/localDate';
 import { countOccurrences } from '../text';
 import type { Sport } from './sport';
 import { appendTrack, appendWithinLimit, createRouteError, createTrack, type Track } from './track';
@@ -28,7 +29,7 @@ function parseTime(text: string): ParsedTime {
   } else {
     const [, date, time, sign, hours = 0, minutes = 0] = TIME_PATTERN.exec(text) ?? [];
     utcOffsetMin = (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
-    atMs = date ? Date.parse(`${date}T${time}Z`) - utcOffsetMin * 60_000 : NaN;
+    atMs = date ? Date.parse(`${date}T${time}Z`) - utcOffsetMin * MS_PER_MINUTE : NaN;
   }
   return {
     atMs: atMs >= MIN_TIME_MS && atMs < MAX_TIME_MS ? atMs : NaN,

@@ -16,6 +16,7 @@ import {
   type StrengthWorkout,
 } from '@cycling/core/strength/workout';
 import type { TimeZone } from '@cycling/core/time/instant';
+import { SECONDS_PER_HOUR } from '@cycling/core/time/localDate';
 import type { WeightUnit } from '@cycling/core/units';
 
 import {
@@ -98,7 +99,7 @@ function parseDurationSec(cell: string): number {
     [/(\d+) ?h/, /(\d+) ?m/, /(\d+)(?:[.,]\d+)? ?(?:s|$)/].map(
       (pattern) => pattern.exec(text)?.[1],
     );
-  return Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds);
+  return Number(hours) * SECONDS_PER_HOUR + Number(minutes) * 60 + Number(seconds);
 }
 
 function createExerciseFromRows(rows: readonly ParsedRow[]): Exercise {

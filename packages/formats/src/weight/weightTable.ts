@@ -89,7 +89,7 @@ function readUnknownTable(csvText: string): WeightTable | null {
   return {
     ...table,
     headers: table.headers.map((_, index) => `column ${index + 1}`),
-    rows: [{ rowNumber, cells: table.headers, followsEmptyRow: false }, ...table.rows],
+    rows: [{ rowNumber, cells: table.headers }, ...table.rows],
     detectedColumns: { date: -1, time: -1, weight: -1 },
   };
 }

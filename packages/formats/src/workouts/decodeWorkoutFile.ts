@@ -7,10 +7,9 @@ import {
 } from '@cycling/core/workouts/workout';
 
 import { type InputFile, readWholeFile } from '../inputFile';
-import { decodeText } from '../text';
+import { decodeText, normalizeText } from '../text';
 import { readCourse } from './readCourse';
 import { readZwo } from './readZwo';
-import { normalizeText } from './workoutText';
 
 const MAX_WORKOUT_FILE_BYTES = 2_000_000;
 const SIGNATURE_SEARCH_BYTES = 10_000;
@@ -25,7 +24,7 @@ export function isWorkoutFile(bytes: Uint8Array): boolean {
   return findWorkoutReader(bytes) !== null;
 }
 
-function normalizeName(name: string): string {
+function normalizeWorkoutName(name: string): string {
   return normalizeText(name.replace(/\.(zwo|erg|mrc)$/i, ''), MAX_WORKOUT_NAME_LENGTH);
 }
 
@@ -47,7 +46,7 @@ export async function decodeWorkoutFile(file: InputFile): Promise<WorkoutPlan> {
   const { name, description, blocks } = readWorkout(decodeText(bytes), file.name);
   assertValidBlocks(blocks);
   return {
-    name: normalizeName(name) || normalizeName(file.name) || 'Imported workout',
+    name: normalizeWorkoutName(name) || normalizeWorkoutName(file.name) || 'Imported workout',
     description: normalizeText(description, MAX_WORKOUT_DESCRIPTION_LENGTH),
     blocks,
   };

@@ -8,7 +8,8 @@ import {
   type WorkoutStep,
 } from '@cycling/core/workouts/workout';
 
-import { attachMessages, createDistanceWorkoutError, normalizeText } from './workoutText';
+import { normalizeText } from '../text';
+import { attachMessages, createDistanceWorkoutError } from './workoutText';
 
 interface CourseLine {
   readonly lineNumber: number;

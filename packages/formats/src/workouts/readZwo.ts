@@ -11,8 +11,9 @@ import {
   type WorkoutStep,
 } from '@cycling/core/workouts/workout';
 
+import { normalizeText } from '../text';
 import { findChild, parseXml, type XmlElement } from '../xml/parseXml';
-import { attachMessages, createDistanceWorkoutError, normalizeText } from './workoutText';
+import { attachMessages, createDistanceWorkoutError } from './workoutText';
 
 /** The attribute names of a value, and of the bounds that replace it when it is a range. */
 type RangeAttributes = readonly [value: string, low: string, high: string];

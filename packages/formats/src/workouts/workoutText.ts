@@ -1,5 +1,6 @@
 import { UserFacingError } from '@cycling/core/errors';
 import type { StepMessage, WorkoutStep } from '@cycling/core/workouts/workout';
+import { normalizeText } from '../text';
 
 const MAX_MESSAGE_LENGTH = 300;
 
@@ -8,14 +9,6 @@ export function createDistanceWorkoutError(): UserFacingError {
     'step lengths are distances',
     'The workout is measured in distance. Only workouts measured in time can be imported.',
   );
-}
-
-/** Collapses white space, and cuts by code point so that no surrogate pair is split. */
-export function normalizeText(text: string, maxLength: number): string {
-  const line = text.replace(/\s+/g, ' ').trim();
-  return Array.from(line.slice(0, 2 * maxLength))
-    .slice(0, maxLength)
-    .join('');
 }
 
 /** The offsets of `messages` count from the start of `steps`. Lines with one offset are joined. */

@@ -1,3 +1,4 @@
+import { SECONDS_PER_HOUR } from '@cycling/core/time/localDate';
 import type { ReactNode } from 'react';
 import { useUnits } from '../../context/useRider';
 import type { PeriodTotals } from '../../storage/rides/rideTotalsRepository';
@@ -7,7 +8,7 @@ import { Stat } from '../../ui/Stat';
 
 export function PeriodFigures({ totals }: { readonly totals: PeriodTotals }): ReactNode {
   const { distance } = useUnits();
-  const hours = totals.movingSec / 3600;
+  const hours = totals.movingSec / SECONDS_PER_HOUR;
   return (
     <Grid columnCount={3} gap="xs">
       <Stat label="Total load" value={formatNumber(totals.load)} />

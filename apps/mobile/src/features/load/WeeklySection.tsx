@@ -1,4 +1,4 @@
-import { type DateRange, toEpochDay } from '@cycling/core/time/localDate';
+import { type DateRange, SECONDS_PER_HOUR, toEpochDay } from '@cycling/core/time/localDate';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useUnits } from '../../context/useRider';
 import { useRiderQuery } from '../../context/useRiderQuery';
@@ -28,7 +28,7 @@ export function WeeklySection({ range }: { readonly range: DateRange }): ReactNo
   const spec = useMemo((): ChartSpec => {
     const { scale, ...yAxis } = {
       load: { unit: 'TSS', scale: 1 },
-      movingSec: { unit: 'h', scale: 1 / 3600, fractionDigits: 1 },
+      movingSec: { unit: 'h', scale: 1 / SECONDS_PER_HOUR, fractionDigits: 1 },
       distanceM: { unit: distance.unit, scale: distance.fromSi(1) },
     }[figure];
     const points =

@@ -1,6 +1,7 @@
 import type { LevelPoint } from '@cycling/core/medication/level';
 import { formatDose } from '@cycling/core/medication/timeline';
-import { MS_PER_DAY, MS_PER_MINUTE } from '@cycling/core/time/localDate';
+import { getWallClockMs } from '@cycling/core/time/instant';
+import { MS_PER_DAY } from '@cycling/core/time/localDate';
 import { type ReactNode, useMemo } from 'react';
 import { useRiderQuery } from '../../context/useRiderQuery';
 import { Chart } from '../../ui/chart/Chart';
@@ -35,7 +36,7 @@ function LevelView({ level }: { readonly level: MedicationLevel }): ReactNode {
   const isTablet = medication.form === 'oral';
   const spec = useMemo((): ChartSpec => {
     const toDay = (atMs: number): number =>
-      (atMs + level.now.utcOffsetMin * MS_PER_MINUTE) / MS_PER_DAY;
+      getWallClockMs(atMs, level.now.utcOffsetMin) / MS_PER_DAY;
     const toPoint = (point: LevelPoint): ChartPoint => [
       toDay(point.atMs),
       point.levelMg * (isTablet ? 100 / level.peakMg : 1),

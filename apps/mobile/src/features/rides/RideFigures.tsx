@@ -1,4 +1,5 @@
 import type { LoadSource } from '@cycling/core/load/rideLoad';
+import { SECONDS_PER_HOUR } from '@cycling/core/time/localDate';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useUnits } from '../../context/useRider';
@@ -29,7 +30,7 @@ const LOAD_SOURCE_NOTES: Record<LoadSource, string> = {
 
 /** From 10 h, h:mm:ss is wider than a column of a small phone. */
 function getElapsedTime(elapsedSec: number): Pick<RideFigure, 'value' | 'unit'> {
-  const hours = elapsedSec / 3600;
+  const hours = elapsedSec / SECONDS_PER_HOUR;
   return hours < 10
     ? { value: formatDuration(elapsedSec) }
     : { value: formatNumber(hours, 1), unit: 'h' };

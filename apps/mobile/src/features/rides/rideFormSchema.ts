@@ -2,6 +2,7 @@ import { roundToDigits } from '@cycling/core/decimal';
 import { LOAD_OVERRIDE_RANGE, RPE_RANGE } from '@cycling/core/load/rideLoad';
 import { RIDE_TYPES, type RideType } from '@cycling/core/rides/streams';
 import { getWallClockTime, type Instant, type WallClockTime } from '@cycling/core/time/instant';
+import { MINUTES_PER_DAY } from '@cycling/core/time/localDate';
 import { z } from 'zod';
 import type { RideSummary } from '../../storage/rides/schema';
 import type { UnitFormatter } from '../../ui/format/units';
@@ -33,7 +34,12 @@ export function createRideFormSchema({
       loadOverride: createOptionalNumberSchema({ noun: 'a load', ...LOAD_OVERRIDE_RANGE }),
       localDate: z.iso.date('Choose a date.'),
       minuteOfDay: z.int('Choose a time.'),
-      durationMin: createNumberSchema({ noun: 'a duration', unit: 'minutes', min: 1, max: 1440 }),
+      durationMin: createNumberSchema({
+        noun: 'a duration',
+        unit: 'minutes',
+        min: 1,
+        max: MINUTES_PER_DAY,
+      }),
       distance: createOptionalNumberSchema({ noun: 'a distance', unit, min: 0, max: 1000 }),
     })
     .transform(({ durationMin, distance, ...values }) => ({

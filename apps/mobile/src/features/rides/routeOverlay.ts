@@ -1,4 +1,5 @@
-import type { Position, RouteSection } from '@cycling/core/rides/timeline';
+import type { Position } from '@cycling/core/rides/geo';
+import type { RouteSection } from '@cycling/core/rides/timeline';
 import type { UnitFormatter } from '../../ui/format/units';
 import type { RouteSegment } from '../../ui/map/routeMapProps';
 import { ZONE_STYLES } from '../../ui/zones';

@@ -44,16 +44,9 @@ export function listDailyWorkingSetCounts(
 export function listDailyOneRepMaxes(
   store: Store,
   range: DateRange,
-): Promise<
-  { localDate: LocalDate; exerciseKey: string; exerciseName: string; oneRepMaxKg: number }[]
-> {
+): Promise<{ localDate: LocalDate; exerciseKey: string; oneRepMaxKg: number }[]> {
   return selectEntriesInRange(store, range)
-    .select(({ fn }) => [
-      'localDate',
-      'exerciseKey',
-      'name as exerciseName',
-      fn.max('bestScore').as('oneRepMaxKg'),
-    ])
+    .select(({ fn }) => ['localDate', 'exerciseKey', fn.max('bestScore').as('oneRepMaxKg')])
     .where('kind', '=', 'weighted')
     .groupBy(['localDate', 'exerciseKey'])
     .having(({ fn }) => fn.max('bestScore'), '>', 0)

@@ -1,3 +1,4 @@
+import { SECONDS_PER_HOUR } from '@cycling/core/time/localDate';
 import type { DistanceUnit } from '@cycling/core/units';
 import { resolveTarget } from '@cycling/core/workouts/targets';
 import type { LiveWorkout } from '../workouts/liveWorkout';
@@ -11,7 +12,7 @@ function spellCount(count: number, noun: string): string {
 /** In words, because speech engines read "3:00" as a time of day. */
 function spellDuration(durationSec: number): string {
   const counts = {
-    hour: Math.floor(durationSec / 3600),
+    hour: Math.floor(durationSec / SECONDS_PER_HOUR),
     minute: Math.floor(durationSec / 60) % 60,
     second: durationSec % 60,
   };

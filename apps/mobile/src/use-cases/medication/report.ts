@@ -2,7 +2,7 @@ import { calculateMeanValue, sumBy } from '@cycling/core/collections';
 import type { Dose } from '@cycling/core/medication/medication';
 import { findInterruption, listScheduledDoses } from '@cycling/core/medication/schedule';
 import { summarizeSymptoms } from '@cycling/core/medication/symptoms';
-import { addDays, type LocalDate } from '@cycling/core/time/localDate';
+import { addDays, type LocalDate, SECONDS_PER_HOUR } from '@cycling/core/time/localDate';
 import { listCheckIns } from '../../storage/medication/checkInRepository';
 import { listDoses } from '../../storage/medication/doseRepository';
 import { listDailyMetrics } from '../../storage/recovery/dailyMetricsRepository';
@@ -119,7 +119,7 @@ export async function loadReport(context: RiderContext): Promise<Report> {
       weight: weights.steps[stepIndex]!.weight,
       meanRestingHr: calculateMeanValue(restingHrs),
       restingHrDayCount: restingHrs.length,
-      trainingH: (ridingSec + (await sumStrengthDurationSec(store, step))) / 3600,
+      trainingH: (ridingSec + (await sumStrengthDurationSec(store, step))) / SECONDS_PER_HOUR,
     };
   });
   return {

@@ -1,4 +1,5 @@
 import { createObservable, type Observable } from '@cycling/core/observable';
+import { createTaskQueue } from '@cycling/core/taskQueue';
 import type { Services } from '../../services/services';
 import { authorizeSpotify } from './spotifyAuth';
 import { createSpotifyClient, type MusicCommand, type Playback } from './spotifyClient';
@@ -34,7 +35,7 @@ export function createMusicPlayer(services: Services): MusicPlayer | null {
   const { getSnapshot, setValue, subscribe } = createObservable(DISCONNECTED_STATE);
   const updateState = (changes: Partial<MusicState>): void =>
     setValue({ ...getSnapshot(), ...changes });
-  let lastTask = Promise.resolve();
+  const enqueueTask = createTaskQueue();
   let cancelRefresh: (() => void) | undefined;
 
   async function deleteConnection(): Promise<void> {
@@ -46,12 +47,6 @@ export function createMusicPlayer(services: Services): MusicPlayer | null {
     if (!(error instanceof SpotifyError)) throw error;
     if (error.problem === 'expired') await deleteConnection();
     updateState({ error });
-  }
-
-  function enqueueTask(task: () => Promise<void>): Promise<void> {
-    const completion = lastTask.then(task);
-    lastTask = completion.catch(() => undefined);
-    return completion;
   }
 
   function enqueueRequest(sendRequest: () => Promise<void>): Promise<void> {

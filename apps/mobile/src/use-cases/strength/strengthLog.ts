@@ -1,5 +1,6 @@
 import { createObservable, type Observable } from '@cycling/core/observable';
 import type { RestPeriod, WorkoutDraft } from '@cycling/core/strength/draft';
+import { createTaskQueue } from '@cycling/core/taskQueue';
 import { findDraft, writeDraft } from '../../storage/strength/draftRepository';
 import {
   listOutdatedWorkoutIds,
@@ -46,7 +47,7 @@ export async function startStrengthLog(context: RiderContext): Promise<StrengthL
   );
   const getDraft = (): WorkoutDraft | null => state.getSnapshot().draft;
   let wasInterrupted = getDraft() !== null;
-  let lastWrite: Promise<unknown> = Promise.resolve();
+  const enqueueWrite = createTaskQueue();
 
   async function replaceRestReminder(rest: RestPeriod | null | undefined): Promise<void> {
     const reminders = rest
@@ -76,18 +77,16 @@ export async function startStrengthLog(context: RiderContext): Promise<StrengthL
     async setDraft(draft) {
       if (draft.rest !== (getDraft()?.rest ?? null)) void replaceRestReminder(draft.rest);
       state.setValue({ ...state.getSnapshot(), draft });
-      await (lastWrite = lastWrite.then(saveDraft));
+      await enqueueWrite(saveDraft);
     },
     async closeDraft(task) {
-      const completion = lastWrite.then(async () => {
+      await enqueueWrite(async () => {
         await runTransaction(store, async (transaction) => {
           await task?.(transaction);
           await writeDraft(transaction, null);
         });
         state.setValue({ draft: null, hasSaveFailed: false });
       });
-      lastWrite = Promise.allSettled([completion]);
-      await completion;
       void replaceRestReminder(null);
     },
     scheduleRestReminder: () => replaceRestReminder(getDraft()?.rest),
@@ -97,7 +96,8 @@ export async function startStrengthLog(context: RiderContext): Promise<StrengthL
       return isResumable;
     },
     async stop() {
-      await Promise.all([bodyWeightJob.stop(), lastWrite, replaceRestReminder(null)]);
+      const pendingWrites = enqueueWrite(async () => {});
+      await Promise.all([bodyWeightJob.stop(), pendingWrites, replaceRestReminder(null)]);
     },
   };
 }

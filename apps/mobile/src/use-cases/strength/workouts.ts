@@ -2,6 +2,7 @@ import { type DraftEntry, finalizeEntries, isSetBlank } from '@cycling/core/stre
 import { findPersonalRecord, type PersonalRecord } from '@cycling/core/strength/metrics';
 import { DEFAULT_WORKOUT_TITLE, type StrengthWorkout } from '@cycling/core/strength/workout';
 import { createInstantInZone, type WallClockTime } from '@cycling/core/time/instant';
+import { SECONDS_PER_HOUR } from '@cycling/core/time/localDate';
 import { findExerciseBaseline } from '../../storage/strength/entryRepository';
 import {
   deleteStrengthWorkouts,
@@ -42,7 +43,7 @@ export async function loadStrengthWorkout(
 export function createBlankWorkout({
   services: { clock, generateId },
 }: RiderContext): StrengthWorkout {
-  const durationSec = 3600;
+  const durationSec = SECONDS_PER_HOUR;
   const start = createInstantInZone(clock.getNowMs() - durationSec * 1000, clock);
   return {
     ...start,

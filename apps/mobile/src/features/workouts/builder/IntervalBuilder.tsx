@@ -1,3 +1,4 @@
+import { SECONDS_PER_HOUR } from '@cycling/core/time/localDate';
 import { createPowerStep } from '@cycling/core/workouts/builtInWorkouts';
 import {
   calculateDurationSec,
@@ -84,7 +85,7 @@ export function IntervalBuilder({ initialPlan, onSave }: IntervalBuilderProps): 
     calculateDurationSec(blocks) > MAX_WORKOUT_DURATION_SEC ? (
       <Banner
         tone="warning"
-        message={`Shorten the workout to ${MAX_WORKOUT_DURATION_SEC / 3600} hours or less.`}
+        message={`Shorten the workout to ${MAX_WORKOUT_DURATION_SEC / SECONDS_PER_HOUR} hours or less.`}
       />
     ) : (
       blocks.length > 0 && <LiveTotals blocks={blocks} />

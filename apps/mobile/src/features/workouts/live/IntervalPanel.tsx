@@ -1,4 +1,5 @@
 import { sumBy } from '@cycling/core/collections';
+import { SECONDS_PER_HOUR } from '@cycling/core/time/localDate';
 import type { RunStep } from '@cycling/core/workouts/run';
 import { getCompliance, type ResolvedTarget } from '@cycling/core/workouts/targets';
 import { type ReactNode, useMemo } from 'react';
@@ -125,7 +126,7 @@ function CurrentStep({
         </TargetLayout>
         <View role="timer" aria-label="Time left in step">
           <Figure
-            size={remainingSec < 3600 ? 'large' : 'regular'}
+            size={remainingSec < SECONDS_PER_HOUR ? 'large' : 'regular'}
             value={formatDuration(remainingSec)}
           />
         </View>
