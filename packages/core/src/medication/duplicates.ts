@@ -1,9 +1,10 @@
 import { addDays, countDaysBetween } from '../time/localDate';
 import type { Dose, Interruption, Medication, TitrationStep } from './medication';
+import { getStopDate } from './schedule';
 
-function isStoppedBefore({ interruptions }: Medication, other: Medication): boolean {
-  const last = interruptions.at(-1);
-  return last?.kind === 'stopped' && !last.resumeDate && last.fromDate <= other.steps[0]!.fromDate;
+function isStoppedBefore(medication: Medication, otherMedication: Medication): boolean {
+  const stopDate = getStopDate(medication);
+  return stopDate !== null && stopDate <= otherMedication.steps[0]!.fromDate;
 }
 
 /** True for one name and form over overlapping periods. A restart after a stop is another treatment. */

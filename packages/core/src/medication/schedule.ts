@@ -21,6 +21,14 @@ export function findInterruption(
   );
 }
 
+/** The first day without doses of a stopped medication. Null for one that is active or paused. */
+export function getStopDate({ interruptions }: Pick<Schedule, 'interruptions'>): LocalDate | null {
+  const interruption = interruptions.at(-1);
+  return interruption?.kind === 'stopped' && !interruption.resumeDate
+    ? interruption.fromDate
+    : null;
+}
+
 /** An interruption that starts tomorrow counts: that is how one entered after today's dose is stored. */
 export function getMedicationStatus(
   schedule: Schedule,

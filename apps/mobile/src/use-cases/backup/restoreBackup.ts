@@ -9,6 +9,7 @@ import { MIGRATIONS } from '../../storage/schema';
 import { runTransaction, type Store } from '../../storage/store';
 import type { RiderContext } from '../riderContext';
 import type { RiderSession } from '../riderSession';
+import { mergeRestoredMedications } from './mergeRestoredMedications';
 import { discardOnboardingDefaults, reconcileHrThresholds } from './mergeRestoredProfile';
 import { listRideSpans, mergeRestoredRides } from './mergeRestoredRides';
 import { createRowFilter, type SkippedIds } from './rowFilter';
@@ -51,6 +52,7 @@ async function mergeArchive(
   await writeSetting(store, LAST_BACKUP_SETTING, Math.max(lastBackupAtMs, archive.createdAtMs));
 
   await discardOnboardingDefaults(store, archive);
+  await mergeRestoredMedications(store, archive, tables);
   const deviceRideIds = new Set((await listRideSpans(store)).map(({ id }) => id));
   const skippedIds: SkippedIds = new Map();
   let rideCount = 0;

@@ -197,3 +197,22 @@ test('a pause and a switch keep the history, flag nothing and never sum levels',
   await setMedicationVisibility(session, false);
   expect([await loadDoseMarkers(session), await loadDoseAgendas(session)]).toEqual([[], []]);
 });
+
+test.each([
+  ['2026-07-13', '2026-06-29', '2026-06-29'],
+  ['2026-07-13', '2026-07-27', '2026-07-27'],
+  ['2026-06-08', '2026-07-27', '2026-06-08'],
+])(
+  'moving a switch from %s to %s stops the replaced medication on %s',
+  async (oldDate, newDate, expectedDate) => {
+    const createSchedule = (fromDate) => ({ steps: [{ fromDate, doseMg: 1 }] });
+    const { session, medicationId } = await startTreatment(createSchedule('2026-05-04'));
+    const nextId = await addMedication(session, createTestPrescription(createSchedule(oldDate)), {
+      replacedId: medicationId,
+    });
+    await updatePrescription(session, nextId, createTestPrescription(createSchedule(newDate)));
+    expect((await loadMedication(session, medicationId)).interruptions).toEqual([
+      { kind: 'stopped', fromDate: expectedDate, resumeDate: null },
+    ]);
+  },
+);

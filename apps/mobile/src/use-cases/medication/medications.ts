@@ -1,10 +1,11 @@
 import type { Interruption, Medication, Prescription } from '@cycling/core/medication/medication';
-import { listScheduledDoses } from '@cycling/core/medication/schedule';
+import { getStopDate, listScheduledDoses } from '@cycling/core/medication/schedule';
 import { addDays, type LocalDate } from '@cycling/core/time/localDate';
 import { listDoses } from '../../storage/medication/doseRepository';
 import {
   deleteMedicationRow,
   getMedication,
+  listMedications,
   upsertMedication,
 } from '../../storage/medication/medicationRepository';
 import { runTransaction } from '../../storage/store';
@@ -62,12 +63,24 @@ export function resumeMedication(context: RiderContext, medicationId: string): P
   }));
 }
 
+/** A new start date also moves the stop of the medication that this one replaced. */
 export function updatePrescription(
   context: RiderContext,
   medicationId: string,
   prescription: Prescription,
 ): Promise<void> {
-  return changeMedication(context, medicationId, () => prescription);
+  return runTransaction(context.store, async (store) => {
+    const oldStartDate = (await getMedication(store, medicationId)).steps[0]!.fromDate;
+    const startDate = prescription.steps[0]!.fromDate;
+    await changeMedication({ ...context, store }, medicationId, () => prescription);
+    // Postponing a stop that has taken effect would restart the reminders of a stopped medication.
+    const isStopPending = oldStartDate >= getToday(context);
+    if (startDate === oldStartDate || (startDate > oldStartDate && !isStopPending)) return;
+    for (const medication of await listMedications(store)) {
+      if (medication.id !== medicationId && getStopDate(medication) === oldStartDate)
+        await interruptMedication({ ...context, store }, medication.id, 'stopped', startDate);
+    }
+  });
 }
 
 interface AddMedicationOptions {
