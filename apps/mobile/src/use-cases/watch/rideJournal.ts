@@ -5,6 +5,7 @@ import {
   type RideAction,
 } from '@cycling/core/recording/rideCommands';
 import { readSetting, type Setting, writeSetting } from '../../storage/account/settingRepository';
+import type { Store } from '../../storage/store';
 import type { Recorder } from '../recording/recorder';
 import type { RiderContext } from '../riderContext';
 
@@ -23,6 +24,13 @@ const JOURNAL_SETTING: Setting<readonly JournalEntry[]> = {
   key: 'watchRideJournal',
   defaultValue: [],
 };
+
+/** The recent rides whose samples the watch has delivered in full. */
+export async function listWatchRideIds(store: Store): Promise<string[]> {
+  return (await readSetting(store, JOURNAL_SETTING))
+    .filter(({ stage }) => stage === 'stored')
+    .map(({ rideId, savedRideId }) => savedRideId ?? rideId);
+}
 
 /** The commands of recent rides. It is stored, so that a watch that returns later learns how its ride ended. */
 export interface RideJournal {

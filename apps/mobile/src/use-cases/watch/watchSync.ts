@@ -6,6 +6,7 @@ import type { WidgetSync } from '../widgets/widgetSync';
 import { startRideJournal } from './rideJournal';
 import { createWatchReading, startUploadReceiver } from './uploadReceiver';
 import { startWatchContext } from './watchContext';
+import { startWatchHealthWriter } from './watchHealthWriter';
 
 const REQUEST_TIMEOUT_MS = 8000;
 
@@ -28,6 +29,7 @@ export async function startWatchSync(
   const watchContext = await startWatchContext(dependencies, watchLink, widgets);
   const journal = await startRideJournal(dependencies, recorder);
   const receiver = startUploadReceiver({ ...dependencies, recorder, journal });
+  const healthWriter = startWatchHealthWriter(dependencies);
   const hrDemand = observeHrDemand(workers);
   const isLost = createObservable(false);
   const missingSec = createObservable(0);
@@ -108,7 +110,12 @@ export async function startWatchSync(
       subscriptions.forEach((unsubscribe) => unsubscribe());
       await lastReply;
       cancelTimeout?.();
-      await Promise.all([receiver.stop(), journal.stop(), watchContext.stop()]);
+      await Promise.all([
+        receiver.stop(),
+        journal.stop(),
+        watchContext.stop(),
+        healthWriter.stop(),
+      ]);
     },
   };
 }
