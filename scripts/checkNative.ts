@@ -7,6 +7,7 @@ import { assertAutolinking } from './native/autolinking';
 import { assertIosProject } from './native/iosProject';
 import { APP_DIRECTORY, listNativeSources } from './native/sourceFiles';
 import { listSyntaxErrors } from './native/syntax';
+import { assertAndroidTurboModules } from './native/turboModules';
 
 const SOURCE_DIRECTORIES = ['modules', 'targets'];
 const PREBUILD_INPUTS = [
@@ -49,5 +50,6 @@ async function checkGeneratedProjects(): Promise<void> {
 checkSyntax();
 assertAutolinking('apple');
 assertAutolinking('android');
-console.log('Autolinking: all local modules');
+assertAndroidTurboModules();
+console.log('Autolinking: all local modules, and the TurboModules of Android');
 void checkGeneratedProjects();

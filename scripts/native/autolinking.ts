@@ -4,14 +4,19 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { APP_DIRECTORY, listNativeSources } from './sourceFiles';
 
+export function runAutolinking(command: string, platform: 'apple' | 'android'): unknown {
+  return JSON.parse(
+    execFileSync(
+      process.execPath,
+      [require.resolve('expo/bin/autolinking'), command, '--platform', platform, '--json'],
+      { cwd: APP_DIRECTORY, encoding: 'utf8' },
+    ),
+  );
+}
+
 /** Every local module with sources for `platform` must be linked, with each of its module classes. */
 export function assertAutolinking(platform: 'apple' | 'android'): void {
-  const output = execFileSync(
-    process.execPath,
-    [require.resolve('expo/bin/autolinking'), 'resolve', '--platform', platform, '--json'],
-    { cwd: APP_DIRECTORY, encoding: 'utf8' },
-  );
-  const { modules } = JSON.parse(output) as { modules: { packageName: string }[] };
+  const { modules } = runAutolinking('resolve', platform) as { modules: { packageName: string }[] };
   for (const name of readdirSync(join(APP_DIRECTORY, 'modules'))) {
     const directory = join(APP_DIRECTORY, 'modules', name, platform === 'apple' ? 'ios' : platform);
     if (!existsSync(directory)) continue;
