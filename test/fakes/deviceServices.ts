@@ -26,6 +26,7 @@ export function createFakeLifecycle(): FakeLifecycle {
   const foreground = createEmitter();
   const online = createEmitter();
   return {
+    hasBackgroundDelivery: true,
     onForeground: foreground.subscribe,
     emitForeground: foreground.emit,
     onOnline: online.subscribe,

@@ -1,8 +1,9 @@
 import { addNetworkStateListener } from 'expo-network';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import type { AppLifecycle } from '../services/lifecycle';
 
 export const lifecycle: AppLifecycle = {
+  hasBackgroundDelivery: Platform.OS !== 'web',
   onForeground(listener) {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') listener();
