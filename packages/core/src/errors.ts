@@ -10,7 +10,9 @@ export class UserFacingError extends Error {
 }
 
 export function getUserMessage(error: unknown): string {
-  return error instanceof UserFacingError
-    ? error.userMessage
+  if (error instanceof UserFacingError) return error.userMessage;
+  // Expo rejects `import()` with this name when a chunk of the web app fails to download.
+  return error instanceof Error && error.name === 'AsyncRequireError'
+    ? 'This part of the app could not be downloaded. Check your connection and try again.'
     : 'Something went wrong. Please try again.';
 }
