@@ -200,8 +200,8 @@ test('a pause and a switch keep the history, flag nothing and never sum levels',
 
 test.each([
   ['2026-07-13', '2026-06-29', '2026-06-29'],
-  ['2026-07-13', '2026-07-27', '2026-07-27'],
-  ['2026-06-08', '2026-07-27', '2026-06-08'],
+  ['2026-07-13', '2026-07-27', '2026-07-13'],
+  ['2026-06-08', '2026-06-01', '2026-06-01'],
 ])(
   'moving a switch from %s to %s stops the replaced medication on %s',
   async (oldDate, newDate, expectedDate) => {

@@ -63,7 +63,7 @@ export function resumeMedication(context: RiderContext, medicationId: string): P
   }));
 }
 
-/** A new start date also moves the stop of the medication that this one replaced. */
+/** An earlier start also moves the stop of the medication that this one replaced, so the two never overlap. */
 export function updatePrescription(
   context: RiderContext,
   medicationId: string,
@@ -73,9 +73,7 @@ export function updatePrescription(
     const oldStartDate = (await getMedication(store, medicationId)).steps[0]!.fromDate;
     const startDate = prescription.steps[0]!.fromDate;
     await changeMedication({ ...context, store }, medicationId, () => prescription);
-    // Postponing a stop that has taken effect would restart the reminders of a stopped medication.
-    const isStopPending = oldStartDate >= getToday(context);
-    if (startDate === oldStartDate || (startDate > oldStartDate && !isStopPending)) return;
+    if (startDate >= oldStartDate) return;
     for (const medication of await listMedications(store)) {
       if (medication.id !== medicationId && getStopDate(medication) === oldStartDate)
         await interruptMedication({ ...context, store }, medication.id, 'stopped', startDate);
