@@ -10,6 +10,8 @@ import type { LapProgress, SampleLog } from './sampleLog';
 
 /** A longer time without any event, such as a laptop closed overnight, is a pause. */
 const MAX_SUSPENSION_MS = 6 * MS_PER_HOUR;
+/** A hidden browser tab still runs its timers once a minute, so a longer gap means that the device slept. */
+const MAX_TIMER_DELAY_MS = 90_000;
 const POWER_SMOOTHING_SEC = 3;
 
 export interface RideProgress extends LapProgress {
@@ -50,12 +52,14 @@ function smoothPowerW(samples: readonly RecordedSample[], nowMs: number): number
   return calculateMean(powersW);
 }
 
-export function createRideTimeline(log: SampleLog, hasAutoPause: boolean): RideTimeline {
+/** With `pausesOnSleep`, the device's sleep is a pause once a sensor has reported. */
+export function createRideTimeline(log: SampleLog, hasAutoPause: boolean, pausesOnSleep = false): RideTimeline {
   const track = createRideTrack(log, hasAutoPause);
   const readingTable = createReadingTable();
   /** The ride's clock, which never runs backwards: the system clock plus `clockOffsetMs`. */
   let nowMs = (log.samples.at(-1)?.atMs ?? -Infinity) + 1000;
   let clockOffsetMs = 0;
+  let maxSuspensionMs = MAX_SUSPENSION_MS;
   /** Null during a manual pause. */
   let openSecond: { atMs: number; startsSegment: boolean; fixes: LocationFix[] } | null = null;
 
@@ -64,7 +68,7 @@ export function createRideTimeline(log: SampleLog, hasAutoPause: boolean): RideT
   }
 
   function closeElapsedSeconds(): void {
-    if (openSecond && nowMs - openSecond.atMs > MAX_SUSPENSION_MS) startSegment();
+    if (openSecond && nowMs - openSecond.atMs > maxSuspensionMs) startSegment();
     while (openSecond && openSecond.atMs + 1000 <= nowMs) {
       const endAtMs: number = openSecond.atMs + 1000;
       const sample = createSample(openSecond.atMs);
@@ -124,6 +128,7 @@ export function createRideTimeline(log: SampleLog, hasAutoPause: boolean): RideT
           openSecond = null;
           break;
         case 'readings':
+          if (pausesOnSleep) maxSuspensionMs = MAX_TIMER_DELAY_MS;
           for (const reading of alignBatch(event.readings)) {
             readingTable.addReading(reading, nowMs);
             track.applyLateReading(reading);

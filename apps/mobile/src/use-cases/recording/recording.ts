@@ -17,7 +17,7 @@ import {
   listRecordingSamples,
 } from '../../storage/recording/recordingRepository';
 import type { RideInProgress } from '../../storage/recording/schema';
-import { runTransaction, type Store } from '../../storage/store';
+import { runTransaction } from '../../storage/store';
 import { getCurrentInstant, type RiderContext } from '../riderContext';
 import { saveRide } from '../rides/saveRide';
 import { createRecordingWriter, type RecordingWriter } from './recordingWriter';
@@ -36,12 +36,14 @@ export interface Recording {
   readonly writer: RecordingWriter;
 }
 
-function openRecording(store: Store, ride: RideInProgress, restored?: RecordedSamples): Recording {
+function openRecording({ store, services }: RiderContext, ride: RideInProgress, restored?: RecordedSamples): Recording {
+  // Outdoors, a sleeping browser is a phone in the pocket of a rider who carries on.
+  const pausesOnSleep = ride.type !== 'outdoor' && !services.lifecycle.hasBackgroundDelivery;
   const log = createSampleLog(restored);
   return {
     ride,
     log,
-    timeline: createRideTimeline(log, ride.hasAutoPause === 1),
+    timeline: createRideTimeline(log, ride.hasAutoPause === 1, pausesOnSleep),
     writer: createRecordingWriter(store, log),
   };
 }
@@ -62,14 +64,15 @@ export async function createRecording(
     await insertRecording(transaction, ride);
     await writeSetting(transaction, LAST_RIDE_TYPE_SETTING, type);
   });
-  return openRecording(context.store, ride);
+  return openRecording(context, ride);
 }
 
 /** The recording that a crash or a sign-out left unfinished. */
-export async function restoreRecording({ store }: RiderContext): Promise<Recording | null> {
+export async function restoreRecording(context: RiderContext): Promise<Recording | null> {
+  const { store } = context;
   const ride = await findRecording(store);
   if (!ride) return null;
-  return openRecording(store, ride, {
+  return openRecording(context, ride, {
     samples: await listRecordingSamples(store),
     lapStartIndexes: JSON.parse(ride.lapStartIndexesJson) as number[],
   });
