@@ -70,3 +70,25 @@ test('a mutated archive gives the original rows or a UserFacingError', async () 
   assertSurvivesMutation(await writePages(PAGES), async (bytes) =>
     expect(await readPages(bytes)).toEqual(PAGES),
   ));
+
+test.each([
+  ['20,001 rows', Array(20_001).fill({ id: 1 })],
+  ['10 MB', Array(2).fill({ id: 'x'.repeat(5e6) })],
+])('a page of %s is split when written, and refused when read whole', async (_, rows) => {
+  const bytes = await writePages([rows]);
+  expect((await readPages(bytes)).flat()).toHaveLength(rows.length);
+
+  const manifest = {
+    ...HEADER,
+    formatVersion: 1,
+    pages: [{ tableName: 'rides', rowCount: rows.length }],
+  };
+  const unsplitBytes = zipSync(
+    {
+      'cycling-backup.json': Buffer.from(JSON.stringify(manifest)),
+      'rides/00000.json': Buffer.from(JSON.stringify(rows)),
+    },
+    { level: 0 },
+  );
+  await expect(readPages(unsplitBytes)).rejects.toThrow('rides/00000 is unreadable');
+});

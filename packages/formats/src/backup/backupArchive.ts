@@ -1,4 +1,5 @@
 import { UserFacingError } from '@cycling/core/errors';
+import { MAX_ARCHIVE_ENTRY_COUNT } from '@cycling/core/limits';
 import { z } from 'zod';
 
 import { isZipFile, readZipEntries } from '../archive/readZip';
@@ -10,6 +11,9 @@ import { createDamagedBackupError } from './backupErrors';
 
 const FORMAT_VERSION = 1;
 const MANIFEST_PATH = 'cycling-backup.json';
+/** `JSON.parse` can allocate about 20 times the size of its input. */
+const MAX_JSON_BYTES = 10_000_000;
+const MAX_PAGE_ROW_COUNT = 20_000;
 
 export type BackupValue = string | number | Uint8Array | null;
 export type BackupRow = Readonly<Record<string, BackupValue>>;
@@ -31,15 +35,29 @@ export interface BackupArchive extends BackupHeader {
   forEachPage(tableName: string, handleRows: (rows: BackupRow[]) => Promise<void>): Promise<void>;
 }
 
+/** `z.array().max()` alone would validate and copy every element before checking the length. */
+function createBoundedArraySchema<Element extends z.ZodType>(
+  element: Element,
+  maxLength: number,
+): z.ZodType<z.output<Element>[]> {
+  return z
+    .custom<z.input<Element>[]>((value) => Array.isArray(value) && value.length <= maxLength)
+    .pipe(z.array(element));
+}
+
 const versionSchema = z.object({ formatVersion: z.int(), schemaVersion: z.int() });
 const manifestSchema = versionSchema.extend({
   createdAtMs: z.number().min(0).max(Date.UTC(2200, 0)),
-  pages: z.array(z.object({ tableName: z.string(), rowCount: z.int().positive() })),
+  pages: createBoundedArraySchema(
+    z.object({ tableName: z.string(), rowCount: z.int().positive() }),
+    MAX_ARCHIVE_ENTRY_COUNT,
+  ),
 });
 /** A blob is the start and end offsets of its bytes in the page's `.bin` entry. */
 const blobRangeSchema = z.tuple([z.int().nonnegative(), z.int().nonnegative()]);
-const pageSchema = z.array(
+const pageSchema = createBoundedArraySchema(
   z.record(z.string(), z.union([z.number(), z.string(), z.null(), blobRangeSchema])),
+  MAX_PAGE_ROW_COUNT,
 );
 
 type Manifest = z.infer<typeof manifestSchema>;
@@ -56,7 +74,7 @@ export async function writeBackupArchive(
 ): Promise<void> {
   const zip = createZipWriter(writeChunk, header.createdAtMs);
   const manifest: Manifest = { formatVersion: FORMAT_VERSION, ...header, pages: [] };
-  await producePages(async ({ tableName, rows }) => {
+  await producePages(async function writePage({ tableName, rows }): Promise<void> {
     const path = getPagePath(tableName, manifest.pages.length);
     const blobs: Uint8Array[] = [];
     let blobOffset = 0;
@@ -70,7 +88,15 @@ export async function writeBackupArchive(
         Object.entries(row).map(([column, value]) => [column, toJsonValue(value)]),
       ),
     );
-    await zip.writeEntry(`${path}.json`, encodeText(JSON.stringify(jsonRows)), 'deflate');
+    const jsonBytes = encodeText(JSON.stringify(jsonRows));
+    if (
+      rows.length > MAX_PAGE_ROW_COUNT ||
+      (jsonBytes.length > MAX_JSON_BYTES && rows.length > 1)
+    ) {
+      await writePage({ tableName, rows: rows.slice(0, rows.length >> 1) });
+      return writePage({ tableName, rows: rows.slice(rows.length >> 1) });
+    }
+    await zip.writeEntry(`${path}.json`, jsonBytes, 'deflate');
     // Ride streams are deflated already.
     if (blobOffset > 0) await zip.writeEntry(`${path}.bin`, concatBytes(blobs), 'store');
     manifest.pages.push({ tableName, rowCount: rows.length });
@@ -108,8 +134,14 @@ export async function openBackupArchive(
   const entriesByPath = new Map(entries.map((entry) => [entry.path, entry]));
   const readEntry = (path: string): Promise<Uint8Array> =>
     entriesByPath.get(rootPath + path)?.readContent() ?? Promise.resolve(new Uint8Array());
-  const readJson = async (path: string): Promise<unknown> =>
-    JSON.parse(decodeText(await readEntry(path)));
+  const readJson = async (path: string): Promise<unknown> => {
+    const bytes = await readEntry(path);
+    if (bytes.length > MAX_JSON_BYTES)
+      throw new RangeError(
+        `${path} must have at most ${MAX_JSON_BYTES} bytes, received ${bytes.length}`,
+      );
+    return JSON.parse(decodeText(bytes));
+  };
 
   const versionedManifest = await reportAsDamage(MANIFEST_PATH, async () =>
     versionSchema.loose().parse(await readJson(MANIFEST_PATH)),
@@ -126,7 +158,9 @@ export async function openBackupArchive(
   );
 
   const readPage = async (path: string, rowCount: number): Promise<BackupRow[]> => {
-    const jsonRows = pageSchema.length(rowCount).parse(await readJson(`${path}.json`));
+    const jsonRows = pageSchema
+      .refine(({ length }) => length === rowCount)
+      .parse(await readJson(`${path}.json`));
     const blobBytes = await readEntry(`${path}.bin`);
     const readBlob = ([startOffset, endOffset]: [number, number]): Uint8Array => {
       if (endOffset > blobBytes.length)
