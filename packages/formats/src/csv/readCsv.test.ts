@@ -37,7 +37,13 @@ test('readCsvTable keeps the preamble, and row numbers across an empty row', () 
 
 test('readCsvTable returns null without a header, and refuses too many rows', () => {
   expect(readTable('a,b\n1,2')).toBeNull();
-  expect(() => readTable(`Date,Weight (kg)${'\n'.repeat(500_001)}`)).toThrow('at most 500000');
+  expect(() => readTable(`Date,Weight (kg)${'\n'.repeat(200_001)}`)).toThrow('at most 200000');
+});
+
+test('readCsvTable refuses too many characters or quotes', () => {
+  const opening = `Date,Weight (kg)\n${'x'.repeat(100_000)}`;
+  expect(() => readTable(opening.padEnd(25_000_001, 'x'))).toThrow('at most 25000000');
+  expect(() => readTable(opening + '"'.repeat(10_000_001))).toThrow('at most 10000000');
 });
 
 test('writeCsv escapes formula prefixes in strings, but not negative numbers', () => {

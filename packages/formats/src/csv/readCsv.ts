@@ -6,7 +6,9 @@ import { countOccurrences } from '../text';
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROW_COUNT = 100;
 const HEADER_SEARCH_CHARACTER_COUNT = 100_000;
-const MAX_ROW_COUNT = 500_000;
+/** A table is parsed whole. At these limits, its import fits a heap of 512 MB. */
+const MAX_CHARACTER_COUNT = 25_000_000;
+const MAX_ROW_COUNT = 200_000;
 const MAX_CELL_COUNT = 5_000_000;
 
 export interface CsvRow {
@@ -38,18 +40,23 @@ export function normalizeHeader(header: string): string {
     .trim();
 }
 
-function assertSeparatorCount(text: string, separator: string, maxCount: number): void {
-  if (countOccurrences(text, separator, maxCount) > maxCount) {
+function assertCount(name: string, count: number, maxCount: number): void {
+  if (count > maxCount) {
     throw new UserFacingError(
-      `text must contain ${JSON.stringify(separator)} at most ${maxCount} times`,
+      `text must contain at most ${maxCount} ${name}`,
       'The table is too large to import. Split it into smaller files.',
     );
   }
 }
 
+function assertSeparatorCount(text: string, separator: string, maxCount: number): void {
+  assertCount(JSON.stringify(separator), countOccurrences(text, separator, maxCount), maxCount);
+}
+
 function parseCells(text: string, delimiter: string, maxRowCount = 0): string[][] {
-  // Papa Parse recognizes an opening quote only directly after the delimiter.
-  const quotedCellPattern = new RegExp(`(^|[${delimiter}\\n]) *("[^"]*(?:""[^"]*)*")`, 'g');
+  // Papa Parse recognizes an opening quote only directly after the delimiter. An unbounded
+  // repetition would overflow the stack on a cell of millions of quotes.
+  const quotedCellPattern = new RegExp(`(^|[${delimiter}\\n]) *("[^"]*(?:""[^"]*){0,9999}")`, 'g');
   const unpaddedText = text.includes(' "') ? text.replace(quotedCellPattern, '$1$2') : text;
   return Papa.parse<string[]>(unpaddedText, {
     delimiter,
@@ -112,6 +119,8 @@ export function readCsvTable(
 
   const { headerIndex, headers } = match;
   const delimiter = findRowDelimiter(opening, match.delimiter, headerIndex, headers.length);
+  assertCount('characters', csvText.length, MAX_CHARACTER_COUNT);
+  assertSeparatorCount(csvText, '"', 2 * MAX_CELL_COUNT);
   assertSeparatorCount(csvText, '\n', MAX_ROW_COUNT);
   assertSeparatorCount(csvText, '\r', MAX_ROW_COUNT);
   assertSeparatorCount(csvText, delimiter, MAX_CELL_COUNT);

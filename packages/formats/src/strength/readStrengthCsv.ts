@@ -32,6 +32,8 @@ import { isPlaceholder, parseSets } from './parseSets';
 import { readStrengthTable, type StrengthColumn } from './strengthTable';
 
 const MAX_WORKOUT_SET_COUNT = 1000;
+/** Keeps a stored row within a page of a backup. */
+const MAX_TEXT_LENGTH = 10_000;
 /** Strong lists rest timers and notes as rows between the sets. */
 const ANNOTATION_PATTERN = /^(rest timer|note)$/i;
 
@@ -84,7 +86,10 @@ function collectSets(rows: readonly ParsedRow[]): StrengthSet[] {
 }
 
 function joinNotes(rows: readonly ParsedRow[], column: StrengthColumn): string {
-  return [...new Set(rows.map(({ getText }) => getText(column)))].filter(Boolean).join('\n');
+  return [...new Set(rows.map(({ getText }) => getText(column)))]
+    .filter(Boolean)
+    .join('\n')
+    .slice(0, MAX_TEXT_LENGTH);
 }
 
 /** Reads "1h 26m", "21min", "1:26:00" or a number of seconds. Other text gives 0. */
@@ -182,7 +187,8 @@ export function readStrengthCsv(
       skippedRows.push({ rowNumber, cause });
       return [];
     };
-    const getText = (column: StrengthColumn): string => unescapeFormula(columns[column][index]!);
+    const getText = (column: StrengthColumn): string =>
+      unescapeFormula(columns[column][index]!.slice(0, MAX_TEXT_LENGTH));
     const start = dates.values[index];
     const exerciseKey = normalizeName(getText('exercise'));
     if (!start)
