@@ -61,6 +61,9 @@ async function runKillPoints(profileDirectory, serverUrl, { pointCount, seed }) 
       console.log(await scenario.verify(device.page, { kill, prepared, completeRows }));
     }
     console.log(`${pointCount} passed, 0 failed`);
+  } catch (error) {
+    await device.page.screenshot({ path: 'test-results/soak-failure.png' }).catch(console.warn);
+    throw error;
   } finally {
     await device.close();
   }
