@@ -53,7 +53,11 @@ function smoothPowerW(samples: readonly RecordedSample[], nowMs: number): number
 }
 
 /** With `pausesOnSleep`, the device's sleep is a pause once a sensor has reported. */
-export function createRideTimeline(log: SampleLog, hasAutoPause: boolean, pausesOnSleep = false): RideTimeline {
+export function createRideTimeline(
+  log: SampleLog,
+  hasAutoPause: boolean,
+  pausesOnSleep = false,
+): RideTimeline {
   const track = createRideTrack(log, hasAutoPause);
   const readingTable = createReadingTable();
   /** The ride's clock, which never runs backwards: the system clock plus `clockOffsetMs`. */

@@ -36,7 +36,11 @@ export interface Recording {
   readonly writer: RecordingWriter;
 }
 
-function openRecording({ store, services }: RiderContext, ride: RideInProgress, restored?: RecordedSamples): Recording {
+function openRecording(
+  { store, services }: RiderContext,
+  ride: RideInProgress,
+  restored?: RecordedSamples,
+): Recording {
   // Outdoors, a sleeping browser is a phone in the pocket of a rider who carries on.
   const pausesOnSleep = ride.type !== 'outdoor' && !services.lifecycle.hasBackgroundDelivery;
   const log = createSampleLog(restored);

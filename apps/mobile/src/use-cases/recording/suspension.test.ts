@@ -39,7 +39,12 @@ test.each([
 );
 
 test("a watch's late batch fills the suspension of a trainer ride", async () => {
-  const { sensors, services, finishRide } = await rideAcrossSuspension('phone', 'indoor', ['trainer'], 600);
+  const { sensors, services, finishRide } = await rideAcrossSuspension(
+    'phone',
+    'indoor',
+    ['trainer'],
+    600,
+  );
   sensors.addReadings(
     Array.from({ length: 600 }, (_, index) => ({
       sourceId: 'watch',
