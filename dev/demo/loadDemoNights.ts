@@ -36,7 +36,7 @@ async function generateSamples(
   });
 }
 
-/** Nights that answer to the stored rides and doses, saved as a sync would leave them. */
+/** Nights that depend on the stored rides and doses, saved as a sync would leave them. */
 export async function loadDemoNights(session: RiderSession, plan: DemoPlan): Promise<void> {
   const { clock } = session.services;
   const samplesByType = groupBy(await generateSamples(session, plan), ({ type }) => type);

@@ -25,8 +25,8 @@ const RIDES_PER_TRANSACTION = 30;
 /** From 0 to 1: highest in July, and lower in every fourth week. */
 function getTrainingVolume(localDate: LocalDate): number {
   const weekStartDay = toEpochDay(getWeekStart(localDate));
-  const season = 0.5 - 0.5 * Math.cos((2 * Math.PI * weekStartDay) / 365.25);
-  return 0.6 * season + (Math.floor(weekStartDay / 7) % 4 === 0 ? 0 : 0.4);
+  const seasonFactor = 0.5 - 0.5 * Math.cos((2 * Math.PI * weekStartDay) / 365.25);
+  return 0.6 * seasonFactor + (Math.floor(weekStartDay / 7) % 4 === 0 ? 0 : 0.4);
 }
 
 /** Past FTP tests that rise towards the rider's current FTP. */

@@ -65,15 +65,15 @@ describe.each(expectations.filter(isCycling))('$file', (expected) => {
     (format) => !getExportRestriction(format, ride.streams),
   );
   test.each(formats)('keeps its metrics through a %s export', (format) => {
-    const reimported = calculateMetrics(decodeRideFile(exportRide(ride, format))[0].streams);
+    const reimportedMetrics = calculateMetrics(decodeRideFile(exportRide(ride, format))[0].streams);
     const { ascentM, laps, routeThumbnail, ...exactMetrics } = metrics;
-    expect(reimported).toMatchObject(exactMetrics);
-    expect(reimported.laps.map(({ startIndex }) => startIndex)).toEqual(
+    expect(reimportedMetrics).toMatchObject(exactMetrics);
+    expect(reimportedMetrics.laps.map(({ startIndex }) => startIndex)).toEqual(
       laps.map(({ startIndex }) => startIndex),
     );
-    expect(reimported.routeThumbnail === null).toBe(routeThumbnail === null);
+    expect(reimportedMetrics.routeThumbnail === null).toBe(routeThumbnail === null);
     // FIT stores altitude in steps of 0.2 m.
-    if (ascentM) expectWithinPercent('ascentM', reimported.ascentM, ascentM, 1);
+    if (ascentM) expectWithinPercent('ascentM', reimportedMetrics.ascentM, ascentM, 1);
   });
 });
 

@@ -5,7 +5,7 @@ import {
   type HealthSample,
   type HealthSampleType,
 } from '@cycling/core/recovery/healthSample';
-import { isInInterval } from '@cycling/core/recovery/intervals';
+import { isInInterval } from '@cycling/core/time/intervals';
 import {
   HEALTH_PAGE_SIZE,
   type HealthRide,

@@ -5,7 +5,7 @@ import {
   type RestoreResult,
 } from '@cycling/mobile/src/use-cases/backup/restoreBackup';
 import { shareBackup } from '@cycling/mobile/src/use-cases/backup/shareBackup';
-import type { TransferOptions } from '@cycling/mobile/src/use-cases/backup/transfer';
+import type { TransferOptions } from '@cycling/mobile/src/use-cases/transferOptions';
 import type { TestSession } from './testSession';
 
 export async function createBackupBytes(session: TestSession): Promise<Uint8Array> {

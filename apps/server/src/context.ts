@@ -31,7 +31,7 @@ export interface ServerServices {
   readonly purchaseVerifiers: Partial<Record<Store, PurchaseVerifier>>;
 }
 
-/** What routes and jobs work with. */
+/** The dependencies of routes and jobs. */
 export interface ServerContext extends ServerServices {
   readonly database: Database;
   readonly keyring: Keyring;

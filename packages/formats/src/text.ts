@@ -9,10 +9,11 @@ export function encodeText(text: string): Uint8Array {
 
 /** Stops at `maxCount` + 1, and allocates nothing, so it can check a limit before parsing. */
 export function countOccurrences(text: string, searchText: string, maxCount: number): number {
-  let count = 0;
+  let occurrenceCount = 0;
   let offset = text.indexOf(searchText);
-  for (; offset >= 0 && count <= maxCount; offset = text.indexOf(searchText, offset + 1)) count++;
-  return count;
+  for (; offset >= 0 && occurrenceCount <= maxCount; offset = text.indexOf(searchText, offset + 1))
+    occurrenceCount++;
+  return occurrenceCount;
 }
 
 /** One line of at most `maxLength` code points. The copy releases a document that `text` is a slice of. */

@@ -43,10 +43,14 @@ test('shareFile writes every chunk before it opens the share sheet', async () =>
     sharedBytes = [...bytesByUri.get(url)];
     return { success: true };
   });
-  const content = (writeChunk) =>
+  const writeContent = (writeChunk) =>
     writeChunk(Uint8Array.of(1, 2)).then(() => writeChunk(Uint8Array.of(3)));
   expect(
-    await fileSharer.shareFile({ name: 'ride.gpx', mimeType: 'application/gpx+xml', content }),
+    await fileSharer.shareFile({
+      name: 'ride.gpx',
+      mimeType: 'application/gpx+xml',
+      content: writeContent,
+    }),
   ).toBe(true);
   expect(sharedBytes).toEqual([1, 2, 3]);
   expect(Share.open).toHaveBeenCalledWith({

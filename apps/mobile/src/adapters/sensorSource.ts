@@ -12,6 +12,7 @@ import type {
   GattConnection,
   SensorSource,
 } from '../services/sensors';
+import { assertNotAborted } from '../use-cases/transferOptions';
 import { createBluetoothCentral } from './bluetoothCentral';
 import { parseBluetoothUuids } from './bluetoothUuid';
 

@@ -1,5 +1,5 @@
 import type { HealthSample, HealthSampleType } from '@cycling/core/recovery/healthSample';
-import type { TimeInterval } from '@cycling/core/rides/segments';
+import type { TimeInterval } from '@cycling/core/time/intervals';
 import type { PermissionSource } from './permission';
 
 /** Starts the client id of every record that the app writes, by which reads recognize and omit it. */

@@ -107,11 +107,13 @@ test('an IP address gets 60 sign-in requests a minute', async () => {
 });
 
 test('signing out ends only the current session', async () => {
-  const phone = await signInAccount(server.url);
-  const laptop = await signInAccount(server.url, phone.email);
-  expect((await phone.sendRequest('DELETE', '/v1/auth/sessions/current')).status).toBe(204);
-  expect((await phone.sendRequest('GET', '/v1/account')).body.code).toBe('unauthorized');
-  expect((await laptop.sendRequest('GET', '/v1/account')).status).toBe(200);
+  const currentSession = await signInAccount(server.url);
+  const otherSession = await signInAccount(server.url, currentSession.email);
+  expect((await currentSession.sendRequest('DELETE', '/v1/auth/sessions/current')).status).toBe(
+    204,
+  );
+  expect((await currentSession.sendRequest('GET', '/v1/account')).body.code).toBe('unauthorized');
+  expect((await otherSession.sendRequest('GET', '/v1/account')).status).toBe(200);
 });
 
 test('a session is renewed by use and expires after 90 idle days', async () => {

@@ -51,19 +51,21 @@ export function acquireCredentials(
       .forNoKeyUpdate()
       .executeTakeFirst();
     if (!row) return null;
-    const stored = await decryptCredentials(context, row);
-    if (stored && isUsable(stored, rejectedToken)) return stored;
+    const storedCredentials = await decryptCredentials(context, row);
+    if (storedCredentials && isUsable(storedCredentials, rejectedToken)) return storedCredentials;
 
-    const refreshed = stored && (await context.uploaders[platform]?.refreshCredentials?.(stored));
-    const isRevoked = !refreshed || refreshed.accessToken === rejectedToken;
-    const encryptedCredentials = refreshed
-      ? await encryptCredentials(context, row, refreshed)
+    const refreshedCredentials =
+      storedCredentials &&
+      (await context.uploaders[platform]?.refreshCredentials?.(storedCredentials));
+    const isRevoked = !refreshedCredentials || refreshedCredentials.accessToken === rejectedToken;
+    const encryptedCredentials = refreshedCredentials
+      ? await encryptCredentials(context, row, refreshedCredentials)
       : row.encryptedCredentials;
     await transaction
       .updateTable('connections')
       .set({ encryptedCredentials, isRevoked })
       .where((builder) => builder.and({ userId, platform }))
       .execute();
-    return isRevoked ? null : refreshed;
+    return isRevoked ? null : refreshedCredentials;
   });
 }

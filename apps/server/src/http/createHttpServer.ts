@@ -17,7 +17,7 @@ export interface HttpOptions {
   readonly logging?: Pick<FastifyLoggerOptions, 'level' | 'stream'>;
   /** The origin at which browsers reach the server. Default: the listening address. */
   readonly publicUrl?: string;
-  /** Addresses or CIDR ranges of the proxies whose forwarding headers are believed. */
+  /** Addresses or CIDR ranges of the proxies whose forwarding headers are trusted. */
   readonly trustedProxies?: string[];
 }
 

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 const UPSTREAM_TIMEOUT_MS = 20_000;
 
-/** A failure of an external service that a later attempt may not meet. */
+/** A transient failure of an external service. */
 export class UpstreamError extends Error {
   override readonly name = 'UpstreamError';
 }

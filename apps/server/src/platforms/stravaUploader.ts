@@ -32,7 +32,7 @@ export function createStravaUploader(options: StravaOptions): PlatformUploader {
     if (response.status === 401) return { type: 'unauthorized' };
     if (response.status === 429) return { type: 'unavailable' };
     if (body.activity_id) return createDelivery(body.activity_id);
-    // 403 is left out: it means that the application is inactive, which its operator can mend.
+    // 403 is left out: it means that the application is inactive, which its operator can correct.
     const isRefused = [400, 413, 422].includes(response.status);
     if (!response.ok && !isRefused) throw createResponseError(response);
 

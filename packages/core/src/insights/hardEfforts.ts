@@ -7,7 +7,7 @@ export const EFFORT_DURATION_SEC = 1200;
 const MIN_FTP_FRACTIONS = { maximal: 0.95, hard: 0.9, corroborated: 0.85 };
 const MIN_RPE = 8;
 const MIN_ZONE_5_SEC = 600;
-const NEIGHBOUR_DAY_COUNT = 21;
+const COMPARISON_DAY_COUNT = 21;
 export const MIN_RIDES_PER_DAY = 3;
 const BEST_DAY_TOLERANCE_PERCENT = 1;
 
@@ -20,7 +20,7 @@ interface EffortEvidence {
 }
 
 /**
- * Only a `maximal` effort shows what the rider can do. Heart rate or perceived effort lowers its bar,
+ * Only a `maximal` effort shows what the rider can do. Heart rate or perceived effort lowers its threshold,
  * because power alone would leave out exactly the efforts of a rider who has lost power.
  */
 export function classifyEffort({
@@ -39,10 +39,10 @@ export function classifyEffort({
 /** Each effort as a percentage of the mean within three weeks of it, which removes changes in fitness. */
 export function calculateRelativeEfforts(efforts: readonly DatedValue[]): DatedValue[] {
   return efforts.map(({ epochDay, value }) => {
-    const neighbours = efforts.filter(
-      (other) => Math.abs(other.epochDay - epochDay) <= NEIGHBOUR_DAY_COUNT,
+    const nearbyEfforts = efforts.filter(
+      (other) => Math.abs(other.epochDay - epochDay) <= COMPARISON_DAY_COUNT,
     );
-    return { epochDay, value: (100 * value) / calculateMeanValue(neighbours)! };
+    return { epochDay, value: (100 * value) / calculateMeanValue(nearbyEfforts)! };
   });
 }
 

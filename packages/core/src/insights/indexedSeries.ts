@@ -28,7 +28,7 @@ const EMPTY_SERIES: IndexedSeries = {
   sampleCount: 0,
 };
 
-function findBest(samples: readonly DatedValue[], toDay: number): number | null {
+function findBestValue(samples: readonly DatedValue[], toDay: number): number | null {
   const values = samples
     .filter(({ epochDay }) => epochDay <= toDay && epochDay > toDay - BEST_WINDOW_DAY_COUNT)
     .map(({ value }) => value);
@@ -53,14 +53,14 @@ export function indexRollingBest(
   if (firstDay === undefined) return EMPTY_SERIES;
   const baselineDay = firstDay <= startDay ? startDay : firstDay + MIN_SPAN_DAY_COUNT - 1;
   const baselines = components.flatMap((samples) => {
-    const baseline = findBest(samples, baselineDay);
+    const baseline = findBestValue(samples, baselineDay);
     return baseline ? [{ samples, baseline }] : [];
   });
   const calculateRatio = (day: number): number =>
     mean(
       baselines.flatMap(({ samples, baseline }) => {
-        const best = findBest(samples, day);
-        return best === null ? [] : [best / baseline];
+        const bestValue = findBestValue(samples, day);
+        return bestValue === null ? [] : [bestValue / baseline];
       }),
     );
 
@@ -107,9 +107,9 @@ export function indexWeightTrend(
         [epochDay, (100 * trendKg) / (change?.startKg ?? trendKg)] as const,
     );
   const series = { ...EMPTY_SERIES, points, sampleCount: points.length };
-  const latest = findTrendPoint(trend, today);
-  if (!latest) return { ...series, status: 'stale' };
-  if (!change || latest.epochDay - points[0]![0] < MIN_SPAN_DAY_COUNT)
+  const latestPoint = findTrendPoint(trend, today);
+  if (!latestPoint) return { ...series, status: 'stale' };
+  if (!change || latestPoint.epochDay - points[0]![0] < MIN_SPAN_DAY_COUNT)
     return { ...series, status: 'waiting' };
   return {
     ...series,

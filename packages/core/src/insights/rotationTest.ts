@@ -54,16 +54,16 @@ export function findExtremeDay(
       .reduce((best, day) => (Math.abs(day.score) > Math.abs(best.score) ? day : best));
   }
 
-  const observed = findMaxScore(() => 0);
+  const observedMaximum = findMaxScore(() => 0);
   return {
-    ...observed,
+    ...observedMaximum,
     isSignificant(alpha) {
       const getRandom = createRandom(RESAMPLE_SEED);
       const maxExtremeCount = alpha * (RESAMPLE_COUNT + 1);
       let extremeCount = 1;
       for (let index = 0; index < RESAMPLE_COUNT && extremeCount <= maxExtremeCount; index++) {
         const { score } = findMaxScore((sampleCount) => Math.floor(getRandom() * sampleCount));
-        if (Math.abs(score) >= Math.abs(observed.score) - TIE_TOLERANCE) extremeCount++;
+        if (Math.abs(score) >= Math.abs(observedMaximum.score) - TIE_TOLERANCE) extremeCount++;
       }
       return extremeCount <= maxExtremeCount;
     },

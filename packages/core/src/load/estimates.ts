@@ -17,7 +17,7 @@ export interface Vo2MaxEstimate {
   readonly localDate: LocalDate;
   /** In ml/kg/min. */
   readonly vo2Max: number;
-  /** False where the profile's resting heart rate stood in. */
+  /** False where the profile's resting heart rate was the fallback. */
   readonly isMeasured: boolean;
 }
 

@@ -32,12 +32,12 @@ export function buildTimeline(medication: Medication): TimelineSegment[] {
       return { kind, fromDate, doseMg: kind === 'dose' ? getStepDoseMg(medication, fromDate) : 0 };
     })
     .filter(
-      ({ kind, doseMg }, index, all) =>
-        kind !== all[index - 1]?.kind || doseMg !== all[index - 1]?.doseMg,
+      ({ kind, doseMg }, index, allSegments) =>
+        kind !== allSegments[index - 1]?.kind || doseMg !== allSegments[index - 1]?.doseMg,
     )
-    .map((segment, index, all) => {
-      const next = all[index + 1];
-      return { ...segment, toDate: next ? addDays(next.fromDate, -1) : null };
+    .map((segment, index, allSegments) => {
+      const nextSegment = allSegments[index + 1];
+      return { ...segment, toDate: nextSegment ? addDays(nextSegment.fromDate, -1) : null };
     });
 }
 

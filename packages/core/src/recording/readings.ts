@@ -47,13 +47,14 @@ export function createReadingTable(): ReadingTable {
       }
     },
     findReading(metric, atMs, sourceId) {
-      let best: SensorReading | null = null;
+      let preferredReading: SensorReading | null = null;
       for (const reading of readingsByMetric.get(metric)!.values()) {
         if (reading[metric] === null || !isFresh(reading.atMs, atMs)) continue;
         if (sourceId !== undefined && reading.sourceId !== sourceId) continue;
-        if (!best || reading.priority < best.priority) best = reading;
+        if (!preferredReading || reading.priority < preferredReading.priority)
+          preferredReading = reading;
       }
-      return best;
+      return preferredReading;
     },
   };
 }

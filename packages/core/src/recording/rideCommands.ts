@@ -1,4 +1,4 @@
-import type { TimeInterval } from '../rides/segments';
+import type { TimeInterval } from '../time/intervals';
 
 export const RIDE_ACTIONS = ['start', 'pause', 'resume', 'finish', 'discard'] as const;
 export type RideAction = (typeof RIDE_ACTIONS)[number];

@@ -1,8 +1,8 @@
 import { groupBy, sumBy } from '../collections';
-import { isInInterval } from '../recovery/intervals';
 import { createRideStreams, type RideRecord } from '../rides/samples';
 import { getSampleTimeMs } from '../rides/segments';
 import { RIDE_CHANNELS, type RideStreams, type RideType } from '../rides/streams';
+import { isInInterval } from '../time/intervals';
 import { isRunning, listMissedPauses, type ReceivedCommand } from './rideCommands';
 import { EFFORT_METRICS, findSecondIndex } from './sample';
 import { isShortRide } from './shortRide';

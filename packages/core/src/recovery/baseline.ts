@@ -53,11 +53,11 @@ export function calculateBaseline(
   if (values.length < MIN_BASELINE_VALUE_COUNT) return null;
   const center = mean(values);
   const deviation = Math.max(MIN_DEVIATIONS[vital], sampleStandardDeviation(values));
-  const ceiling = vital === 'spo2Percent' ? 100 : Infinity;
+  const maxValue = vital === 'spo2Percent' ? 100 : Infinity;
   return {
     normalRange: {
       min: invert(center - deviation),
-      max: Math.min(ceiling, invert(center + deviation)),
+      max: Math.min(maxValue, invert(center + deviation)),
     },
     zScore: value === null ? null : (transform(value) - center) / deviation,
   };

@@ -1,4 +1,4 @@
-import type { TimeInterval } from '../rides/segments';
+import type { TimeInterval } from '../time/intervals';
 
 /** The unit of each sample type. Adapters convert their store's own units to these. */
 export const HEALTH_UNITS = {

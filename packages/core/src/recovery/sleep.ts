@@ -1,9 +1,14 @@
 import { groupBy } from '../collections';
-import type { TimeInterval } from '../rides/segments';
 import { createInstant, getWallClockTime } from '../time/instant';
-import { type LocalDate, MS_PER_HOUR, MS_PER_MINUTE } from '../time/localDate';
+import {
+  isInInterval,
+  mergeIntervals,
+  subtractIntervals,
+  sumMinutes,
+  type TimeInterval,
+} from '../time/intervals';
+import { type LocalDate, MS_PER_HOUR } from '../time/localDate';
 import { type Measurement, SLEEP_STAGES, type SleepStage } from './healthSample';
-import { isInInterval, mergeIntervals, subtractIntervals } from './intervals';
 
 /** A longer time awake separates two sleeps. */
 const MAX_AWAKE_GAP_MS = 3 * MS_PER_HOUR;
@@ -38,12 +43,6 @@ function resolveStages(interval: TimeInterval, samples: readonly Measurement[]):
   }
   addUncoveredParts('awake', interval);
   return stages.sort((first, second) => first.startAtMs - second.startAtMs);
-}
-
-export function sumMinutes(intervals: readonly TimeInterval[]): number {
-  return (
-    intervals.reduce((sumMs, part) => sumMs + part.endAtMs - part.startAtMs, 0) / MS_PER_MINUTE
-  );
 }
 
 function createNight(interval: TimeInterval, sourceSamples: readonly Measurement[]): Night {

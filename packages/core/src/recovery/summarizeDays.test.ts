@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { sumMinutes } from '../time/intervals';
 import { applyMorningReading } from './dailyMetrics';
 import { SLEEP_STAGES } from './healthSample';
-import { selectNights, sumMinutes } from './sleep';
+import { selectNights } from './sleep';
 import { summarizeDays } from './summarizeDays';
 
 const DATE = '2026-06-15';

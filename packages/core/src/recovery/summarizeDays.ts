@@ -1,6 +1,6 @@
 import { calculateMeanValue, groupBy, sumBy } from '../collections';
-import type { TimeInterval } from '../rides/segments';
 import { getWallClockMs } from '../time/instant';
+import { isInInterval, type TimeInterval } from '../time/intervals';
 import {
   type DateRange,
   fromEpochDay,
@@ -11,14 +11,13 @@ import {
 } from '../time/localDate';
 import type { DailyMetrics } from './dailyMetrics';
 import type { HealthSampleType, Measurement } from './healthSample';
-import { isInInterval } from './intervals';
 import { type Night, selectNights } from './sleep';
 
 /** Wearables stamp a night's summary value at, or shortly after, waking. */
 const WAKE_MARGIN_MS = 30 * MS_PER_MINUTE;
 /** Heart rate stays raised this long after exercise. */
 const EXERCISE_MARGIN_MS = 30 * MS_PER_MINUTE;
-/** Stand-ins for the wake time, as times of day, where the night holds no sample or was not tracked. */
+/** Fallbacks for the wake time, as times of day, where the night holds no sample or was not tracked. */
 const MORNING_END_MS = 10 * MS_PER_HOUR;
 const DEFAULT_WAKE_TIME_MS = 7 * MS_PER_HOUR;
 const MIN_AWAKE_HR_COUNT = 6;

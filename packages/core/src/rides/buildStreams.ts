@@ -1,7 +1,7 @@
+import type { TimeInterval } from '../time/intervals';
 import { createChannels } from './channels';
 import { deriveMotionChannels, normalizeDistance } from './motion';
 import { assertSampleCount, createRideStreams, type RideRecord } from './samples';
-import type { TimeInterval } from './segments';
 import { RIDE_CHANNELS, type RideStreams } from './streams';
 
 /** The longest time for which a record's values stand in for the following seconds. */
@@ -28,18 +28,18 @@ function mergeRecordsBySecond(records: readonly RideRecord[]): RideRecord[] {
     ? records
     : [...records].sort((first, second) => first.atMs - second.atMs);
   const mergedRecords: RideRecord[] = [];
-  let previous: RideRecord | undefined;
+  let previousRecord: RideRecord | undefined;
   for (const record of sortedRecords) {
     const atMs = floorToSecond(record.atMs);
-    if (previous?.atMs === atMs) {
-      previous = { ...mergedRecords.pop()! };
+    if (previousRecord?.atMs === atMs) {
+      previousRecord = { ...mergedRecords.pop()! };
       for (const channel of RIDE_CHANNELS) {
-        if (Number.isFinite(record[channel])) previous[channel] = record[channel];
+        if (Number.isFinite(record[channel])) previousRecord[channel] = record[channel];
       }
     } else {
-      previous = atMs === record.atMs ? record : { ...record, atMs };
+      previousRecord = atMs === record.atMs ? record : { ...record, atMs };
     }
-    mergedRecords.push(previous);
+    mergedRecords.push(previousRecord);
   }
   return mergedRecords;
 }
@@ -83,11 +83,11 @@ export function buildRideStreams(recording: RideRecording): RideStreams {
   const samples = holdRecords(mergeRecordsBySecond(records), pauses);
   const streams = createRideStreams(samples, lapStartsAtMs.map(floorToSecond));
   const channels = createChannels((channel) => {
-    const recorded = streams.channels[channel];
+    const recordedValues = streams.channels[channel];
     const values =
-      recorded && channel === 'distanceM'
-        ? normalizeDistance(recorded, streams.offsetsSec)
-        : recorded;
+      recordedValues && channel === 'distanceM'
+        ? normalizeDistance(recordedValues, streams.offsetsSec)
+        : recordedValues;
     const isCoordinate = channel === 'latitudeDeg' || channel === 'longitudeDeg';
     // Devices write zeros throughout for a sensor that they do not have.
     return isCoordinate || values?.some(Boolean) ? values : undefined;

@@ -33,16 +33,16 @@ test('isSameRide does not count a 31-day pause as overlap', () => {
 test('mergeRideChannels adds only absent channels, aligned by time', () => {
   const target = createRide(0, { durationSec: 4, powerW: 200 });
   const source = createRide(1, { durationSec: 2, powerW: 215, hr: (second) => 140 + second });
-  const merged = mergeRideChannels(target, source);
-  expect([...merged.channels.powerW]).toEqual([200, 200, 200, 200]);
-  expect([...merged.channels.hr]).toEqual([NaN, 140, 141, NaN]);
-  expect(mergeRideChannels(merged, source)).toBe(merged);
+  const mergedStreams = mergeRideChannels(target, source);
+  expect([...mergedStreams.channels.powerW]).toEqual([200, 200, 200, 200]);
+  expect([...mergedStreams.channels.hr]).toEqual([NaN, 140, 141, NaN]);
+  expect(mergeRideChannels(mergedStreams, source)).toBe(mergedStreams);
 });
 
 test('mergeRideChannels omits the distance that source covered before target started', () => {
-  const merged = mergeRideChannels(
+  const mergedStreams = mergeRideChannels(
     createRide(100, { durationSec: 3 }),
     createRide(0, { durationSec: 200, speedMs: 8 }),
   );
-  expect([...merged.channels.distanceM]).toEqual([0, 8, 16]);
+  expect([...mergedStreams.channels.distanceM]).toEqual([0, 8, 16]);
 });

@@ -1,11 +1,7 @@
+import { sumDurationsMs, type TimeInterval } from '../time/intervals';
 import { createChannels } from './channels';
 import { normalizeDistance } from './motion';
-import type { TimeInterval } from './segments';
 import type { RideStreams } from './streams';
-
-function sumDurationsMs(intervals: readonly TimeInterval[]): number {
-  return intervals.reduce((sumMs, { startAtMs, endAtMs }) => sumMs + endAtMs - startAtMs, 0);
-}
 
 /**
  * True when two rides share more than half of the shorter one's recorded seconds.

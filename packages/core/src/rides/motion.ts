@@ -3,7 +3,7 @@ import { calculateHaversineM, isPlausibleStep } from './geo';
 import { isContinuous } from './segments';
 import type { RideStreams } from './streams';
 
-/** After this many consecutive implausible positions, the track has moved for good. */
+/** After this many consecutive implausible positions, the new position is accepted. */
 const MAX_OUTLIER_COUNT = 3;
 
 /** An odometer that stays below its maximum for this many samples was reset; before, it jitters. */

@@ -1,14 +1,10 @@
+import type { TimeInterval } from '../time/intervals';
 import type { RideStreams } from './streams';
 
 /** `endIndex` is exclusive. */
 export interface SampleRange {
   readonly startIndex: number;
   readonly endIndex: number;
-}
-
-export interface TimeInterval {
-  readonly startAtMs: number;
-  readonly endAtMs: number;
 }
 
 export function getSampleTimeMs({ startAtMs, offsetsSec }: RideStreams, index: number): number {

@@ -17,7 +17,7 @@ export interface GoalProgress {
 
 const MAX_PROJECTION_DAY_COUNT = 730;
 
-/** The share of the way from `startKg` to `targetKg` that `changeKg` covers. Negative leads away. */
+/** The share of the way from `startKg` to `targetKg` that `changeKg` covers. Negative for a change away from `targetKg`. */
 export function calculateGoalShare({ startKg, targetKg }: WeightGoal, changeKg: number): number {
   return changeKg / (targetKg - startKg);
 }

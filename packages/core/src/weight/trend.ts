@@ -20,14 +20,14 @@ const MIN_RATE_SPAN_DAY_COUNT = 7;
 
 /** Exponential smoothing with α = 1 − 0.9^days, seeded with the first weight. */
 export function calculateWeightTrend(dailyWeights: readonly DailyWeight[]): TrendPoint[] {
-  let previous: TrendPoint | undefined;
+  let previousPoint: TrendPoint | undefined;
   return [...dailyWeights]
     .sort((first, second) => first.epochDay - second.epochDay)
     .map(({ epochDay, meanKg }) => {
-      const lagKg = previous
-        ? (previous.trendKg - meanKg) * DAILY_DECAY ** (epochDay - previous.epochDay)
+      const lagKg = previousPoint
+        ? (previousPoint.trendKg - meanKg) * DAILY_DECAY ** (epochDay - previousPoint.epochDay)
         : 0;
-      return (previous = { epochDay, meanKg, trendKg: meanKg + lagKg });
+      return (previousPoint = { epochDay, meanKg, trendKg: meanKg + lagKg });
     });
 }
 
@@ -51,12 +51,16 @@ export function calculateWeeklyRate(
   const points = trend.filter(
     (point) => point.epochDay <= epochDay && point.epochDay > epochDay - RATE_WINDOW_DAY_COUNT,
   );
-  const latest = findTrendPoint(points, epochDay);
-  if (!latest || points.length < MIN_RATE_POINT_COUNT) return null;
-  if (latest.epochDay - points[0]!.epochDay < MIN_RATE_SPAN_DAY_COUNT) return null;
+  const latestPoint = findTrendPoint(points, epochDay);
+  if (!latestPoint || points.length < MIN_RATE_POINT_COUNT) return null;
+  if (latestPoint.epochDay - points[0]!.epochDay < MIN_RATE_SPAN_DAY_COUNT) return null;
   const kgPerWeek =
     7 * linearRegression(points.map((point) => [point.epochDay - epochDay, point.trendKg])).m;
-  return { kgPerWeek, fractionPerWeek: kgPerWeek / latest.trendKg, sampleCount: points.length };
+  return {
+    kgPerWeek,
+    fractionPerWeek: kgPerWeek / latestPoint.trendKg,
+    sampleCount: points.length,
+  };
 }
 
 export interface TrendChange {

@@ -38,15 +38,18 @@ export function createRevolutionTracker({
   let totalCount = 0;
 
   return (event) => {
-    const previous = baseline;
+    const previousBaseline = baseline;
     baseline = event;
-    if (!previous || event.receivedAtMs - previous.receivedAtMs > BASELINE_TIMEOUT_MS) {
+    if (
+      !previousBaseline ||
+      event.receivedAtMs - previousBaseline.receivedAtMs > BASELINE_TIMEOUT_MS
+    ) {
       ratePerSec = lastRevolutionAtMs = null;
       countReceivedAtMs = event.receivedAtMs;
       return { ratePerSec, totalCount };
     }
-    const countStep = (event.count - previous.count + countModulus) % countModulus;
-    const tickStep = (event.eventTicks - previous.eventTicks + TICK_MODULUS) % TICK_MODULUS;
+    const countStep = (event.count - previousBaseline.count + countModulus) % countModulus;
+    const tickStep = (event.eventTicks - previousBaseline.eventTicks + TICK_MODULUS) % TICK_MODULUS;
     if (countStep > 0 && tickStep > 0) {
       const idleMs = event.receivedAtMs - countReceivedAtMs;
       ratePerSec =

@@ -1,5 +1,5 @@
 import type { RideRecord } from '@cycling/core/rides/samples';
-import type { TimeInterval } from '@cycling/core/rides/segments';
+import type { TimeInterval } from '@cycling/core/time/intervals';
 import { getFitSportName } from 'fit-file-parser/profile';
 
 import {

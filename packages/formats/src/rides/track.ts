@@ -1,7 +1,7 @@
 import { UserFacingError } from '@cycling/core/errors';
 import { assertSampleCount, type RideRecord } from '@cycling/core/rides/samples';
-import type { TimeInterval } from '@cycling/core/rides/segments';
 
+import type { TimeInterval } from '@cycling/core/time/intervals';
 import type { Sport } from './sport';
 
 /** One activity of a file: a FIT session, a GPX track or a TCX activity. */

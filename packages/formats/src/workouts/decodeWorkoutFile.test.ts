@@ -7,10 +7,10 @@ import { createMemoryFile } from '../inputFile';
 import { encodeText } from '../text';
 import { decodeWorkoutFile } from './decodeWorkoutFile';
 
-const decode = (text, name = 'file.txt') =>
+const decodeWorkoutText = (text, name = 'file.txt') =>
   decodeWorkoutFile(createMemoryFile(name, encodeText(text)));
 const decodeSteps = async (text, name?) =>
-  (await decode(text, name)).blocks.flatMap(({ steps }) => steps);
+  (await decodeWorkoutText(text, name)).blocks.flatMap(({ steps }) => steps);
 const createZwo = (steps, header = '') =>
   `<workout_file>${header}<workout>${steps}</workout></workout_file>`;
 const createCourse = (header, data, footer = '') =>
@@ -38,7 +38,7 @@ const MRC = createCourse(
 
 describe('ZWO', () => {
   test('reads ramps, repeats, ranges, zones, cadence and messages', async () => {
-    expect(await decode(ZWO)).toEqual({
+    expect(await decodeWorkoutText(ZWO)).toEqual({
       name: 'Mixed <1>',
       description: 'Two lines',
       blocks: [
@@ -62,7 +62,7 @@ describe('ZWO', () => {
   });
 
   test('attaches a message of a repeat block to one repeat only', async () => {
-    const { blocks } = await decode(
+    const { blocks } = await decodeWorkoutText(
       createZwo(
         '<IntervalsT Repeat="2" OnDuration="60" OffDuration="30" OnPower="1" OffPower="0.5"><textevent timeoffset="95" message="Last"/></IntervalsT>',
       ),
@@ -93,7 +93,7 @@ describe('ERG and MRC', () => {
     ['comma separators', MRC.replace(/^([\d.]+) /gm, '$1,')],
     ['lower-case sections', MRC.replace(/\[.*\]|MINUTES PERCENT/g, (text) => text.toLowerCase())],
   ])('reads %s', async (_title, text) => {
-    expect(await decode(text)).toEqual(expectedPlan);
+    expect(await decodeWorkoutText(text)).toEqual(expectedPlan);
   });
 
   test('keeps watts absolute unless the header states an FTP', async () => {
@@ -107,7 +107,7 @@ describe('ERG and MRC', () => {
   });
 
   test('falls back to the file name for the unit and the workout name', async () => {
-    const plan = await decode(createCourse('', '0 80\n1 80'), 'Tempo.MRC');
+    const plan = await decodeWorkoutText(createCourse('', '0 80\n1 80'), 'Tempo.MRC');
     expect(plan).toMatchObject({ name: 'Tempo', blocks: [createSingleBlock(createStep(60, 80))] });
   });
 });
@@ -143,7 +143,9 @@ test.each(
     [MRC.slice(0, MRC.indexOf('8 110')), '[END COURSE DATA] is missing'],
   ].map(([text, cause]) => ({ text, cause })),
 )('decodeWorkoutFile rejects with $cause', async ({ text, cause }) => {
-  await expect(decode(text)).rejects.toMatchObject({ userMessage: expect.stringContaining(cause) });
+  await expect(decodeWorkoutText(text)).rejects.toMatchObject({
+    userMessage: expect.stringContaining(cause),
+  });
 });
 
 test('any list of ramps survives a round trip through ZWO and MRC', async () => {

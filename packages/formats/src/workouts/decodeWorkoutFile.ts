@@ -15,9 +15,9 @@ const MAX_WORKOUT_FILE_BYTES = 2_000_000;
 const SIGNATURE_SEARCH_BYTES = 10_000;
 
 function findWorkoutReader(bytes: Uint8Array): typeof readCourse | null {
-  const opening = decodeText(bytes.subarray(0, SIGNATURE_SEARCH_BYTES));
-  if (/<(\w+:)?workout_file\b/i.test(opening)) return readZwo;
-  return /\[\s*course\s+(header|data)/i.test(opening) ? readCourse : null;
+  const leadingText = decodeText(bytes.subarray(0, SIGNATURE_SEARCH_BYTES));
+  if (/<(\w+:)?workout_file\b/i.test(leadingText)) return readZwo;
+  return /\[\s*course\s+(header|data)/i.test(leadingText) ? readCourse : null;
 }
 
 export function isWorkoutFile(bytes: Uint8Array): boolean {

@@ -1,6 +1,6 @@
 import { UserFacingError } from '@cycling/core/errors';
 import type { HealthSampleType } from '@cycling/core/recovery/healthSample';
-import { isInInterval } from '@cycling/core/recovery/intervals';
+import { isInInterval } from '@cycling/core/time/intervals';
 import { MS_PER_DAY } from '@cycling/core/time/localDate';
 import { AppState } from 'react-native';
 import {
@@ -70,7 +70,7 @@ function readInForeground<Result>(readPage: () => Promise<Result>): Promise<Resu
 
 function createRideRecords(ride: HealthRide): HealthConnectRecord[] {
   const { distanceM, energyKcal } = ride;
-  const common = {
+  const commonFields = {
     startTime: new Date(ride.startAtMs).toISOString(),
     endTime: new Date(ride.endAtMs).toISOString(),
     metadata: {
@@ -82,17 +82,17 @@ function createRideRecords(ride: HealthRide): HealthConnectRecord[] {
   };
   const exerciseType = ride.isIndoor ? ExerciseType.BIKING_STATIONARY : ExerciseType.BIKING;
   const records: HealthConnectRecord[] = [
-    { ...common, recordType: 'ExerciseSession', exerciseType, title: ride.title },
+    { ...commonFields, recordType: 'ExerciseSession', exerciseType, title: ride.title },
   ];
   if (distanceM)
     records.push({
-      ...common,
+      ...commonFields,
       recordType: 'Distance',
       distance: { value: distanceM, unit: 'meters' },
     });
   if (energyKcal) {
     const energy = { value: energyKcal, unit: 'kilocalories' } as const;
-    records.push({ ...common, recordType: 'ActiveCaloriesBurned', energy });
+    records.push({ ...commonFields, recordType: 'ActiveCaloriesBurned', energy });
   }
   return records;
 }

@@ -5,8 +5,7 @@ import {
   SLEEP_STAGES,
   WORKOUT_ACTIVITIES,
 } from '@cycling/core/recovery/healthSample';
-import { subtractIntervals } from '@cycling/core/recovery/intervals';
-import type { TimeInterval } from '@cycling/core/rides/segments';
+import { subtractIntervals, type TimeInterval } from '@cycling/core/time/intervals';
 import {
   ExerciseSegmentType,
   ExerciseType,
@@ -85,14 +84,17 @@ export const RECORD_READERS: Partial<Record<HealthSampleType, RecordReader>> = {
       : [createPart(session, SLEEP_STAGES.asleep)],
   ),
   workout: defineReader('ExerciseSession', (session) => {
-    const whole = createPart(
+    const sessionPart = createPart(
       session,
       ACTIVITIES_BY_CODE[session.exerciseType] ?? WORKOUT_ACTIVITIES.other,
     );
     const pauses = (session.segments ?? [])
       .filter(({ segmentType }) => segmentType === ExerciseSegmentType.PAUSE)
       .map((segment) => createPart(segment, 0));
-    return subtractIntervals(whole, pauses).map((interval) => ({ ...whole, ...interval }));
+    return subtractIntervals(sessionPart, pauses).map((interval) => ({
+      ...sessionPart,
+      ...interval,
+    }));
   }),
   hrvRmssd: defineReader('HeartRateVariabilityRmssd', (record) => [
     createPart(record, record.heartRateVariabilityMillis),

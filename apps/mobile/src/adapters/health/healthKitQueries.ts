@@ -5,8 +5,7 @@ import {
   SLEEP_STAGES,
   WORKOUT_ACTIVITIES,
 } from '@cycling/core/recovery/healthSample';
-import { subtractIntervals } from '@cycling/core/recovery/intervals';
-import type { TimeInterval } from '@cycling/core/rides/segments';
+import { subtractIntervals, type TimeInterval } from '@cycling/core/time/intervals';
 import { tzOffset } from '@date-fns/tz';
 import {
   type BaseSample,

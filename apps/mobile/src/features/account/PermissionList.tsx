@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
+import { SYSTEM_SETTING_QUERY_OPTIONS } from '../../context/systemSettingQuery';
 import { useRiderMutation } from '../../context/useRiderMutation';
 import { useRiderQuery } from '../../context/useRiderQuery';
 import type { PermissionStatus } from '../../services/permission';
@@ -10,9 +11,6 @@ import { Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import type { RiderContext } from '../../use-cases/riderContext';
 import { PERMISSIONS } from './permissions';
-
-/** The rider can change a permission in the system's settings at any time. */
-const REFETCH_INTERVAL_MS = 3000;
 
 async function loadPermission(
   { services }: RiderContext,
@@ -26,7 +24,7 @@ function PermissionRow({ permissionIndex }: { readonly permissionIndex: number }
   const { data: status = 'undetermined', refetch } = useRiderQuery(
     loadPermission,
     [permissionIndex],
-    { refetchIntervalMs: REFETCH_INTERVAL_MS },
+    SYSTEM_SETTING_QUERY_OPTIONS,
   );
   const permissionRequest = useRiderMutation(
     request ?? (async ({ services }) => getSource(services)?.requestPermission()),

@@ -7,7 +7,7 @@ import { Stack } from '../../ui/layout';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Sheet } from '../../ui/Sheet';
 import { Figure } from '../../ui/Stat';
-import type { TransferOptions } from '../../use-cases/backup/transfer';
+import type { TransferOptions } from '../../use-cases/transferOptions';
 
 interface TransferSheetProps {
   readonly title: string;

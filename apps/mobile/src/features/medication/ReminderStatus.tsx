@@ -3,6 +3,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { Linking, Platform } from 'react-native';
 import { useSession } from '../../context/runtimeContext';
+import { SYSTEM_SETTING_QUERY_OPTIONS } from '../../context/systemSettingQuery';
 import { useRiderMutation } from '../../context/useRiderMutation';
 import { useRiderQuery } from '../../context/useRiderQuery';
 import { Banner } from '../../ui/Banner';
@@ -11,14 +12,13 @@ import {
   requestReminderPermission,
 } from '../../use-cases/medication/reminderSettings';
 
-/** The rider can change the permission in the system's settings at any time. */
-const REFETCH_INTERVAL_MS = 3000;
-
 export function ReminderStatus(): ReactNode {
   const { reminderScheduler } = useSession().services;
-  const { data: permission, refetch } = useRiderQuery(loadReminderPermission, [], {
-    refetchIntervalMs: REFETCH_INTERVAL_MS,
-  });
+  const { data: permission, refetch } = useRiderQuery(
+    loadReminderPermission,
+    [],
+    SYSTEM_SETTING_QUERY_OPTIONS,
+  );
   const request = useRiderMutation(requestReminderPermission, () => void refetch());
   if (!permission) return null;
   if (!reminderScheduler)

@@ -13,7 +13,7 @@ interface FlexAreaProps {
   readonly children: (size: AreaSize) => ReactNode;
 }
 
-/** Takes the room that its siblings leave, whatever its content, and tells `children` the size. */
+/** Fills the space that its siblings leave, whatever its content, and passes that size to `children`. */
 export function FlexArea({ style, minContentHeight = 1, children }: FlexAreaProps): ReactNode {
   const [size, setSize] = useState<AreaSize>({ width: 0, height: 0 });
   return (

@@ -23,7 +23,7 @@ const SIDE_AREA_STYLE = { flex: 1.7 };
 const MIN_MAP_HEIGHT = 56;
 const MIN_LAP_TILE_AREA_HEIGHT = 110;
 
-/** A part that fails to render, such as a map whose code can't load, must not take the controls with it. */
+/** A part that fails to render, such as a map whose code can't load, must not unmount the controls. */
 function OptionalPart({ children }: { readonly children: ReactNode }): ReactNode {
   return <ErrorBoundary fallback={null}>{children}</ErrorBoundary>;
 }

@@ -37,7 +37,7 @@ export function RideBar({ isRideShown, onOpenRide }: RideBarProps): ReactNode {
 
   if (isRideShown || status === 'idle') return null;
   return (
-    // The bar covers the room that the screen above leaves for the home indicator.
+    // The bar covers the inset that the screen above leaves for the home indicator.
     <View
       style={{
         marginTop: -bottom,

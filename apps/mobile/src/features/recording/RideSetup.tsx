@@ -5,6 +5,7 @@ import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactNode, useState } from 'react';
 import { useSession } from '../../context/runtimeContext';
+import { SYSTEM_SETTING_QUERY_OPTIONS } from '../../context/systemSettingQuery';
 import { useRiderMutation } from '../../context/useRiderMutation';
 import { useRiderQuery } from '../../context/useRiderQuery';
 import { useSetting } from '../../context/useSetting';
@@ -25,8 +26,6 @@ import type { RiderContext } from '../../use-cases/riderContext';
 import type { RiderSession } from '../../use-cases/riderSession';
 import { LocationNotice } from './LocationNotice';
 
-const PERMISSION_REFETCH_INTERVAL_MS = 3000;
-
 function loadLocationPermission({ services }: RiderContext): Promise<PermissionStatus> {
   return services.locationSource.getPermission();
 }
@@ -38,9 +37,11 @@ function startFreeRide({ recorder }: RiderSession, options: RideOptions): Promis
 function OutdoorOptions(): ReactNode {
   const [hasAutoPause = AUTO_PAUSE_SETTING.defaultValue, setHasAutoPause] =
     useSetting(AUTO_PAUSE_SETTING);
-  const { data: permission } = useRiderQuery(loadLocationPermission, [], {
-    refetchIntervalMs: PERMISSION_REFETCH_INTERVAL_MS,
-  });
+  const { data: permission } = useRiderQuery(
+    loadLocationPermission,
+    [],
+    SYSTEM_SETTING_QUERY_OPTIONS,
+  );
   return (
     <>
       {permission === 'denied' && <LocationNotice problem="denied" />}

@@ -1,5 +1,5 @@
-import { sumMinutes } from '@cycling/core/recovery/sleep';
 import { createInstant, getWallClockTime } from '@cycling/core/time/instant';
+import { sumMinutes } from '@cycling/core/time/intervals';
 import type { LocalDate } from '@cycling/core/time/localDate';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
@@ -83,6 +83,6 @@ export function SleepSheet(props: SleepSheetProps): ReactNode {
   const { data, isFetching, isFetchedAfterMount } = useRiderQuery(loadLikelySleep, [
     props.wakeDate,
   ]);
-  // The form reads its defaults once, so it waits out a stale cached night.
+  // The form reads its defaults once, so it waits until a stale cached result has reloaded.
   return isFetching && !isFetchedAfterMount ? null : <SleepForm {...props} likelySleep={data} />;
 }

@@ -1,5 +1,6 @@
-import { type Night, type StageInterval, sumMinutes } from '@cycling/core/recovery/sleep';
+import { type Night, type StageInterval } from '@cycling/core/recovery/sleep';
 import { createInstant } from '@cycling/core/time/instant';
+import { sumMinutes } from '@cycling/core/time/intervals';
 import { type ReactNode, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import type { Term } from '../../ui/Explained';
@@ -75,7 +76,7 @@ export function SleepStages({ night }: { readonly night: Night }): ReactNode {
   const [width, setWidth] = useState(1);
   const [touchedAtMs, setTouchedAtMs] = useState(Infinity);
   const { startAtMs, endAtMs, stages } = night;
-  const touched = stages.find((interval) => interval.endAtMs > touchedAtMs);
+  const touchedInterval = stages.find((interval) => interval.endAtMs > touchedAtMs);
   const handleTouch = ({ nativeEvent }: GestureResponderEvent): void =>
     setTouchedAtMs(startAtMs + ((endAtMs - startAtMs) * nativeEvent.locationX) / width);
   const renderTime = (atMs: number): ReactNode => (
@@ -99,10 +100,11 @@ export function SleepStages({ night }: { readonly night: Night }): ReactNode {
       </Stack>
       <Row justify="space-between">
         {renderTime(startAtMs)}
-        {touched ? (
+        {touchedInterval ? (
           <Text variant="label">
-            {STAGE_STYLES[touched.stage].label} {formatNightTime(night, touched.startAtMs)}–
-            {formatNightTime(night, touched.endAtMs)}
+            {STAGE_STYLES[touchedInterval.stage].label}{' '}
+            {formatNightTime(night, touchedInterval.startAtMs)}–
+            {formatNightTime(night, touchedInterval.endAtMs)}
           </Text>
         ) : (
           renderTime((startAtMs + endAtMs) / 2)

@@ -14,8 +14,8 @@ function describeStress({ awakeHr, stress, previousDays }: RecoveryDay): string 
     return `Stress needs ${REQUIRED_STRESS_DAY_COUNT} earlier days of all-day heart rate from a watch, ring or band. You have ${previousRates.length}.`;
   if (awakeHr === null || stress === null)
     return 'Your wearable has not sent enough daytime heart rate yet today.';
-  const calmerDayCount = previousRates.filter((rate) => rate < awakeHr).length;
-  return `Outside sleep and exercise your heart has averaged ${formatNumber(awakeHr)} bpm today, higher than on ${calmerDayCount} of your last ${previousRates.length} measured days. Work, heat, caffeine, illness and hard training all raise it.`;
+  const lowerHrDayCount = previousRates.filter((rate) => rate < awakeHr).length;
+  return `Outside sleep and exercise your heart has averaged ${formatNumber(awakeHr)} bpm today, higher than on ${lowerHrDayCount} of your last ${previousRates.length} measured days. Work, heat, caffeine, illness and hard training all raise it.`;
 }
 
 export function StressComponents({ days }: { readonly days: readonly RecoveryDay[] }): ReactNode {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
 import { useUnits } from '../../context/useRider';
 import type { RideSummary } from '../../storage/rides/schema';
+import { joinDetails } from '../../ui/format/details';
 import { formatDurationWords, formatNumber } from '../../ui/format/numbers';
 import type { UnitFormatters } from '../../ui/format/units';
 import { Icon } from '../../ui/Icon';
@@ -19,13 +20,11 @@ export function formatRideFigures(
   { movingSec, distanceM, load }: Pick<RideSummary, 'movingSec' | 'distanceM' | 'load'>,
   units: UnitFormatters,
 ): string {
-  return [
+  return joinDetails(
     formatDurationWords(movingSec),
     distanceM && units.distance.format(distanceM),
     load && `Load ${formatNumber(load)}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 function RideThumbnail({ ride }: { readonly ride: RideSummary }): ReactNode {

@@ -67,8 +67,8 @@ export function RideZoneSections({ ride }: { readonly ride: RideSummary }): Reac
     const json = ride[`${option.value}ZoneSecondsJson`];
     return json ? [{ ...option, secondsPerZone: JSON.parse(json) as number[] }] : [];
   });
-  const compared = options.find(({ value }) => value === comparedKind) ?? options[0];
-  if (!compared) return null;
+  const comparedOption = options.find(({ value }) => value === comparedKind) ?? options[0];
+  if (!comparedOption) return null;
   return (
     <>
       {options.map(({ value, label, secondsPerZone }) => (
@@ -82,14 +82,14 @@ export function RideZoneSections({ ride }: { readonly ride: RideSummary }): Reac
             <Choice
               label="Zones to compare"
               options={options}
-              value={compared.value}
+              value={comparedOption.value}
               onChange={setComparedKind}
             />
           )}
           <ZoneComparison
             rideId={ride.id}
-            kind={compared.value}
-            secondsPerZone={compared.secondsPerZone}
+            kind={comparedOption.value}
+            secondsPerZone={comparedOption.secondsPerZone}
           />
         </PaidGate>
       </Section>

@@ -12,6 +12,7 @@ import { Chart } from '../../ui/chart/Chart';
 import type { ChartBand } from '../../ui/chart/chartSpec';
 import { Choice } from '../../ui/Choice';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
+import { joinDetails } from '../../ui/format/details';
 import { formatDuration, formatDurationWords } from '../../ui/format/numbers';
 import { Row, Stack } from '../../ui/layout';
 import { QueryView } from '../../ui/QueryView';
@@ -97,7 +98,7 @@ function TrimControls({ ride, streams, range, onChange }: TrimControlsProps): Re
         ))}
       </Row>
       <Text variant="heading" align="center" aria-live="polite">
-        {`Keeps ${[formatDuration(endIndex - startIndex), keptDistance].filter(Boolean).join(' · ')}`}
+        {`Keeps ${joinDetails(formatDuration(endIndex - startIndex), keptDistance)}`}
       </Text>
       {streams.channels.latitudeDeg && (
         <RideMap

@@ -39,8 +39,9 @@ export function colorRoute(
       value === null
         ? NO_VALUE_COLOR
         : OVERLAY_COLORS[lowerBounds.filter((bound) => value >= bound).length]!;
-    const previous = segments.at(-1);
-    if (continuesPrevious && previous?.color === color) previous.points.push(...positions.slice(1));
+    const previousSegment = segments.at(-1);
+    if (continuesPrevious && previousSegment?.color === color)
+      previousSegment.points.push(...positions.slice(1));
     else segments.push({ color, points: [...positions] });
   }
   return segments;

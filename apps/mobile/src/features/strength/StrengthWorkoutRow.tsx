@@ -3,6 +3,7 @@ import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import type { ReactNode } from 'react';
 import { useUnits } from '../../context/useRider';
 import type { StrengthWorkoutSummary } from '../../storage/strength/summaryRepository';
+import { joinDetails } from '../../ui/format/details';
 import { formatCount, formatDurationWords } from '../../ui/format/numbers';
 import { Icon } from '../../ui/Icon';
 import { Stack } from '../../ui/layout';
@@ -28,7 +29,7 @@ export function StrengthWorkoutRow({
       testID="strength-row"
       leading={<DateMarker localDate={workout.localDate} />}
       title={workout.title}
-      subtitle={figures.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(...figures)}
       trailing={
         <Stack style={{ padding: 14, borderRadius: RADIUS, backgroundColor: colors.panel }}>
           <Icon icon={Dumbbell} color="muted" />

@@ -9,9 +9,9 @@ import {
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import { useCurrentThresholds } from '../../context/useRider';
+import { joinDetails } from '../../ui/format/details';
 import { formatDurationWords, formatNumber } from '../../ui/format/numbers';
 import { ListRow } from '../../ui/ListRow';
-import { joinDetails } from './stepText';
 import { WorkoutProfile } from './WorkoutProfile';
 
 export function useWorkoutTotals(blocks: readonly WorkoutBlock[]): {

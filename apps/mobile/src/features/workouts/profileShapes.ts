@@ -22,18 +22,20 @@ const GAP_FRACTION_OF_WORKOUT = 0.004;
 const MAX_GAP_FRACTION_OF_STEP = 0.15;
 
 export function getTargetColor(target: StepTarget, thresholds: RiderThresholds): string | null {
-  const resolved = resolveTarget(target, 0.5, applyNominalFtp(thresholds));
-  return resolved && ZONE_STYLES[resolved.kind][resolved.zoneIndex!]!.color;
+  const resolvedTarget = resolveTarget(target, 0.5, applyNominalFtp(thresholds));
+  return resolvedTarget && ZONE_STYLES[resolvedTarget.kind][resolvedTarget.zoneIndex!]!.color;
 }
 
 /** A heart rate zone is drawn as high as the power zone of the same number. */
 function getBarPercent(target: StepTarget, fraction: number, thresholds: RiderThresholds): number {
   if (target.type === 'free') return FREE_STEP_PERCENT;
   if (target.type === 'pctFtp') return fraction === 0 ? target.start : target.end;
-  const nominal = applyNominalFtp(thresholds);
+  const nominalThresholds = applyNominalFtp(thresholds);
   const powerTarget: StepTarget =
     target.type === 'hrZone' ? { ...target, type: 'powerZone' } : target;
-  return (100 * resolveTarget(powerTarget, fraction, nominal)!.value) / nominal.ftpW;
+  return (
+    (100 * resolveTarget(powerTarget, fraction, nominalThresholds)!.value) / nominalThresholds.ftpW
+  );
 }
 
 export function createProfileShapes(

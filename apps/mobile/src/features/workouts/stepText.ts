@@ -3,6 +3,7 @@ import type { RiderThresholds } from '@cycling/core/rider/thresholds';
 import type { ZoneKind } from '@cycling/core/rider/zones';
 import { resolveTarget } from '@cycling/core/workouts/targets';
 import type { StepTarget, WorkoutStep } from '@cycling/core/workouts/workout';
+import { joinDetails } from '../../ui/format/details';
 import { formatZone } from '../../ui/zones';
 
 export const TARGET_UNITS: Record<ZoneKind, string> = { power: 'W', hr: 'bpm' };
@@ -13,10 +14,6 @@ export function formatRange({ min, max }: ValueRange): string {
 
 function formatRamp(start: number, end: number): string {
   return [...new Set([start, end].map(Math.round))].join(' to ');
-}
-
-export function joinDetails(...details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
 }
 
 /** In watts or beats per minute. Null for a target relative to an FTP that is not set. */

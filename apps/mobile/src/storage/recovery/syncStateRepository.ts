@@ -1,5 +1,5 @@
 import type { HealthSampleType } from '@cycling/core/recovery/healthSample';
-import type { TimeInterval } from '@cycling/core/rides/segments';
+import type { TimeInterval } from '@cycling/core/time/intervals';
 import type { DateRange } from '@cycling/core/time/localDate';
 import { sql } from 'kysely';
 import { selectRides } from '../rides/rideRepository';

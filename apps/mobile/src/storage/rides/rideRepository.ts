@@ -1,5 +1,5 @@
-import type { TimeInterval } from '@cycling/core/rides/segments';
 import type { RideType } from '@cycling/core/rides/streams';
+import type { TimeInterval } from '@cycling/core/time/intervals';
 import type { DateRange, LocalDate } from '@cycling/core/time/localDate';
 import type { SelectQueryBuilder } from 'kysely';
 import { type PageCursor, selectPage } from '../paging';

@@ -1,4 +1,4 @@
-import type { TimeInterval } from '@cycling/core/rides/segments';
+import type { TimeInterval } from '@cycling/core/time/intervals';
 import type { Store } from '../store';
 import type { RideSummary } from './schema';
 

@@ -13,7 +13,7 @@ export interface UploadTables {
   upload: UploadState & { userId: string; isAutomatic: 0 | 1 };
   /**
    * A file that the server may hold. It outlives its ride: a row without an `upload` row is a
-   * cancellation that the server has yet to hear of.
+   * cancellation that the server has not received.
    */
   serverUpload: UploadKey & { userId: string };
 }

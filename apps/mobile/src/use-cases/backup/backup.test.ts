@@ -102,14 +102,14 @@ test('backing up, wiping and restoring twice gives identical records and derived
   const expected = [await dumpRecords(session), await loadCurrentForm(session)];
 
   await session.runtime.deleteLocalData();
-  const wiped = await session.runtime.getSession();
-  expect((await dumpRecords(wiped)).ride).toEqual([]);
+  const emptySession = await session.runtime.getSession();
+  expect((await dumpRecords(emptySession)).ride).toEqual([]);
   const fractions = [];
   expect(
-    await restoreBytes(wiped, bytes, { onProgress: (fraction) => fractions.push(fraction) }),
+    await restoreBytes(emptySession, bytes, { onProgress: (fraction) => fractions.push(fraction) }),
   ).toMatchObject({ rideCount: expected[0].ride.length });
-  expect(await restoreBytes(wiped, bytes)).toEqual({ rideCount: 0, otherRecordCount: 0 });
-  expect([await dumpRecords(wiped), await loadCurrentForm(wiped)]).toEqual(expected);
+  expect(await restoreBytes(emptySession, bytes)).toEqual({ rideCount: 0, otherRecordCount: 0 });
+  expect([await dumpRecords(emptySession), await loadCurrentForm(emptySession)]).toEqual(expected);
   expect([fractions.toSorted((first, second) => first - second), fractions.at(-1)]).toEqual([
     fractions,
     1,

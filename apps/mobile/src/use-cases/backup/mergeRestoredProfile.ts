@@ -35,8 +35,8 @@ function listSuggestedEntries(rider: Rider, onboardingDate: LocalDate): Threshol
 }
 
 /**
- * After a separate onboarding on this device, the values that were left at their defaults give way
- * to the backup's. Call it before any insert.
+ * After a separate onboarding on this device, the values that were left at their defaults are replaced
+ * by the backup's. Call it before any insert.
  */
 export async function discardOnboardingDefaults(
   store: Store,

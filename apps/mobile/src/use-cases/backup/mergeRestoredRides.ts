@@ -36,8 +36,8 @@ export async function mergeRestoredRides(
     if (deviceRideIds.has(span.id)) continue;
     if (!(await listOverlappingRides(store, span)).some(({ id }) => deviceRideIds.has(id)))
       continue;
-    const restored = await getStoredRide(store, span.id);
-    const duplicates = (await listDuplicates(store, restored.streams)).filter(({ ride }) =>
+    const restoredRide = await getStoredRide(store, span.id);
+    const duplicates = (await listDuplicates(store, restoredRide.streams)).filter(({ ride }) =>
       deviceRideIds.has(ride.id),
     );
     if (!duplicates[0]) continue;
@@ -48,8 +48,8 @@ export async function mergeRestoredRides(
       toId: deviceRide.id,
     });
     await deleteRideRow(store, span.id);
-    await mergeIntoDuplicates(store, restored, duplicates);
-    const { type } = restored.ride;
+    await mergeIntoDuplicates(store, restoredRide, duplicates);
+    const { type } = restoredRide.ride;
     if (type !== deviceRide.type && INFERRED_TYPE_SOURCES.includes(deviceRide.source))
       await editRide({ store }, deviceRide.id, { type });
     mergedCount++;

@@ -1,3 +1,4 @@
+import { sumValues } from '@cycling/core/collections';
 import { UserFacingError } from '@cycling/core/errors';
 import type { BackupArchive } from '@cycling/formats/backup/backupArchive';
 import { createDamagedBackupError } from '@cycling/formats/backup/backupErrors';
@@ -9,16 +10,12 @@ import { MIGRATIONS } from '../../storage/schema';
 import { runTransaction, type Store } from '../../storage/store';
 import type { RiderContext } from '../riderContext';
 import type { RiderSession } from '../riderSession';
+import type { TransferOptions } from '../transferOptions';
 import { mergeRestoredMedications } from './mergeRestoredMedications';
 import { discardOnboardingDefaults, reconcileHrThresholds } from './mergeRestoredProfile';
 import { listRideSpans, mergeRestoredRides } from './mergeRestoredRides';
 import { createRowFilter, type SkippedIds } from './rowFilter';
-import {
-  assertNotRecording,
-  createPageCounter,
-  LAST_BACKUP_SETTING,
-  type TransferOptions,
-} from './transfer';
+import { assertNotRecording, createPageCounter, LAST_BACKUP_SETTING } from './transfer';
 
 /** What the device lacked. */
 export interface RestoreResult {
@@ -80,10 +77,7 @@ export async function restoreBackup(
   options: TransferOptions = {},
 ): Promise<RestoreResult> {
   assertNotRecording(session);
-  const totalRowCount = [...archive.rowCountsByTable.values()].reduce(
-    (sum, count) => sum + count,
-    0,
-  );
+  const totalRowCount = sumValues([...archive.rowCountsByTable.values()]);
   const countPage = createPageCounter(session, totalRowCount, options);
   try {
     return await runTransaction(session.store, (store) => mergeArchive(store, archive, countPage));

@@ -6,12 +6,8 @@ import { MIGRATIONS } from '../../storage/schema';
 import { runTransaction } from '../../storage/store';
 import { getCurrentInstant } from '../riderContext';
 import type { RiderSession } from '../riderSession';
-import {
-  assertNotRecording,
-  createPageCounter,
-  LAST_BACKUP_SETTING,
-  type TransferOptions,
-} from './transfer';
+import type { TransferOptions } from '../transferOptions';
+import { assertNotRecording, createPageCounter, LAST_BACKUP_SETTING } from './transfer';
 
 /** One transaction, so that a health sync or import cannot change the rows between two pages. */
 function readAllPages(

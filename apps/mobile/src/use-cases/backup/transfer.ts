@@ -1,12 +1,7 @@
 import { UserFacingError } from '@cycling/core/errors';
 import type { Setting } from '../../storage/account/settingRepository';
 import type { RiderSession } from '../riderSession';
-
-export interface TransferOptions {
-  readonly signal?: AbortSignal;
-  /** `fraction` rises from 0 to 1. */
-  readonly onProgress?: (fraction: number) => void;
-}
+import { assertNotAborted, type TransferOptions } from '../transferOptions';
 
 export const LAST_BACKUP_SETTING: Setting<number | null> = {
   key: 'lastBackupAtMs',
@@ -36,8 +31,7 @@ export function createPageCounter(
   return (pageRowCount) => {
     rowCount += pageRowCount;
     onProgress?.(rowCount / totalRowCount);
-    if (signal?.aborted)
-      throw new UserFacingError('signal is aborted', 'Cancelled. Nothing was changed.');
+    assertNotAborted(signal);
     // A watch can start a ride at any time.
     assertNotRecording(session);
   };

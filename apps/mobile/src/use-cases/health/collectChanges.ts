@@ -1,5 +1,5 @@
 import type { HealthSampleType } from '@cycling/core/recovery/healthSample';
-import type { TimeInterval } from '@cycling/core/rides/segments';
+import type { TimeInterval } from '@cycling/core/time/intervals';
 import { MS_PER_DAY } from '@cycling/core/time/localDate';
 import { SYNC_DAY_COUNT } from '../../services/health';
 import type { Services } from '../../services/services';

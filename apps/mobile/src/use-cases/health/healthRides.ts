@@ -1,12 +1,12 @@
 import { groupBy, sumBy } from '@cycling/core/collections';
 import { MAX_RIDE_SAMPLE_COUNT } from '@cycling/core/limits';
 import { type HealthSample, WORKOUT_ACTIVITIES } from '@cycling/core/recovery/healthSample';
-import { isInInterval, subtractIntervals } from '@cycling/core/recovery/intervals';
 import { estimateRideEnergyKcal } from '@cycling/core/recovery/rideEnergy';
 import { createSampleRecords } from '@cycling/core/recovery/sampleRecords';
 import { buildWorkoutStreams } from '@cycling/core/rides/buildStreams';
 import { isSameRide } from '@cycling/core/rides/duplicates';
-import { getRecordedIntervals, type TimeInterval } from '@cycling/core/rides/segments';
+import { getRecordedIntervals } from '@cycling/core/rides/segments';
+import { isInInterval, subtractIntervals, type TimeInterval } from '@cycling/core/time/intervals';
 import { getTrailingRange, MS_PER_DAY } from '@cycling/core/time/localDate';
 import {
   listOutstandingRides,

@@ -1,6 +1,6 @@
 import type { HealthSample, HealthSampleType } from '@cycling/core/recovery/healthSample';
-import type { TimeInterval } from '@cycling/core/rides/segments';
 import { createInstant, type TimeZone } from '@cycling/core/time/instant';
+import type { TimeInterval } from '@cycling/core/time/intervals';
 import { MS_PER_DAY } from '@cycling/core/time/localDate';
 import type { HealthSource } from '../../services/health';
 import type { RiderContext } from '../riderContext';

@@ -47,8 +47,11 @@ export function trackStoreChannels<Result>(
 ): Promise<Result> {
   return runTransaction(context.store, async (transaction) => {
     const keptChannels = new Map<string, RideStreams['channels']>();
-    for (const stored of await listDuplicates(transaction, streams))
-      keptChannels.set(stored.ride.id, await replacePartialChannels(transaction, stored, streams));
+    for (const duplicate of await listDuplicates(transaction, streams))
+      keptChannels.set(
+        duplicate.ride.id,
+        await replacePartialChannels(transaction, duplicate, streams),
+      );
     const result = await saveStreams({ ...context, store: transaction });
     for (const { ride, streams: savedStreams } of await listDuplicates(transaction, streams)) {
       for (const channel of ['hr', 'powerW'] as const) {

@@ -170,8 +170,8 @@ test('after an expired token, only the weights that the store provably lacks are
   await connectAndSync();
   for (const { id } of [hidden, deleted, copied]) source.deleteRecord('weight', id);
   source.addSamples([{ ...copied, id: 'copy' }]);
-  const restored = createHealthWeight(createSample('weight', 80, NOON_MS));
-  await saveWeightEntry(session.store, { ...restored, source: 'health' });
+  const restoredEntry = createHealthWeight(createSample('weight', 80, NOON_MS));
+  await saveWeightEntry(session.store, { ...restoredEntry, source: 'health' });
   source.expireChangeTokens();
   await session.healthSync.syncNow();
   const entries = await listWeightEntries(session.store);

@@ -1,7 +1,7 @@
 import { groupBy } from '@cycling/core/collections';
 import type { HealthSampleType } from '@cycling/core/recovery/healthSample';
 import { summarizeDays } from '@cycling/core/recovery/summarizeDays';
-import type { TimeInterval } from '@cycling/core/rides/segments';
+import type { TimeInterval } from '@cycling/core/time/intervals';
 import { fromEpochDay, MS_PER_DAY } from '@cycling/core/time/localDate';
 import {
   deleteHealthDays,

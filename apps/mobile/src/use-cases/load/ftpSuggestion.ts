@@ -26,7 +26,7 @@ export async function loadFtpSuggestion(context: RiderContext): Promise<FtpSugge
   const { store } = context;
   const today = getToday(context);
   const currentFtpW = resolveThresholds(await getRider(store), today).ftpW ?? 0;
-  const dismissed = await readSetting(store, DISMISSED_SUGGESTION);
+  const dismissedSuggestion = await readSetting(store, DISMISSED_SUGGESTION);
   const [suggestion] = (await listPowerCurve(store, getTrailingRange(today, EVIDENCE_DAY_COUNT)))
     .map((effort) => ({ ...effort, ftpW: estimateFtpW(effort) ?? 0 }))
     .filter(
@@ -35,7 +35,9 @@ export async function loadFtpSuggestion(context: RiderContext): Promise<FtpSugge
     )
     .filter(
       ({ ftpW, localDate }) =>
-        !dismissed || ftpW > dismissed.ftpW || localDate > dismissed.localDate,
+        !dismissedSuggestion ||
+        ftpW > dismissedSuggestion.ftpW ||
+        localDate > dismissedSuggestion.localDate,
     )
     .sort((first, second) => second.ftpW - first.ftpW);
   return suggestion ?? null;

@@ -18,18 +18,18 @@ export type PowerCurves = Record<'recent' | 'allTime', CurvePoint[]>;
 
 export async function loadPowerCurves(context: RiderContext): Promise<PowerCurves> {
   const { store } = context;
-  const recent = await listPowerCurve(
+  const recentEfforts = await listPowerCurve(
     store,
     getTrailingRange(getToday(context), RECENT_EFFORT_DAY_COUNT),
   );
-  const allTime = await listAllTimePowerCurve(store, BEST_EFFORT_DURATIONS_SEC);
+  const allTimeEfforts = await listAllTimePowerCurve(store, BEST_EFFORT_DURATIONS_SEC);
   const weightsKg = new Map<LocalDate, number | null>();
-  for (const { localDate } of [...recent, ...allTime]) {
+  for (const { localDate } of [...recentEfforts, ...allTimeEfforts]) {
     if (!weightsKg.has(localDate)) weightsKg.set(localDate, await findWeightKg(store, localDate));
   }
   const createPoint = (effort: RideEffort): CurvePoint => {
     const weightKg = weightsKg.get(effort.localDate);
     return { ...effort, wattsPerKg: weightKg ? effort.powerW / weightKg : null };
   };
-  return { recent: recent.map(createPoint), allTime: allTime.map(createPoint) };
+  return { recent: recentEfforts.map(createPoint), allTime: allTimeEfforts.map(createPoint) };
 }

@@ -96,11 +96,11 @@ test('a refused start is tried again in the foreground', async () => {
 });
 
 test('a launch ends the activity of a crash, and Bluetooth restoration resumes the ride', async () => {
-  const crashed = await createSession();
-  await startTestRide(crashed, 'indoor');
-  await crashed.clock.advance(30_000);
-  const now = new Date(crashed.clock.getNowMs() + 60_000).toISOString();
-  const session = await createSession({ openDatabase: crashed.services.openDatabase, now });
+  const crashedSession = await createSession();
+  await startTestRide(crashedSession, 'indoor');
+  await crashedSession.clock.advance(30_000);
+  const now = new Date(crashedSession.clock.getNowMs() + 60_000).toISOString();
+  const session = await createSession({ openDatabase: crashedSession.services.openDatabase, now });
   expect(session.activities).toEqual([null]);
 
   const registerBackgroundTask = (session.services.sensorSource.registerBackgroundTask = vi.fn());

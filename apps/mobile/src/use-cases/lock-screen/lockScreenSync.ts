@@ -22,7 +22,7 @@ function getActivityStatus({ recorder, hrBroadcast }: ActivitySources): Activity
   return hrBroadcast.state.getSnapshot().isAdvertising ? 'broadcast' : null;
 }
 
-/** Keeps the lock screen in step with a ride, the HR recovery after it, and a broadcast. */
+/** Synchronizes the lock screen with a ride, the HR recovery after it, and a broadcast. */
 export function startLockScreenSync(
   context: RiderContext,
   sources: ActivitySources,

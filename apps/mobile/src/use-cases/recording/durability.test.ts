@@ -49,22 +49,22 @@ test('a process killed in hour six loses at most 2 s, and the downtime is a paus
     await new Promise(setImmediate);
     await rideNorth(1, 8);
   }
-  const before = session.recorder.getState().progress;
+  const progressBeforeKill = session.recorder.getState().progress;
 
-  const relaunched = await device.killAndRelaunch(session, 300);
-  const { status, progress } = relaunched.recorder.getState();
+  const relaunchedSession = await device.killAndRelaunch(session, 300);
+  const { status, progress } = relaunchedSession.recorder.getState();
   expect(status).toBe('interrupted');
-  expect(before.movingSec - progress.movingSec).toBeLessThanOrEqual(2);
-  expect(before.distanceM - progress.distanceM).toBeLessThan(17);
+  expect(progressBeforeKill.movingSec - progress.movingSec).toBeLessThanOrEqual(2);
+  expect(progressBeforeKill.distanceM - progress.distanceM).toBeLessThan(17);
   expect(progress).toMatchObject({ lapNumber: 2, ascentM: expect.closeTo(100, 0) });
 
-  relaunched.recorder.resumeRide();
-  const driver = createRideDriver(relaunched);
+  relaunchedSession.recorder.resumeRide();
+  const driver = createRideDriver(relaunchedSession);
   await driver.rideNorth(10, 8);
   expect((await driver.finishRide()).ride).toMatchObject({
     id: session.recorder.getState().ride.id,
     movingSec: progress.movingSec + 10,
-    elapsedSec: before.movingSec + 310,
+    elapsedSec: progressBeforeKill.movingSec + 310,
     distanceM: expect.closeTo(progress.distanceM + 80, 1),
   });
 });
@@ -74,8 +74,8 @@ test('an interrupted ride can be saved without continuing', async () => {
   const session = await device.launchApp();
   await (await startTestRide(session)).rideNorth(90, 8);
   await session.stop();
-  const relaunched = await device.killAndRelaunch(session, 86_400);
-  const { ride } = await createRideDriver(relaunched).finishRide();
+  const relaunchedSession = await device.killAndRelaunch(session, 86_400);
+  const { ride } = await createRideDriver(relaunchedSession).finishRide();
   expect(ride).toMatchObject({ movingSec: 90, elapsedSec: 90, distanceM: expect.closeTo(720, 0) });
 });
 

@@ -83,15 +83,15 @@ test('any order of events keeps the samples ordered, stored, announced once and 
       const ride = await findRide(store, await recorder.finishRide());
       expect(samples).toEqual(recording.log.samples);
       const invalidSamples = samples.filter(({ atMs, distanceM, speedMs }, index) => {
-        const previous = samples[index - 1] ?? { atMs: 0, distanceM: 0 };
+        const previousSample = samples[index - 1] ?? { atMs: 0, distanceM: 0 };
         const isInPause = pauses.some(
           (pause) => atMs + 1000 > pause.startAtMs && atMs + 1000 <= pause.endAtMs,
         );
         return (
           isInPause ||
           atMs % 1000 !== 0 ||
-          atMs <= previous.atMs ||
-          distanceM < previous.distanceM ||
+          atMs <= previousSample.atMs ||
+          distanceM < previousSample.distanceM ||
           speedMs < 0 ||
           speedMs > 40
         );

@@ -5,7 +5,7 @@ import type { RiderSession } from '../riderSession';
 /** After a longer downtime the ride has probably ended, so the rider decides. */
 const MAX_DOWNTIME_MS = 15 * MS_PER_MINUTE;
 
-/** Continues an interrupted ride when the system restarts the app in the rider's pocket. */
+/** Continues an interrupted ride when the system relaunches the app in the background. */
 export async function resumeAfterRelaunch({
   store,
   services,

@@ -14,7 +14,7 @@ export interface RecorderDependencies extends RiderContext {
 export type RideInputEvent =
   TimelineEvent | { readonly type: 'locationProblem'; readonly problem: LocationProblem | null };
 
-/** A trainer that is in range at the front door would be reported as lost for the whole outdoor ride. */
+/** A trainer that is in range only at the start would be reported as lost for the whole outdoor ride. */
 export const RIDE_SENSOR_KINDS: Record<RideType, readonly SensorKind[]> = {
   outdoor: SENSOR_KINDS.filter((kind) => kind !== 'trainer'),
   indoor: SENSOR_KINDS,
@@ -37,7 +37,7 @@ export function startTicker(clock: Clock, onTick: () => void): Unsubscribe {
   return () => cancelTimer();
 }
 
-/** Holds everything that a ride needs from the device, and sends what it delivers. */
+/** Acquires the device resources of a ride, and forwards their events to the recorder. */
 export function startRideInputs(
   { services, sensors }: RecorderDependencies,
   rideType: RideType,

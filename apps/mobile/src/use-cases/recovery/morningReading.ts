@@ -47,16 +47,16 @@ async function collectIntervals(
 ): Promise<(number | null)[]> {
   const endAtMs = clock.getNowMs() + READING_DURATION_MS;
   const intervalsMs: (number | null)[] = [];
-  let previous: { sourceId: string; atMs: number } | undefined;
+  let previousReading: { sourceId: string; atMs: number } | undefined;
   const unsubscribe = sensors.onReadings((readings) => {
     for (const { sourceId, atMs, rrIntervalsMs } of readings) {
       if (!rrIntervalsMs?.length || atMs > endAtMs) continue;
-      if (previous && previous.sourceId !== sourceId) continue;
+      if (previousReading && previousReading.sourceId !== sourceId) continue;
       const beatsMs = sumValues(rrIntervalsMs);
-      if (previous && atMs - previous.atMs - beatsMs > MAX_UNEXPLAINED_GAP_MS)
+      if (previousReading && atMs - previousReading.atMs - beatsMs > MAX_UNEXPLAINED_GAP_MS)
         intervalsMs.push(null);
       intervalsMs.push(...rrIntervalsMs);
-      previous = { sourceId, atMs };
+      previousReading = { sourceId, atMs };
     }
   });
   while (!signal.aborted && clock.getNowMs() < endAtMs) {

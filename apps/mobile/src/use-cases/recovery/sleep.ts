@@ -1,7 +1,8 @@
 import { UserFacingError } from '@cycling/core/errors';
 import { isInRange } from '@cycling/core/limits';
-import { type Night, sumMinutes } from '@cycling/core/recovery/sleep';
+import { type Night } from '@cycling/core/recovery/sleep';
 import { resolveWallClockTime } from '@cycling/core/time/instant';
+import { sumMinutes } from '@cycling/core/time/intervals';
 import { addDays, getTrailingRange, type LocalDate } from '@cycling/core/time/localDate';
 import { findTrackedNight } from '../../storage/recovery/dailyMetricsRepository';
 import {

@@ -23,11 +23,11 @@ export function editRide(
 ): Promise<void> {
   return runTransaction(store, async (transaction) => {
     const { ride, streams } = await getStoredRide(transaction, rideId);
-    const edited = { ...ride, ...edits };
-    if (!edited.title || edited.title === createDefaultTitle(ride.type, ride)) {
-      edited.title = createDefaultTitle(edited.type, ride);
+    const editedRide = { ...ride, ...edits };
+    if (!editedRide.title || editedRide.title === createDefaultTitle(ride.type, ride)) {
+      editedRide.title = createDefaultTitle(editedRide.type, ride);
     }
-    await recalculateStoredRide(transaction, edited, streams);
+    await recalculateStoredRide(transaction, editedRide, streams);
   });
 }
 
@@ -62,9 +62,13 @@ export function saveHrRecovery(
 /** Leaves a tombstone, so that health sync does not create the ride again. */
 export function deleteRide({ store }: RiderContext, rideId: string): Promise<void> {
   return runTransaction(store, async (transaction) => {
-    const stored = await findStoredRide(transaction, rideId);
-    if (!stored) return;
-    await saveRideTombstone(transaction, stored.ride, getRecordedIntervals(stored.streams));
+    const existingRide = await findStoredRide(transaction, rideId);
+    if (!existingRide) return;
+    await saveRideTombstone(
+      transaction,
+      existingRide.ride,
+      getRecordedIntervals(existingRide.streams),
+    );
     await deleteRideRow(transaction, rideId);
   });
 }

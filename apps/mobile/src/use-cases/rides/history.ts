@@ -29,8 +29,10 @@ export async function loadHistoryPage(
   const workouts =
     filter === 'all' || filter === 'strength' ? await listStrengthPage(store, cursor) : [];
   const entries = [...rides, ...workouts].sort(compareNewestFirst).slice(0, PAGE_SIZE);
-  const last = entries[PAGE_SIZE - 1];
-  const nextCursor = last ? { localDate: last.localDate, atMs: last.atMs, id: last.id } : null;
+  const lastEntry = entries[PAGE_SIZE - 1];
+  const nextCursor = lastEntry
+    ? { localDate: lastEntry.localDate, atMs: lastEntry.atMs, id: lastEntry.id }
+    : null;
   return { entries, nextCursor };
 }
 

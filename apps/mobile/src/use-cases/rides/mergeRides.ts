@@ -1,8 +1,9 @@
 import { isSameRide, mergeRideChannels } from '@cycling/core/rides/duplicates';
 import { selectPrimaryRecording } from '@cycling/core/rides/primaryRecording';
-import { getRecordedIntervals, type TimeInterval } from '@cycling/core/rides/segments';
+import { getRecordedIntervals } from '@cycling/core/rides/segments';
 import type { RideStreams } from '@cycling/core/rides/streams';
 import { createInstant } from '@cycling/core/time/instant';
+import type { TimeInterval } from '@cycling/core/time/intervals';
 import { deleteRideRow, listOverlappingRides } from '../../storage/rides/rideRepository';
 import type { RideAttributes, RideSource, RideSummary } from '../../storage/rides/schema';
 import { findRideStreams } from '../../storage/rides/streamRepository';
@@ -67,16 +68,17 @@ function mergeRecordings(target: Recording, source: Recording): Recording {
   return ride === target.ride && streams === target.streams ? target : { ride, streams };
 }
 
-function isPrimaryRecording(incoming: Recording, stored: StoredRide): boolean {
-  if (incoming.ride.isTrimmed) return true;
-  const isPreferred = SOURCE_RANKS[incoming.ride.source] > SOURCE_RANKS[stored.ride.source];
+function isPrimaryRecording(incomingRecording: Recording, stored: StoredRide): boolean {
+  if (incomingRecording.ride.isTrimmed) return true;
+  const isPreferred =
+    SOURCE_RANKS[incomingRecording.ride.source] > SOURCE_RANKS[stored.ride.source];
   const primaryStreams = isPreferred
-    ? selectPrimaryRecording(incoming.streams, stored.streams)
-    : selectPrimaryRecording(stored.streams, incoming.streams);
-  return primaryStreams === incoming.streams;
+    ? selectPrimaryRecording(incomingRecording.streams, stored.streams)
+    : selectPrimaryRecording(stored.streams, incomingRecording.streams);
+  return primaryStreams === incomingRecording.streams;
 }
 
-/** `stored` with the samples of `incoming`, and all that the rider has entered for it. */
+/** `stored` with the samples of `incomingRecording`, and all that the rider has entered for it. */
 function replaceSamples(stored: RideSummary, { ride, streams }: Recording): Recording {
   const isTitleDefault = stored.title === createDefaultTitle(stored.type, stored);
   const start = createInstant(streams.startAtMs, stored.utcOffsetMin);
@@ -92,27 +94,34 @@ export async function mergeIntoRide(
   target: StoredRide,
   source: Recording,
 ): Promise<boolean> {
-  const merged = mergeRecordings(target, source);
-  if (merged !== target) await replaceStoredRide(transaction, merged.ride, merged.streams);
-  return merged !== target;
+  const mergedRecording = mergeRecordings(target, source);
+  if (mergedRecording !== target)
+    await replaceStoredRide(transaction, mergedRecording.ride, mergedRecording.streams);
+  return mergedRecording !== target;
 }
 
-/** Merges `incoming` into the non-empty result of `listDuplicates`. False when nothing changed. */
+/** Merges `incomingRecording` into the non-empty result of `listDuplicates`. False when nothing changed. */
 export async function mergeIntoDuplicates(
   transaction: Store,
-  incoming: Recording,
+  incomingRecording: Recording,
   duplicates: readonly StoredRide[],
 ): Promise<boolean> {
-  const longest = duplicates[0]!;
-  if (duplicates.every(({ ride }) => !ride.isTrimmed) && isPrimaryRecording(incoming, longest)) {
-    const merged = duplicates.reduce(mergeRecordings, replaceSamples(longest.ride, incoming));
+  const longestDuplicate = duplicates[0]!;
+  if (
+    duplicates.every(({ ride }) => !ride.isTrimmed) &&
+    isPrimaryRecording(incomingRecording, longestDuplicate)
+  ) {
+    const mergedRecording = duplicates.reduce(
+      mergeRecordings,
+      replaceSamples(longestDuplicate.ride, incomingRecording),
+    );
     for (const { ride } of duplicates.slice(1)) await deleteRideRow(transaction, ride.id);
-    await replaceStoredRide(transaction, merged.ride, merged.streams);
+    await replaceStoredRide(transaction, mergedRecording.ride, mergedRecording.streams);
     return true;
   }
   let hasChanged = false;
   for (const duplicate of duplicates) {
-    if (await mergeIntoRide(transaction, duplicate, incoming)) hasChanged = true;
+    if (await mergeIntoRide(transaction, duplicate, incomingRecording)) hasChanged = true;
   }
   return hasChanged;
 }

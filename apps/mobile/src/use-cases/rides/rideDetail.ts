@@ -79,8 +79,8 @@ export async function loadRankedEfforts(
   };
   return efforts.map(({ durationSec, powerW }) => {
     const records = (['allTime', 'recent'] as const).map((period) => {
-      const best = earlierCurves[period].find((effort) => effort.durationSec === durationSec);
-      return { period, gainW: Math.round(powerW) - Math.round(best?.powerW ?? powerW) };
+      const bestEffort = earlierCurves[period].find((effort) => effort.durationSec === durationSec);
+      return { period, gainW: Math.round(powerW) - Math.round(bestEffort?.powerW ?? powerW) };
     });
     return {
       durationSec,

@@ -59,6 +59,8 @@ test('a summary of another formula version is recalculated at launch', async () 
     tss: 1,
     calculationKey: expectedRide.calculationKey.replace(/^\d+/, '0'),
   });
-  const relaunched = await createTestSession({ openDatabase: session.services.openDatabase });
-  await expect.poll(() => loadRide(relaunched, id)).toEqual(expectedRide);
+  const relaunchedSession = await createTestSession({
+    openDatabase: session.services.openDatabase,
+  });
+  await expect.poll(() => loadRide(relaunchedSession, id)).toEqual(expectedRide);
 });

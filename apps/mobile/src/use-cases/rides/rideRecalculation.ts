@@ -40,8 +40,8 @@ export function startRideRecalculation(context: RiderContext): BackgroundJob {
     for (const rideId of await listStaleRideIds(context.store)) {
       if (signal.aborted) return;
       await runTransaction(context.store, async (transaction) => {
-        const stored = await findStoredRide(transaction, rideId);
-        if (stored) await recalculateStoredRide(transaction, stored.ride, stored.streams);
+        const staleRide = await findStoredRide(transaction, rideId);
+        if (staleRide) await recalculateStoredRide(transaction, staleRide.ride, staleRide.streams);
       }).catch(console.error);
     }
   });

@@ -46,11 +46,11 @@ export function startEarbudHr(
   let subscriptions: Unsubscribe[] = [];
 
   function openSession(source: EarbudHrSource): void {
-    let latest: HrMeasurement | null = null;
+    let latestMeasurement: HrMeasurement | null = null;
     subscriptions = [
       source.startSession({
         isIndoor: sessionDemand === 'indoor',
-        onMeasurement: (measurement) => void (latest = measurement),
+        onMeasurement: (measurement) => void (latestMeasurement = measurement),
         onFailure(error) {
           console.warn(error);
           hasFailed.setValue(true);
@@ -59,7 +59,9 @@ export function startEarbudHr(
       startTicker(clock, () => {
         const atMs = clock.getNowMs();
         const hr =
-          latest && atMs - latest.atMs < MEASUREMENT_LIFETIME_MS ? Math.round(latest.hr) : null;
+          latestMeasurement && atMs - latestMeasurement.atMs < MEASUREMENT_LIFETIME_MS
+            ? Math.round(latestMeasurement.hr)
+            : null;
         sensors.addReadings([{ ...READING_SOURCE, atMs, hr: hr || null }]);
       }),
     ];

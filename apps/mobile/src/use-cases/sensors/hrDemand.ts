@@ -10,14 +10,14 @@ export interface HrConsumers {
   readonly hrBroadcast: HrBroadcast;
 }
 
-/** A ride, its HR recovery and a broadcast need heart rate. Listeners may be told of an unchanged value. */
+/** A ride, its HR recovery and a broadcast need heart rate. Listeners may be called with an unchanged value. */
 export function observeHrDemand({ recorder, hrBroadcast }: HrConsumers): Observable<HrDemand> {
   let demand: HrDemand = null;
 
   function getSnapshot(): HrDemand {
     const { ride, status } = recorder.getState();
     if (ride && status !== 'interrupted') demand = ride.type === 'outdoor' ? 'outdoor' : 'indoor';
-    // Keeping the ride's kind spares HR recovery a restart of the session.
+    // Keeping the ride's kind avoids restarting the session during HR recovery.
     else if (recorder.hrRecoveryRideId.getSnapshot() || hrBroadcast.state.getSnapshot().isOn)
       demand ??= 'indoor';
     else demand = null;

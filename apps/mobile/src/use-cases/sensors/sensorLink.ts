@@ -111,7 +111,7 @@ export function openSensorLink(
       else failAttempt();
     }
 
-    async function connect(): Promise<void> {
+    async function attemptConnection(): Promise<void> {
       const connection = await source.connectSensor(options.sensorId, {
         signal,
         onDisconnect: failAttempt,
@@ -143,7 +143,7 @@ export function openSensorLink(
     }
 
     restartTimer(failAttempt, CONNECTION_TIMEOUT_MS);
-    connect().catch(failAttempt);
+    attemptConnection().catch(failAttempt);
   }
 
   startAttempt();

@@ -17,6 +17,7 @@ import {
   saveStrengthWorkouts,
 } from '../../storage/strength/workoutRepository';
 import { getToday, type RiderContext } from '../riderContext';
+import { assertNotAborted, type TransferOptions } from '../transferOptions';
 
 const IMPORT_BATCH_SIZE = 50;
 
@@ -95,7 +96,7 @@ export async function previewStrengthImport(
 export function importStrengthWorkouts(
   { store, services }: RiderContext,
   workouts: readonly ImportedWorkout[],
-  { signal, onProgress }: { signal?: AbortSignal; onProgress?: (fraction: number) => void } = {},
+  { signal, onProgress }: TransferOptions = {},
 ): Promise<number> {
   return runTransaction(store, async (transaction) => {
     const exercises = await listExercises(transaction);
@@ -111,11 +112,7 @@ export function importStrengthWorkouts(
     for (let index = 0; index < newWorkouts.length; index += IMPORT_BATCH_SIZE) {
       onProgress?.(index / newWorkouts.length);
       await saveStrengthWorkouts(transaction, newWorkouts.slice(index, index + IMPORT_BATCH_SIZE));
-      if (signal?.aborted)
-        throw new UserFacingError(
-          'signal was aborted',
-          'The import was cancelled. Nothing was added.',
-        );
+      assertNotAborted(signal);
     }
     return newWorkouts.length;
   });

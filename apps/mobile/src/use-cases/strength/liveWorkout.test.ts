@@ -82,15 +82,15 @@ test('225 lb stays exact, and is no record when retyped as 102.06 kg', async () 
 test('correcting 1,000 kg to 100 removes the false record and reveals the true one', async () => {
   const session = await createTestSession();
   await logWorkout(session, 100, 5);
-  const mistyped = await logWorkout(session, 1000, 5);
-  const later = await logWorkout(session, 105, 5);
-  expect([mistyped, later].map(({ records }) => records[0]?.set.weightKg)).toEqual([
+  const mistypedWorkout = await logWorkout(session, 1000, 5);
+  const laterWorkout = await logWorkout(session, 105, 5);
+  expect([mistypedWorkout, laterWorkout].map(({ records }) => records[0]?.set.weightKg)).toEqual([
     1000,
     undefined,
   ]);
-  await editWorkout(session, mistyped, {}, { weightKg: 100 });
-  expect((await loadStrengthWorkout(session, mistyped.id)).records).toEqual([null]);
-  expect((await loadStrengthWorkout(session, later.id)).records[0].score).toBeCloseTo(122.5);
+  await editWorkout(session, mistypedWorkout, {}, { weightKg: 100 });
+  expect((await loadStrengthWorkout(session, mistypedWorkout.id)).records).toEqual([null]);
+  expect((await loadStrengthWorkout(session, laterWorkout.id)).records[0].score).toBeCloseTo(122.5);
   expect((await loadExerciseProgress(session, BENCH_PRESS.key)).repRecords).toMatchObject([
     { weightKg: 105 },
   ]);
@@ -150,10 +150,10 @@ test('a relaunch resumes the draft and its rest for the same account only', asyn
   const session = await createTestSession();
   await startWithSet(session, 100, 5);
   const { openDatabase } = session.services;
-  const relaunched = await createTestSession({ openDatabase });
-  expect(getDraft(relaunched)).toEqual(getDraft(session));
-  expect(getRestTimes(relaunched)).toEqual([getDraft(session).rest.endAtMs]);
-  await expect(startStrengthWorkout(relaunched)).rejects.toThrow('draft must be null');
+  const relaunchedSession = await createTestSession({ openDatabase });
+  expect(getDraft(relaunchedSession)).toEqual(getDraft(session));
+  expect(getRestTimes(relaunchedSession)).toEqual([getDraft(session).rest.endAtMs]);
+  await expect(startStrengthWorkout(relaunchedSession)).rejects.toThrow('draft must be null');
   expect(
     getDraft(await createTestSession({ openDatabase, email: 'other@example.com' })),
   ).toBeNull();
@@ -232,13 +232,17 @@ test('saveExercise rejects a duplicate name, and renames in workouts and templat
   const exercise = await saveExercise(session, { ...BENCH_PRESS, name: 'Ring dpi' });
   await logWorkout(session, 5, 10, exercise);
   await saveTemplate(session, { name: 'Rings', items: [{ exercise, target: DEFAULT_TARGET }] });
-  const renamed = await saveExercise(session, { ...PULL_UP, name: 'Ring dip' }, exercise.key);
-  expect((await loadExerciseProgress(session, renamed.key)).entries).toMatchObject([
+  const renamedExercise = await saveExercise(
+    session,
+    { ...PULL_UP, name: 'Ring dip' },
+    exercise.key,
+  );
+  expect((await loadExerciseProgress(session, renamedExercise.key)).entries).toMatchObject([
     { volumeKg: 800 },
   ]);
-  expect((await loadTemplates(session))[0].items[0].exercise).toEqual(renamed);
+  expect((await loadTemplates(session))[0].items[0].exercise).toEqual(renamedExercise);
   expect(
     (await loadExercises(session)).filter(({ name }) => name.startsWith('Ring')),
-  ).toMatchObject([renamed]);
-  await expect(removeExercise(session, renamed.key)).rejects.toThrow('is referenced');
+  ).toMatchObject([renamedExercise]);
+  await expect(removeExercise(session, renamedExercise.key)).rejects.toThrow('is referenced');
 });

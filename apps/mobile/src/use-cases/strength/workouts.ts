@@ -58,8 +58,8 @@ export function createBlankWorkout({
 /** Changes a finished workout, or adds one that was not logged live. */
 export async function saveStrengthWorkout(context: RiderContext, edit: WorkoutEdit): Promise<void> {
   const { store } = context;
-  const original = await findStrengthWorkout(store, edit.id);
-  const start = resolveEntryTime(context, edit, original ?? undefined);
+  const originalWorkout = await findStrengthWorkout(store, edit.id);
+  const start = resolveEntryTime(context, edit, originalWorkout ?? undefined);
   const entries = finalizeEntries(
     edit.entries.map((entry) => ({
       ...entry,
@@ -69,7 +69,7 @@ export async function saveStrengthWorkout(context: RiderContext, edit: WorkoutEd
     })),
   );
   await saveStrengthWorkouts(store, [
-    { ...edit, ...start, entries, importKey: original?.importKey },
+    { ...edit, ...start, entries, importKey: originalWorkout?.importKey },
   ]);
 }
 

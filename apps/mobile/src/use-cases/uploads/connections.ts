@@ -12,7 +12,7 @@ import { deleteUndeliveredUploads } from '../../storage/uploads/uploadRepository
 import { ApiError } from '../apiClient';
 import type { RiderContext } from '../riderContext';
 
-/** The server's last answer, so that a ride that ends offline knows where to go. */
+/** The server's last response, which selects the platforms of a ride that ends offline. */
 const CONNECTIONS_SETTING: Setting<Connection[]> = { key: 'connections', defaultValue: [] };
 
 export function loadConnections({ store }: Pick<RiderContext, 'store'>): Promise<Connection[]> {

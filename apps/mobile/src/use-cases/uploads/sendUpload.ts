@@ -15,7 +15,7 @@ import { createRideFile } from '../rides/exportRide';
 const UPLOAD_TIMEOUT_MS = 120_000;
 const TOO_LARGE_REASON = 'The ride is too large to upload.';
 
-/** By HTTP status: the refusals that a retry would meet again. */
+/** By HTTP status: the permanent failures, which are not retried. */
 const FAILURE_REASONS: Record<number, string> = {
   400: 'The server could not read this ride.',
   409: 'The platform is no longer connected.',

@@ -80,7 +80,7 @@ async function sendQueuedUploads(
       await deleteUploadRow(context.store, 'upload', upload);
     } else {
       await sendUpload(context, upload, signal).catch((error: unknown) => {
-        // A server failure concerns every upload; any other must not hold up the rest.
+        // A server failure concerns every upload; any other must not block the queue.
         if (error instanceof ApiError) throw error;
         console.error(error);
       });
@@ -88,7 +88,7 @@ async function sendQueuedUploads(
   }
 }
 
-/** Brings the device's queue and the server's into agreement. Each step can be repeated safely. */
+/** Reconciles the device's queue with the server's. Each step is idempotent. */
 export async function syncUploads(context: RiderContext, signal: AbortSignal): Promise<void> {
   await reconcileServerUploads(context, signal);
   await sendQueuedUploads(context, await refreshConnections(context, signal), signal);

@@ -26,7 +26,7 @@ export function enqueueUpload(
   return saveUpload(store, { ...QUEUED_STATE, rideId, platform }, false);
 }
 
-/** Works offline: the server hears of it at the next synchronization. */
+/** Works offline: the cancellation reaches the server at the next synchronization. */
 export function cancelUpload({ store }: RiderContext, key: UploadKey): Promise<void> {
   return deleteUploadRow(store, 'upload', key);
 }

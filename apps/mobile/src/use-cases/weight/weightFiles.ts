@@ -6,6 +6,7 @@ import { getRider } from '../../storage/account/profileRepository';
 import { runTransaction, splitIntoBatches } from '../../storage/store';
 import { listWeightEntries } from '../../storage/weight/weightRepository';
 import { getToday, type RiderContext } from '../riderContext';
+import { assertNotAborted, type TransferOptions } from '../transferOptions';
 import { mergeWeights } from './mergeWeights';
 
 export interface WeightFile {
@@ -37,16 +38,11 @@ export async function pickWeightFile(context: RiderContext): Promise<WeightFile 
   };
 }
 
-interface ImportControls {
-  readonly signal?: AbortSignal;
-  readonly onProgress?: (fraction: number) => void;
-}
-
 /** Stores all new readings, or none after a failure or an abort. Resolves to the number added. */
 export function importWeights(
   { store, services }: RiderContext,
   readings: WeightCsvResult['readings'],
-  { signal, onProgress }: ImportControls = {},
+  { signal, onProgress }: TransferOptions = {},
 ): Promise<number> {
   return runTransaction(store, async (transaction) => {
     const batches = splitIntoBatches(readings);
@@ -59,11 +55,7 @@ export function importWeights(
       }));
       addedCount += (await mergeWeights(transaction, entries)).length;
       onProgress?.((batchIndex + 1) / batches.length);
-      if (signal?.aborted)
-        throw new UserFacingError(
-          'signal is aborted',
-          'The import was cancelled. Nothing was added.',
-        );
+      assertNotAborted(signal);
     }
     return addedCount;
   });

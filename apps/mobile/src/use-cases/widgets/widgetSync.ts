@@ -7,7 +7,7 @@ import { type EntitlementMonitor, isPaid } from '../subscription/entitlementMoni
 import { loadWidgetSnapshot } from './widgetSnapshot';
 
 const SOURCE_TABLES: readonly TableName[] = ['ride', 'dailyMetrics', 'setting'];
-/** An import commits many times a second, and iOS rations widget reloads. */
+/** An import commits many times a second, and iOS rate-limits widget reloads. */
 const THROTTLE_INTERVAL_MS = 2000;
 
 export interface WidgetSync {

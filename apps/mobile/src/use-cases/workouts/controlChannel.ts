@@ -19,13 +19,17 @@ export interface ControlChannel {
 }
 
 export function createControlChannel(connection: GattConnection, clock: Clock): ControlChannel {
-  let pending: { opcode: number; settle: (resultCode: number | null) => void } | null = null;
+  let pendingCommand: {
+    opcode: number;
+    settleCommand: (resultCode: number | null) => void;
+  } | null = null;
   let subscription: Promise<void> | null = null;
   let hasControl = false;
 
   function handleIndication(bytes: Uint8Array): void {
     const response = decodeControlResponse(bytes);
-    if (response && response.requestOpcode === pending?.opcode) pending.settle(response.resultCode);
+    if (response && response.requestOpcode === pendingCommand?.opcode)
+      pendingCommand.settleCommand(response.resultCode);
   }
 
   function enableIndications(): Promise<void> {
@@ -40,17 +44,17 @@ export function createControlChannel(connection: GattConnection, clock: Clock): 
 
   function exchangeCommand(command: Uint8Array): Promise<number | null> {
     return new Promise((resolve) => {
-      const cancelTimeout = clock.startTimer(() => settle(null), COMMAND_TIMEOUT_MS);
-      const isPending = (): boolean => pending?.settle === settle;
-      function settle(resultCode: number | null): void {
+      const cancelTimeout = clock.startTimer(() => settleCommand(null), COMMAND_TIMEOUT_MS);
+      const isPending = (): boolean => pendingCommand?.settleCommand === settleCommand;
+      function settleCommand(resultCode: number | null): void {
         cancelTimeout();
-        if (isPending()) pending = null;
+        if (isPending()) pendingCommand = null;
         resolve(resultCode);
       }
-      pending = { opcode: command[0]!, settle };
+      pendingCommand = { opcode: command[0]!, settleCommand };
       enableIndications()
         .then(() => (isPending() ? connection.write(FTMS_CONTROL_POINT, command) : undefined))
-        .catch(() => settle(null));
+        .catch(() => settleCommand(null));
     });
   }
 
@@ -67,6 +71,6 @@ export function createControlChannel(connection: GattConnection, clock: Clock): 
       await exchangeCommand(START_COMMAND);
       return exchangeCommand(command);
     },
-    close: () => pending?.settle(null),
+    close: () => pendingCommand?.settleCommand(null),
   };
 }

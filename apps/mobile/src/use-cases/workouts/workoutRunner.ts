@@ -94,12 +94,12 @@ export async function startWorkoutRunner(
     const isRunning = status === 'recording';
     samples = recorder.actor.getSnapshot().context.recording?.log.samples ?? [];
     if (run && hasFailedRamp(run, samples)) return adjustRun(skipCurrentStep);
-    const previous = liveWorkout.getSnapshot();
+    const previousSnapshot = liveWorkout.getSnapshot();
     if (!run) liveWorkout.setValue(null);
     else if (
-      previous?.run !== run ||
-      previous.elapsedSec !== samples.length ||
-      previous.isRunning !== isRunning
+      previousSnapshot?.run !== run ||
+      previousSnapshot.elapsedSec !== samples.length ||
+      previousSnapshot.isRunning !== isRunning
     ) {
       liveWorkout.setValue(createLiveWorkout(run, samples.length, isRunning));
       if (isRunning) startDueLaps(run);

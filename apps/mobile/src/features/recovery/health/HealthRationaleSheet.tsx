@@ -7,7 +7,7 @@ import { HealthPrivacyText } from './HealthPrivacyText';
 /** The link into which modules/health-rationale turns Health Connect's rationale intent. */
 const PRIVACY_URL_SUFFIX = '/health-privacy';
 
-/** It stands outside the navigator, because Health Connect can ask for it before anyone signs in. */
+/** It renders outside the navigator, because Health Connect can ask for it before anyone signs in. */
 export function HealthRationaleSheet(): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   useEffect(() => {

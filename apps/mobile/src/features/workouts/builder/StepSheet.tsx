@@ -3,13 +3,14 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useCurrentThresholds } from '../../../context/useRider';
 import type { ChoiceOption } from '../../../ui/Choice';
+import { joinDetails } from '../../../ui/format/details';
 import { ChoiceField } from '../../../ui/forms/ChoiceField';
 import { FormSheet } from '../../../ui/forms/Form';
 import { NumberField } from '../../../ui/forms/TextField';
 import { useZodForm } from '../../../ui/forms/useZodForm';
 import { Grid } from '../../../ui/layout';
 import { formatZone, ZONE_STYLES } from '../../../ui/zones';
-import { formatAbsoluteTarget, joinDetails } from '../stepText';
+import { formatAbsoluteTarget } from '../stepText';
 import { createStepFormValues, STEP_SCHEMA } from './stepForm';
 
 const TARGET_OPTIONS: ChoiceOption<StepTarget['type']>[] = [

@@ -8,6 +8,7 @@ import { useSession } from '../../../context/runtimeContext';
 import { useObservable } from '../../../context/useObservable';
 import { useRecorderState } from '../../../context/useRecorderState';
 import { Banner } from '../../../ui/Banner';
+import { joinDetails } from '../../../ui/format/details';
 import { formatDuration } from '../../../ui/format/numbers';
 import { Row, Stack } from '../../../ui/layout';
 import { Figure } from '../../../ui/Stat';
@@ -15,13 +16,7 @@ import { Text } from '../../../ui/Text';
 import { useColors } from '../../../ui/theme';
 import type { LiveWorkout } from '../../../use-cases/workouts/liveWorkout';
 import { ComplianceBadge } from '../ComplianceBadge';
-import {
-  formatAbsoluteTarget,
-  formatCadence,
-  formatRange,
-  joinDetails,
-  TARGET_UNITS,
-} from '../stepText';
+import { formatAbsoluteTarget, formatCadence, formatRange, TARGET_UNITS } from '../stepText';
 import { WorkoutProfile } from '../WorkoutProfile';
 import { IntervalControls } from './IntervalControls';
 
