@@ -1,4 +1,5 @@
 import { createObservable } from '@cycling/core/observable';
+import { z } from 'zod';
 import type { Services } from '../services/services';
 import { deleteAccountRecords, findAccountEmail } from '../storage/account/accountRepository';
 import { type Database, initializeDatabase } from '../storage/database';
@@ -14,6 +15,9 @@ import { createApiClient } from '../use-cases/apiClient';
 import type { RiderSession } from '../use-cases/riderSession';
 import type { Runtime, RuntimeState } from '../use-cases/runtime';
 import { loadSessionFactory } from './loadSessionFactory';
+
+// Zod compiles parsers with `new Function`, which the web app's content security policy forbids.
+z.config({ jitless: true });
 
 export function createRuntime(services: Services): Runtime {
   const state = createObservable<RuntimeState>({ status: 'starting' });
