@@ -21,6 +21,11 @@ export default defineConfig([
     },
   },
   {
+    // Node runs these, so process.env is a real object; Metro only inlines static reads of it.
+    files: ['{apps/server,bench,scripts,test}/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
     files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     languageOptions: {
