@@ -28,7 +28,7 @@ async function measureScenario(device, scenario) {
 }
 
 /** One profile takes every kill. It also holds a second account, whose rows must never change. */
-async function runKillPoints(profileDirectory, serverUrl, { pointCount, seed }) {
+async function runKillPoints(profileDirectory, serverUrl, { pointCount, seed, namePattern }) {
   const random = createRandom(seed);
   let device = await launchDevice(profileDirectory, serverUrl);
   try {
@@ -46,7 +46,8 @@ async function runKillPoints(profileDirectory, serverUrl, { pointCount, seed }) 
       await createImportScenario(),
       createRestoreScenario(backupBytes),
     ])
-      scenarios.push(await measureScenario(device, scenario));
+      if (namePattern.test(scenario.name)) scenarios.push(await measureScenario(device, scenario));
+    assert.ok(scenarios.length > 0, `no scenario name matches ${namePattern}`);
 
     for (let pointIndex = 0; pointIndex < pointCount; pointIndex++) {
       const scenario = scenarios[pointIndex % scenarios.length];
@@ -69,14 +70,14 @@ async function runKillPoints(profileDirectory, serverUrl, { pointCount, seed }) 
   }
 }
 
-export async function runBrowserSoak({ pointCount = 100, seed, webDirectory }) {
+export async function runBrowserSoak({ pointCount = 100, seed, namePattern, webDirectory }) {
   if (!webDirectory) await exportDevWeb();
   const server = await startTestServer({
     webDirectory: resolve(webDirectory ?? DEV_WEB_DIRECTORY),
   });
   const profileDirectory = await mkdtemp(join(tmpdir(), 'cycling-profile-'));
   try {
-    await runKillPoints(profileDirectory, server.url, { pointCount, seed });
+    await runKillPoints(profileDirectory, server.url, { pointCount, seed, namePattern });
   } finally {
     await Promise.all([server.close(), rm(profileDirectory, { recursive: true, maxRetries: 5 })]);
   }
