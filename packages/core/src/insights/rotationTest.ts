@@ -30,28 +30,31 @@ export function findExtremeDay(
   dayCount: number,
 ): ExtremeDay {
   const sampleCounts = new Array<number>(dayCount).fill(0);
-  const residualCycles = cycles.map((samples) => {
+  // By cycle, rotation and day. Calculated once, because each resample only picks one rotation per cycle.
+  const rotatedResiduals = cycles.map((samples) => {
     const cycleMean = mean(samples.map(({ value }) => value));
     for (const { dayOffset } of samples) sampleCounts[dayOffset]!++;
-    return samples.map(({ dayOffset, value }) => ({ dayOffset, value: value - cycleMean }));
+    return samples.map((_, shift) => {
+      const residuals = new Array<number>(dayCount).fill(0);
+      samples.forEach(({ dayOffset }, index) => {
+        residuals[dayOffset]! += samples[(index + shift) % samples.length]!.value - cycleMean;
+      });
+      return residuals;
+    });
   });
 
   function findMaxScore(
     getShift: (sampleCount: number) => number,
   ): Omit<ExtremeDay, 'isSignificant'> {
-    const sums = new Array<number>(dayCount).fill(0);
-    for (const samples of residualCycles) {
-      const shift = getShift(samples.length);
-      for (let index = 0; index < samples.length; index++) {
-        sums[samples[index]!.dayOffset]! += samples[(index + shift) % samples.length]!.value;
-      }
+    const residuals = rotatedResiduals.map((rotations) => rotations[getShift(rotations.length)]!);
+    let best = { dayOffset: 0, score: 0 };
+    for (let dayOffset = 0; dayOffset < dayCount; dayOffset++) {
+      let sum = 0;
+      for (let index = 0; index < residuals.length; index++) sum += residuals[index]![dayOffset]!;
+      const score = sum / Math.sqrt(sampleCounts[dayOffset] || 1);
+      if (Math.abs(score) > Math.abs(best.score)) best = { dayOffset, score };
     }
-    return sums
-      .map((sum, dayOffset) => ({
-        dayOffset,
-        score: sum / Math.sqrt(sampleCounts[dayOffset] || 1),
-      }))
-      .reduce((best, day) => (Math.abs(day.score) > Math.abs(best.score) ? day : best));
+    return best;
   }
 
   const observedMaximum = findMaxScore(() => 0);
