@@ -1,4 +1,3 @@
-import { sumValues } from '@cycling/core/collections';
 import { UserFacingError } from '@cycling/core/errors';
 import type { BackupArchive } from '@cycling/formats/backup/backupArchive';
 import { createDamagedBackupError } from '@cycling/formats/backup/backupErrors';
@@ -15,7 +14,12 @@ import { mergeRestoredMedications } from './mergeRestoredMedications';
 import { discardOnboardingDefaults, reconcileHrThresholds } from './mergeRestoredProfile';
 import { listRideSpans, mergeRestoredRides } from './mergeRestoredRides';
 import { createRowFilter, type SkippedIds } from './rowFilter';
-import { assertNotRecording, createPageCounter, LAST_BACKUP_SETTING } from './transfer';
+import {
+  assertNotRecording,
+  createPageCounter,
+  LAST_BACKUP_SETTING,
+  type PageCounter,
+} from './transfer';
 
 /** What the device lacked. */
 export interface RestoreResult {
@@ -38,7 +42,7 @@ export async function pickBackup({ services }: RiderContext): Promise<BackupArch
 async function mergeArchive(
   store: Store,
   archive: BackupArchive,
-  countPage: (rowCount: number) => void,
+  countPage: PageCounter,
 ): Promise<RestoreResult> {
   const tables = await describeBackupTables(store);
   for (const tableName of archive.rowCountsByTable.keys()) {
@@ -61,12 +65,12 @@ async function mergeArchive(
       const insertedCount = await insertMissingRows(store, table, rows.filter(isMissing));
       if (table.name === 'ride') rideCount += insertedCount;
       else if (!isPartOfRecord) otherRecordCount += insertedCount;
-      countPage(rows.length);
+      countPage(table.name, rows.length);
     });
   }
   await reconcileHrThresholds(store, archive, tables);
   rideCount -= await mergeRestoredRides(store, tables, deviceRideIds);
-  countPage(0);
+  countPage('ride', 0);
   return { rideCount, otherRecordCount };
 }
 
@@ -77,8 +81,7 @@ export async function restoreBackup(
   options: TransferOptions = {},
 ): Promise<RestoreResult> {
   assertNotRecording(session);
-  const totalRowCount = sumValues([...archive.rowCountsByTable.values()]);
-  const countPage = createPageCounter(session, totalRowCount, options);
+  const countPage = createPageCounter(session, archive.rowCountsByTable, options);
   try {
     return await runTransaction(session.store, (store) => mergeArchive(store, archive, countPage));
   } catch (cause) {

@@ -17,13 +17,13 @@ function readAllPages(
 ): Promise<void> {
   return runTransaction(session.store, async (store) => {
     const tables = await describeBackupTables(store);
-    let totalRowCount = 0;
-    for (const table of tables) totalRowCount += await countRows(store, table);
-    const countPage = createPageCounter(session, totalRowCount, options);
+    const rowCountsByTable = new Map<string, number>();
+    for (const table of tables) rowCountsByTable.set(table.name, await countRows(store, table));
+    const countPage = createPageCounter(session, rowCountsByTable, options);
     for (const table of tables) {
       await forEachRowPage(store, table, async (rows) => {
         await writePage({ tableName: table.name, rows });
-        countPage(rows.length);
+        countPage(table.name, rows.length);
       });
     }
   });

@@ -1,3 +1,4 @@
+import { sumValues } from '@cycling/core/collections';
 import { UserFacingError } from '@cycling/core/errors';
 import type { Setting } from '../../storage/account/settingRepository';
 import type { RiderSession } from '../riderSession';
@@ -21,16 +22,26 @@ export function assertNotRecording({ recorder }: RiderSession): void {
     );
 }
 
+/** The samples of one ride take about as long to transfer as this many other rows. */
+const STREAMS_ROW_WEIGHT = 30;
+
+export type PageCounter = (tableName: string, rowCount: number) => void;
+
+function weighRows(tableName: string, rowCount: number): number {
+  return tableName === 'rideStreams' ? STREAMS_ROW_WEIGHT * rowCount : rowCount;
+}
+
 /** Returns the function to call after each page. It throws once the transfer must end. */
 export function createPageCounter(
   session: RiderSession,
-  totalRowCount: number,
+  rowCountsByTable: ReadonlyMap<string, number>,
   { signal, onProgress }: TransferOptions,
-): (pageRowCount: number) => void {
-  let rowCount = 0;
-  return (pageRowCount) => {
-    rowCount += pageRowCount;
-    onProgress?.(rowCount / totalRowCount);
+): PageCounter {
+  const totalWeight = sumValues([...rowCountsByTable].map((entry) => weighRows(...entry)));
+  let weight = 0;
+  return (tableName, rowCount) => {
+    weight += weighRows(tableName, rowCount);
+    onProgress?.(weight / totalWeight);
     assertNotAborted(signal);
     // A watch can start a ride at any time.
     assertNotRecording(session);
