@@ -7,15 +7,18 @@ interface HexQuery {
   readonly blobColumns: readonly string[];
 }
 
-/** SQLite's `hex` writes upper case. */
+const DIGITS_BY_CHAR_CODE = Uint8Array.from({ length: 128 }, (_, charCode) =>
+  parseInt(String.fromCharCode(charCode), 16),
+);
+
 function decodeHex(hex: string): Uint8Array {
-  const readDigit = (index: number): number => {
-    const code = hex.charCodeAt(index);
-    return code < 65 ? code - 48 : code - 55;
-  };
-  return new Uint8Array(hex.length / 2).map(
-    (_, index) => 16 * readDigit(2 * index) + readDigit(2 * index + 1),
-  );
+  const bytes = new Uint8Array(hex.length / 2);
+  for (let index = 0; index < bytes.length; index++) {
+    bytes[index] =
+      16 * DIGITS_BY_CHAR_CODE[hex.charCodeAt(2 * index)]! +
+      DIGITS_BY_CHAR_CODE[hex.charCodeAt(2 * index + 1)]!;
+  }
+  return bytes;
 }
 
 /** Null when `rows` hold no blob. */
