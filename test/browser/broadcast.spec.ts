@@ -1,14 +1,10 @@
 import { decodeHeartRateMeasurement } from '@cycling/formats/gatt/heartRate';
 import { expect, test } from './fixtures';
-import { startRide } from './liveRide';
+import { startRide, updateControls } from './liveRide';
 
 async function decodeLastPacket(page) {
   const bytes = await page.evaluate(() => simulator.hrPeripheral.packets.at(-1));
   return decodeHeartRateMeasurement(Uint8Array.from(bytes));
-}
-
-function updateControls(page, changes) {
-  return page.evaluate((values) => simulator.rideSimulator.updateControls(values), changes);
 }
 
 async function startBroadcast({ app, page }, status) {

@@ -21,3 +21,7 @@ export async function holdFinishButton(
   await expect(outcome).toBeVisible();
   await page.mouse.up();
 }
+
+export function updateControls(page, changes) {
+  return page.evaluate((values) => simulator.rideSimulator.updateControls(values), changes);
+}

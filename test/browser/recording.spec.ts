@@ -1,9 +1,5 @@
 import { expect, test } from './fixtures';
-import { getRideStatus, holdFinishButton, startRide } from './liveRide';
-
-function updateControls(page, changes) {
-  return page.evaluate((values) => simulator.rideSimulator.updateControls(values), changes);
-}
+import { getRideStatus, holdFinishButton, startRide, updateControls } from './liveRide';
 
 /** Checks that every tile and control is inside the window, and no number is cut short. */
 async function checkLiveLayouts({ app, page }, name) {

@@ -1,19 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { encodeRideFile } from '@cycling/formats/rides/encodeRideFile';
 import { createTestStreams, createVariedStreams } from '../support/rideStreams';
+import { chooseFiles } from './chooseFiles';
 import { expect, test } from './fixtures';
 
 async function importAndOpenRide({ app, page }, ride) {
-  const { name, mimeType, content } = encodeRideFile(
-    { title: 'Ride', utcOffsetMin: 60, ...ride },
-    'fit',
-  );
+  const { name, content } = encodeRideFile({ title: 'Ride', utcOffsetMin: 60, ...ride }, 'fit');
   await app.press('Import rides');
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    app.press('Choose files'),
-  ]);
-  await chooser.setFiles({ name, mimeType, buffer: Buffer.from(content) });
+  await chooseFiles({ app, page }, 'Choose files', { [name]: content });
   await app.press('Show history');
   await page.getByTestId('ride-row').filter({ visible: true }).last().click();
 }

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { chooseFiles } from './chooseFiles';
 import { expect, test } from './fixtures';
 
 const BENCH_PRESS = 'Bench press (barbell)';
@@ -112,14 +113,10 @@ test('an import asks for its unit, and the workout is edited, exported and delet
   await app.start({ rider: { weightUnit: 'lb' } });
   await openGym(app);
   await app.press('Import from Strong or Hevy');
-  const chooser = page.waitForEvent('filechooser');
-  await app.press('Choose CSV file');
   const csvText = `Date,Workout Name,Duration,Exercise Name,Set Order,Weight,Reps
 2026-06-10 18:00:00,=Push <b>,45m,Bench Press (Barbell),1,225,5
 2026-06-10 18:00:00,=Push <b>,45m,Bench Press (Barbell),2,heavy,5`;
-  await (
-    await chooser
-  ).setFiles({ name: 'strong.csv', mimeType: 'text/csv', buffer: Buffer.from(csvText) });
+  await chooseFiles({ app, page }, 'Choose CSV file', { 'strong.csv': csvText });
   await app.choose('Pounds');
   await expect(app.getText('Row 3: “heavy” is not a weight')).toBeVisible();
   await app.checkScreen('strength-import');

@@ -1,17 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createRideFileBytes, createStravaEntries, createZipBytes } from '../support/rideFiles';
+import { chooseFiles } from './chooseFiles';
 import { expect, test } from './fixtures';
-
-async function chooseFiles({ app, page }, buttonName, contentsByName) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.press(buttonName)]);
-  await chooser.setFiles(
-    Object.entries(contentsByName).map(([name, content]) => ({
-      name,
-      mimeType: 'application/octet-stream',
-      buffer: Buffer.from(content),
-    })),
-  );
-}
 
 /** One query per ride, unlike the pages that a backup reads. */
 function readStoredStreams(page) {

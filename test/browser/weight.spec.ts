@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { chooseFiles } from './chooseFiles';
 import { expect, test } from './fixtures';
 
 test('weights are added, edited, imported, exported and deleted, and the profile follows', async ({
@@ -32,16 +33,8 @@ test('weights are added, edited, imported, exported and deleted, and the profile
   await expect(page.getByTestId('weight-goal')).toContainText('20%');
 
   await app.press('Entries and import');
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    app.press('Import CSV'),
-  ]);
-  await fileChooser.setFiles({
-    name: 'scale.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(
-      'When;Fat;Reading\n01/06/2026;31;200,5\n02/06/2026;31;200\n03/06/2026;30;oops',
-    ),
+  await chooseFiles({ app, page }, 'Import CSV', {
+    'scale.csv': 'When;Fat;Reading\n01/06/2026;31;200,5\n02/06/2026;31;200\n03/06/2026;30;oops',
   });
   await page.getByRole('radiogroup', { name: 'Date column' }).getByText('when').click();
   await app.choose('reading');

@@ -1,6 +1,6 @@
 import { FLAT_ROAD_HEX } from '../support/testWorkout';
 import { expect, test } from './fixtures';
-import { holdFinishButton } from './liveRide';
+import { holdFinishButton, updateControls } from './liveRide';
 
 const TAKE_CONTROL = ['00', '07'];
 const TARGET_220_W = '05dc00';
@@ -14,8 +14,6 @@ const readCommands = (page) =>
 const readCues = (page) => page.evaluate(() => simulator.speech.spokenTexts);
 const readIntervalCues = async (page) =>
   (await readCues(page)).filter((text) => !text.includes('kilometre'));
-const updateSimulator = (page, changes) =>
-  page.evaluate((values) => simulator.rideSimulator.updateControls(values), changes);
 
 test('a built workout is ridden on the trainer through a disconnection and a reload', async ({
   app,
@@ -49,9 +47,9 @@ test('a built workout is ridden on the trainer through a disconnection and a rel
   await expect(app.getText('Target 3 of 10')).toBeVisible();
   await expect(app.getText('On target')).toBeVisible();
   await app.checkScreen('workout-live');
-  await updateSimulator(page, { offSensorIds: ['trainer'] });
+  await updateControls(page, { offSensorIds: ['trainer'] });
   await app.advanceClock(15);
-  await updateSimulator(page, { offSensorIds: [] });
+  await updateControls(page, { offSensorIds: [] });
   await app.advanceClock(185);
   expect(await readCommands(page)).toEqual([
     ...[...TAKE_CONTROL, TARGET_220_W, TARGET_100_W, TARGET_220_W],
@@ -110,7 +108,7 @@ test('a power workout asks for an FTP, and continues when the trainer refuses co
   await page.evaluate(() =>
     simulator.rideSimulator.trainerControlPoint.behavior.setValue('occupied'),
   );
-  await updateSimulator(page, { effortW: 120, isSteady: true, hr: 150 });
+  await updateControls(page, { effortW: 120, isSteady: true, hr: 150 });
   await app.press('Start');
   await app.fill('FTP', '250');
   await app.press('Save');

@@ -1,10 +1,8 @@
 import { MS_PER_DAY, MS_PER_HOUR } from '@cycling/core/time/localDate';
-import { createMemoryFile } from '@cycling/formats/inputFile';
+import { createBackupBytes, restoreBytes } from '@cycling/test/support/testBackup';
 import { createTestPrescription } from '@cycling/test/support/testPrescription';
 import { createTestSession } from '@cycling/test/support/testSession';
 import { expect, test } from 'vitest';
-import { openBackup, restoreBackup } from '../backup/restoreBackup';
-import { shareBackup } from '../backup/shareBackup';
 import { recordScheduledDoses } from './doses';
 import { addMedication } from './medications';
 import { loadDoseAgendas } from './openDoses';
@@ -98,12 +96,11 @@ test('reminders start when permission is granted and end when medication is hidd
 
 test('a backup restored on a new phone schedules the reminders again', async () => {
   const oldPhone = await startThursdaySchedule('2026-03-02T12:00Z', 'America/New_York');
-  await shareBackup(oldPhone);
-  const [{ name, bytes }] = oldPhone.services.fileSharer.sharedFiles;
+  const bytes = await createBackupBytes(oldPhone);
   const newPhone = await createTestSession({
     now: '2026-03-03T12:00Z',
     timeZone: 'America/New_York',
   });
-  await restoreBackup(newPhone, await openBackup(createMemoryFile(name, bytes)));
+  await restoreBytes(newPhone, bytes);
   await expectTimes(newPhone, ['03-05T13:00', '03-12T12:00']);
 });
