@@ -42,7 +42,7 @@ async function settleScreen() {
   expect([screen.toJSON()].flat().flatMap((node) => findBareText(node))).toEqual([]);
 }
 
-async function press(role, name) {
+async function pressByRole(role, name) {
   await fireEventAsync.press((await screen.findAllByRole(role, { name }))[0]);
   await settleScreen();
 }
@@ -63,11 +63,11 @@ test('every tab, a ride with its charts, a date picker and Live Ride render', as
   await renderAsync(<App runtime={session.runtime} />);
 
   for (const tabName of ['History', 'Trends', 'Workouts', 'Body', 'Today']) {
-    await press('tab', tabName);
+    await pressByRole('tab', tabName);
     expect(screen.getByRole('tab', { name: tabName, selected: true })).toBeTruthy();
   }
 
-  await press('button', /km/);
+  await pressByRole('button', /km/);
   expect(
     screen.getAllByTestId(/^chart-/)[0].findAll(({ type }) => type === 'RNSVGPath').length,
   ).toBeGreaterThan(0);
@@ -82,7 +82,7 @@ test('every tab, a ride with its charts, a date picker and Live Ride render', as
     'Start a ride',
     'Start',
   ]) {
-    await press('button', buttonName);
+    await pressByRole('button', buttonName);
   }
   expect(await screen.findByRole('button', { name: 'Hold to finish' })).toBeTruthy();
   await screen.unmountAsync();
