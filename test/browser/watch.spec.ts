@@ -37,6 +37,7 @@ test('a ride with watch HR and power loses no sample in a 60 s disconnection', a
   await app.press('Start a ride');
   await app.choose('Trainer');
   await page.getByRole('switch', { name: /Apple Watch/ }).click();
+  await expect(app.getText('Starts with your ride')).toBeVisible();
   await app.press('Start');
   await expect(getRideStatus(page, 'Recording')).toBeVisible();
   await rideEfforts(page, efforts.slice(0, 20));

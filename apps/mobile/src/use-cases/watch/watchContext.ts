@@ -1,3 +1,4 @@
+import { createObservable, type Observable } from '@cycling/core/observable';
 import { resolveThresholds } from '@cycling/core/rider/thresholds';
 import { getHrZoneRanges, getPowerZoneRanges } from '@cycling/core/rider/zones';
 import { encodeContext, type WatchRider } from '@cycling/formats/watch/protocol';
@@ -17,7 +18,7 @@ export const USES_WATCH: Setting<boolean> = { key: 'usesWatch', defaultValue: fa
 interface WatchContext {
   /** Null before onboarding. */
   getRider(): WatchRider | null;
-  isEnabled(): boolean;
+  readonly isEnabled: Observable<boolean>;
   /** Clears the watch and its complications. */
   stop(): Promise<void>;
 }
@@ -41,12 +42,13 @@ export async function startWatchContext(
   widgets: WidgetSync,
 ): Promise<WatchContext> {
   let rider: WatchRider | null = null;
-  let isEnabled = false;
+  const isEnabled = createObservable(false);
 
   const triggers = { tables: ['profile', 'threshold', 'setting'] } as const;
   const job = startBackgroundJob(context, triggers, async () => {
     rider = await loadWatchRider(context);
-    isEnabled = await readSetting(context.store, USES_WATCH);
+    const usesWatch = await readSetting(context.store, USES_WATCH);
+    if (usesWatch !== isEnabled.getSnapshot()) isEnabled.setValue(usesWatch);
     const snapshot = widgets.snapshot.getSnapshot();
     const isSnapshotPending = snapshot === undefined && context.services.widgetPublisher !== null;
     if (!isSnapshotPending)
@@ -59,7 +61,7 @@ export async function startWatchContext(
 
   return {
     getRider: () => rider,
-    isEnabled: () => isEnabled,
+    isEnabled,
     async stop() {
       unsubscribe();
       await job.stop();

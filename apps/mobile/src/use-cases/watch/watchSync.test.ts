@@ -1,7 +1,9 @@
 import { createTestSession } from '@cycling/test/support/testSession';
 import { createWatchTest, listWrongSampleIndexes } from '@cycling/test/support/testWatch';
 import { expect, test, vi } from 'vitest';
+import { writeSetting } from '../../storage/account/settingRepository';
 import { connectHealthStore } from '../health/healthConnection';
+import { USES_WATCH } from './watchContext';
 
 test('the watch follows a ride that is controlled on the phone, and measures its HR recovery', async () => {
   const { recorder, watch, advanceSeconds, listRides } = await createWatchTest();
@@ -128,6 +130,15 @@ test('joining a paused ride from the watch leaves no ride of a few seconds', asy
   await advanceSeconds(5);
   expect((await listRides()).map(({ ride }) => ride.movingSec)).toEqual([70]);
   expect(watch.display.getSnapshot().unsentRideCount).toBe(0);
+});
+
+test('turning usesWatch on during a broadcast opens the watch app', async () => {
+  const { hrBroadcast, store, advanceSeconds } = await createWatchTest({ enablesWatch: false });
+  hrBroadcast.start();
+  await advanceSeconds(3);
+  await writeSetting(store, USES_WATCH, true);
+  await advanceSeconds(3);
+  expect(hrBroadcast.state.getSnapshot().hr).toBeGreaterThanOrEqual(110);
 });
 
 test('the context holds the zones and the widget snapshot until sign-out', async () => {

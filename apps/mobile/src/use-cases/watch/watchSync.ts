@@ -38,7 +38,7 @@ export async function startWatchSync(
   let previousDemand: HrDemand = null;
   /** Whether the watch has uploaded a ride since heart rate has been needed. */
   let hasJoined = false;
-  const usesWatch = (): boolean => hasJoined || watchContext.isEnabled();
+  const usesWatch = (): boolean => hasJoined || watchContext.isEnabled.getSnapshot();
 
   function resetRideState(): void {
     cancelTimeout?.();
@@ -82,8 +82,10 @@ export async function startWatchSync(
   }
 
   const launchWatchApp = async (): Promise<void> => {
-    if (watchContext.isEnabled() && (await watchLink.getInstallation()) === 'installed')
-      await watchLink.launchWatchApp(hrDemand.getSnapshot() !== 'outdoor');
+    const demand = hrDemand.getSnapshot();
+    if (!demand || !watchContext.isEnabled.getSnapshot()) return;
+    if ((await watchLink.getInstallation()) === 'installed')
+      await watchLink.launchWatchApp(demand !== 'outdoor');
   };
 
   const subscriptions = [
@@ -93,6 +95,7 @@ export async function startWatchSync(
         .then(sendReply)
         .catch(console.warn);
     }),
+    watchContext.isEnabled.subscribe(() => void launchWatchApp().catch(console.warn)),
     hrDemand.subscribe((demand) => {
       if (demand && demand !== previousDemand) launchWatchApp().catch(console.warn);
       if (!demand) hasJoined = false;
