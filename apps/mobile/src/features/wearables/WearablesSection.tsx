@@ -4,6 +4,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Watch from 'lucide-react-native/icons/watch';
 import type { ReactNode } from 'react';
 import { useSession } from '../../context/runtimeContext';
+import { SYSTEM_SETTING_QUERY_OPTIONS } from '../../context/systemSettingQuery';
 import { useRiderMutation } from '../../context/useRiderMutation';
 import { useRiderQuery } from '../../context/useRiderQuery';
 import { useSetting } from '../../context/useSetting';
@@ -14,17 +15,17 @@ import type { RiderContext } from '../../use-cases/riderContext';
 import { setEarbudHrEnabled, USES_EARBUD_HR } from '../../use-cases/sensors/earbudHr';
 import { USES_WATCH } from '../../use-cases/watch/watchContext';
 
-const INSTALLATION_REFETCH_INTERVAL_MS = 3000;
-
 async function loadWatchInstallation({ services }: RiderContext): Promise<WatchInstallation> {
   return services.watchLink?.getInstallation() ?? 'unpaired';
 }
 
 function WatchRow(): ReactNode {
   const [usesWatch = USES_WATCH.defaultValue, setUsesWatch] = useSetting(USES_WATCH);
-  const { data: installation = 'unpaired' } = useRiderQuery(loadWatchInstallation, [], {
-    refetchIntervalMs: INSTALLATION_REFETCH_INTERVAL_MS,
-  });
+  const { data: installation = 'unpaired' } = useRiderQuery(
+    loadWatchInstallation,
+    [],
+    SYSTEM_SETTING_QUERY_OPTIONS,
+  );
   if (installation === 'unpaired') return null;
   if (installation === 'notInstalled')
     return (
