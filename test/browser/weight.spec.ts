@@ -66,3 +66,16 @@ test('weights are added, edited, imported, exported and deleted, and the profile
   await expect(app.getText('FTP is 2.50 W/kg')).toBeVisible();
   await expect(page.getByRole('switch', { name: /Show medication/ })).not.toBeChecked();
 });
+
+test('a typed date in the future blocks the save until it is corrected', async ({ app, page }) => {
+  await app.start();
+  await page.goto('/weight-log');
+  await app.press('Add weight');
+  await app.fill('Date', '2026-06-20');
+  await app.press('Save');
+  await expect(app.getText('Enter 15 Jun 2026 or earlier.')).toBeVisible();
+  await expect(app.getText('Correct the marked field first.')).toBeVisible();
+  await app.fill('Date', '2026-06-10');
+  await app.press('Save');
+  await expect(page.getByTestId('weight-entry')).toHaveText([/Today/, /Wed 10 Jun/]);
+});

@@ -7,4 +7,6 @@ export interface DateTimeInputProps {
   readonly value: string;
   readonly maxDate?: LocalDate;
   readonly onChange: (value: string) => void;
+  /** Reports why typed text is not passed to `onChange`, and null once it is. Phone pickers never call it. */
+  readonly onInputError: (message: string | null) => void;
 }

@@ -1,13 +1,16 @@
 import { getUserMessage, UserFacingError } from '@cycling/core/errors';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useCallback, useState } from 'react';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
-export interface ZodForm<Input extends FieldValues, Output> extends UseFormReturn<
-  Input,
-  unknown,
-  Output
-> {
+export interface SubmitBlocking {
+  /** Refuses submission until the returned function is called: for input that `schema` cannot see. */
+  readonly blockSubmit: () => () => void;
+}
+
+export interface ZodForm<Input extends FieldValues, Output>
+  extends UseFormReturn<Input, unknown, Output>, SubmitBlocking {
   readonly submit: () => Promise<void>;
 }
 
@@ -24,7 +27,19 @@ export function useZodForm<Input extends FieldValues, Output>({
   onSubmit,
 }: ZodFormOptions<Input, Output>): ZodForm<Input, Output> {
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  const { clearErrors } = form;
+  const [submitBlocks] = useState(() => new Set<symbol>());
+  const blockSubmit = useCallback(() => {
+    const token = Symbol();
+    submitBlocks.add(token);
+    return () => {
+      submitBlocks.delete(token);
+      clearErrors('root');
+    };
+  }, [submitBlocks, clearErrors]);
   const submit = form.handleSubmit(async (values) => {
+    if (submitBlocks.size > 0)
+      return form.setError('root', { message: 'Correct the marked field first.' });
     try {
       await onSubmit(values);
     } catch (error) {
@@ -32,5 +47,5 @@ export function useZodForm<Input extends FieldValues, Output>({
       form.setError('root', { message: getUserMessage(error) });
     }
   });
-  return { ...form, submit: () => submit() };
+  return { ...form, blockSubmit, submit: () => submit() };
 }
