@@ -23,7 +23,7 @@ export function usePaidFeature(feature: PaidFeature): {
 }
 
 export function ProBadge(): ReactNode {
-  return <Badge label="Pro" tone="accent" icon={Lock} />;
+  return <Badge label="Pro" icon={Lock} />;
 }
 
 interface PaidGateProps {

@@ -119,8 +119,8 @@ export function SwitchRow({
           alignItems: value ? 'flex-end' : 'flex-start',
           borderRadius: RADIUS,
           borderWidth: 2,
-          borderColor: value ? colors.accent : colors.outline,
-          backgroundColor: value ? colors.accent : undefined,
+          borderColor: value ? colors.text : colors.outline,
+          backgroundColor: value ? colors.text : undefined,
         }}
       >
         <View
@@ -128,7 +128,7 @@ export function SwitchRow({
             width: 18,
             height: 18,
             borderRadius: 1,
-            backgroundColor: value ? colors.onAccent : colors.outline,
+            backgroundColor: value ? colors.background : colors.outline,
           }}
         />
       </View>
