@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
-import Import from 'lucide-react-native/icons/import';
+import FileDown from 'lucide-react-native/icons/file-down';
 import type { ReactNode } from 'react';
 import { useToday } from '../../context/useRider';
 import { formatRelativeDate } from '../../ui/format/dates';
@@ -29,7 +29,7 @@ export function RecordsSection(): ReactNode {
         onPress={() => navigate('Backup')}
       />
       <ListRow
-        icon={Import}
+        icon={FileDown}
         title="Import rides"
         subtitle="Ride files or a Strava archive"
         onPress={() => navigate('ImportRides')}

@@ -1,6 +1,6 @@
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import Files from 'lucide-react-native/icons/files';
-import Import from 'lucide-react-native/icons/import';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Merge from 'lucide-react-native/icons/merge';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../ui/EmptyState';
@@ -11,7 +11,7 @@ export function ImportGuide(): ReactNode {
   return (
     <>
       <EmptyState
-        icon={Import}
+        icon={FileDown}
         title="Bring your rides"
         message="With your history here, fitness and best efforts are right from the first day. Files are read on this device."
       />

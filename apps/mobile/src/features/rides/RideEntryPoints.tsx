@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import FileUp from 'lucide-react-native/icons/file-up';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { Button, IconButton } from '../../ui/Button';
 
 const ENTRY_POINTS = [
-  { route: 'ImportRides', icon: FileUp, label: 'Import rides' },
+  { route: 'ImportRides', icon: FileDown, label: 'Import rides' },
   { route: 'AddRide', icon: Plus, label: 'Add a ride by hand' },
 ] as const;
 

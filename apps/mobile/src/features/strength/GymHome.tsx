@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import FileDown from 'lucide-react-native/icons/file-down';
-import FileUp from 'lucide-react-native/icons/file-up';
+import Share from 'lucide-react-native/icons/share';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useRiderMutation } from '../../context/useRiderMutation';
@@ -34,7 +34,7 @@ export function GymHome(): ReactNode {
           title="Import from Strong or Hevy"
           onPress={() => navigate('StrengthImport')}
         />
-        <ListRow icon={FileUp} title="Export as CSV" onPress={csvExport.run} />
+        <ListRow icon={Share} title="Export as CSV" onPress={csvExport.run} />
       </Section>
     </>
   );

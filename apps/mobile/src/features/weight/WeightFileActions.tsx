@@ -1,4 +1,4 @@
-import Download from 'lucide-react-native/icons/download';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useState } from 'react';
 import { useRiderMutation } from '../../context/useRiderMutation';
@@ -17,7 +17,7 @@ export function WeightFileActions(): ReactNode {
         fill
         variant="secondary"
         size="small"
-        icon={Download}
+        icon={FileDown}
         label="Import CSV"
         onPress={filePick.run}
       />
