@@ -33,7 +33,11 @@ export function FuelTrend({ days }: { readonly days: readonly FuelDay[] }): Reac
   }, [days, colors]);
   return (
     <Section title={`Last ${days.length} days`}>
-      <Chart label="Intake and ride energy" spec={spec} />
+      {days.some((day) => day.rideEnergyKcal || day.dietaryEnergyKcal) ? (
+        <Chart label="Intake and ride energy" spec={spec} />
+      ) : (
+        <Text color="muted">No meals or rides in this period.</Text>
+      )}
       <Text variant="caption" color="muted">
         Ride energy is what riding cost on top of your body's daily needs. It comes from your power,
         and is estimated from the load of a ride without it.

@@ -41,7 +41,7 @@ function WeightFigures({
   const { weight } = useUnits();
   const today = useToday();
   return (
-    <Row align="flex-end" justify="space-between" wrap>
+    <Row gap="sm" align="flex-start" justify="space-between" wrap>
       <Stat size="large" label="Trend" term={TREND_TERM} {...weight.getQuantity(trendKg)} />
       <Stat
         label="Latest"
@@ -53,7 +53,7 @@ function WeightFigures({
         term={RATE_TERM}
         value={formatSigned(rate && weight.fromSi(rate.kgPerWeek), 2)}
         unit={weight.unit}
-        caption={rate ? `${formatSigned(100 * rate.fractionPerWeek, 1)}%` : 'Too few weights'}
+        caption={rate ? `${formatSigned(100 * rate.fractionPerWeek, 1)}%` : 'Needs a week'}
       />
     </Row>
   );
