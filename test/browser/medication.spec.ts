@@ -65,7 +65,7 @@ test('acceptance 08: 1 mg of semaglutide 168 h ago gives an estimated level of 0
   await expect(page.getByRole('button', { name: /Rybelsus/ })).toHaveCount(0);
 
   await app.press(/Semaglutide/);
-  await expect(page).toHaveURL(/medicationId=/);
+  await expect(page).toHaveURL(/\/medications\//);
   const medicationUrl = page.url();
   await app.press('Back');
   await app.openTab('Today');

@@ -21,7 +21,7 @@ test('acceptance 09: a free rider who opens the Interval Builder sees the upgrad
   await expect(page.getByRole('heading', { name: 'Upgrade to Pro' })).toBeVisible();
 
   await page.goto('/interval-builder');
-  await app.press(/^Interval builder/);
+  await app.press('See plans');
   await expect(page.getByRole('heading', { name: 'Upgrade to Pro' })).toBeVisible();
   await expect(app.getText('Save workout')).toHaveCount(0);
 });

@@ -1,10 +1,7 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useRiderQuery } from '../../context/useRiderQuery';
 import type { RideSummary } from '../../storage/rides/schema';
-import { EmptyState } from '../../ui/EmptyState';
-import { QueryView } from '../../ui/QueryView';
-import { Screen } from '../../ui/Screen';
+import { FallbackScreen } from '../../ui/FallbackScreen';
 import { loadRide } from '../../use-cases/rides/rideDetail';
 
 interface RideLoaderProps {
@@ -16,18 +13,5 @@ interface RideLoaderProps {
 /** The loading, failed and deleted states of a screen about one ride. */
 export function RideLoader({ rideId, children }: RideLoaderProps): ReactNode {
   const query = useRiderQuery(loadRide, [rideId]);
-  if (query.data) return children(query.data);
-  return (
-    <Screen title="Ride">
-      <QueryView query={query} skeletonHeight={400}>
-        {() => (
-          <EmptyState
-            icon={SearchX}
-            title="Ride not found"
-            message="It was deleted, or it is stored on another device."
-          />
-        )}
-      </QueryView>
-    </Screen>
-  );
+  return query.data ? children(query.data) : <FallbackScreen title="Ride" query={query} />;
 }

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
-import { PaidGate } from '../../context/paidFeature';
+import { usePaidFeature } from '../../context/paidFeature';
 import { DoseWeekSection } from '../../features/insights/DoseWeekSection';
 import { FuellingSection } from '../../features/insights/FuellingSection';
 import { WeightAndPowerSection } from '../../features/insights/WeightAndPowerSection';
+import { LockedScreen } from '../../features/subscription/LockedScreen';
 import { Screen } from '../../ui/Screen';
 
 export function InsightsScreen(): ReactNode {
+  if (!usePaidFeature('insights').isUnlocked) return <LockedScreen feature="insights" />;
   return (
     <Screen title="Insights">
-      <PaidGate feature="insights">
-        <WeightAndPowerSection />
-        <DoseWeekSection />
-        <FuellingSection />
-      </PaidGate>
+      <WeightAndPowerSection />
+      <DoseWeekSection />
+      <FuellingSection />
     </Screen>
   );
 }

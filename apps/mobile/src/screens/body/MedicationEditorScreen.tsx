@@ -2,20 +2,14 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useRiderQuery } from '../../context/useRiderQuery';
 import { MedicationEditor } from '../../features/medication/MedicationEditor';
-import { ErrorBanner } from '../../ui/Banner';
-import { Skeleton } from '../../ui/QueryView';
-import { Screen } from '../../ui/Screen';
+import { FallbackScreen } from '../../ui/FallbackScreen';
 import { loadMedication } from '../../use-cases/medication/medications';
 import { MedicationGate } from './MedicationGate';
 
 function StoredMedicationEditor({ medicationId }: { readonly medicationId: string }): ReactNode {
-  const { data: medication, error } = useRiderQuery(loadMedication, [medicationId]);
-  if (medication) return <MedicationEditor medication={medication} />;
-  return (
-    <Screen title="Edit medication">
-      {error ? <ErrorBanner error={error} /> : <Skeleton height={400} />}
-    </Screen>
-  );
+  const query = useRiderQuery(loadMedication, [medicationId]);
+  if (!query.data) return <FallbackScreen title="Medication" query={query} />;
+  return <MedicationEditor medication={query.data} />;
 }
 
 /** Edits `medicationId`, switches from `replacedId`, or adds a medication. */

@@ -8,7 +8,7 @@ import { OpenDoseCards } from '../../features/medication/OpenDoseCards';
 import { ScheduleSection } from '../../features/medication/ScheduleSection';
 import { WeightByStepSection } from '../../features/weight/WeightByStepSection';
 import { DeleteButton } from '../../ui/DeleteButton';
-import { QueryView } from '../../ui/QueryView';
+import { FallbackScreen } from '../../ui/FallbackScreen';
 import { Screen } from '../../ui/Screen';
 import { deleteMedication, loadMedication } from '../../use-cases/medication/medications';
 import { MedicationGate } from './MedicationGate';
@@ -17,27 +17,20 @@ function MedicationDetail({ medicationId }: { readonly medicationId: string }): 
   const { goBack } = useNavigation();
   const session = useSession();
   const query = useRiderQuery(loadMedication, [medicationId]);
+  const medication = query.data;
+  if (!medication) return <FallbackScreen title="Medication" query={query} />;
   return (
-    <Screen
-      title={query.data?.name ?? 'Medication'}
-      footer={query.isSuccess && <LogDoseButton medication={query.data} />}
-    >
-      <QueryView query={query} skeletonHeight={400}>
-        {(medication) => (
-          <>
-            <OpenDoseCards medicationId={medicationId} />
-            <LevelSection medicationId={medicationId} />
-            <ScheduleSection medication={medication} />
-            <DoseLog medication={medication} />
-            <WeightByStepSection medicationId={medicationId} />
-            <DeleteButton
-              label="Delete this medication"
-              message="Its schedule and all its doses are deleted for good. To keep the history, stop it instead."
-              onConfirm={() => deleteMedication(session, medicationId).then(goBack)}
-            />
-          </>
-        )}
-      </QueryView>
+    <Screen title={medication.name} footer={<LogDoseButton medication={medication} />}>
+      <OpenDoseCards medicationId={medicationId} />
+      <LevelSection medicationId={medicationId} />
+      <ScheduleSection medication={medication} />
+      <DoseLog medication={medication} />
+      <WeightByStepSection medicationId={medicationId} />
+      <DeleteButton
+        label="Delete this medication"
+        message="Its schedule and all its doses are deleted for good. To keep the history, stop it instead."
+        onConfirm={() => deleteMedication(session, medicationId).then(goBack)}
+      />
     </Screen>
   );
 }

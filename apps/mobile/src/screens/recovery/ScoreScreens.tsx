@@ -1,24 +1,18 @@
 import type { ReactNode } from 'react';
-import { PaidGate, usePaidFeature } from '../../context/paidFeature';
+import { usePaidFeature } from '../../context/paidFeature';
 import { LoadRecoveryTrend } from '../../features/recovery/LoadRecoveryTrend';
 import { METRICS } from '../../features/recovery/metrics';
 import { MetricTrend } from '../../features/recovery/MetricTrend';
 import { ScoreComponents } from '../../features/recovery/ScoreComponents';
 import { StrainComponents } from '../../features/recovery/StrainComponents';
 import { StressComponents } from '../../features/recovery/StressComponents';
-import { Screen } from '../../ui/Screen';
+import { LockedScreen } from '../../features/subscription/LockedScreen';
 import { MetricScreen } from './MetricScreen';
 import { useDoseMarkers } from './useDoseMarkers';
 
 function PaidScoreScreen({ metric }: { readonly metric: 'readiness' | 'recovery' }): ReactNode {
   const markers = useDoseMarkers();
-  if (!usePaidFeature(metric).isUnlocked) {
-    return (
-      <Screen title={METRICS[metric].label}>
-        <PaidGate feature={metric}>{null}</PaidGate>
-      </Screen>
-    );
-  }
+  if (!usePaidFeature(metric).isUnlocked) return <LockedScreen feature={metric} />;
   return (
     <MetricScreen metric={metric}>
       {(days) => (

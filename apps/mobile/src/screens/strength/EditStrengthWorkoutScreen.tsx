@@ -1,8 +1,8 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useRiderQuery } from '../../context/useRiderQuery';
-import { FallbackScreen } from '../../features/strength/FallbackScreen';
 import { WorkoutForm } from '../../features/strength/WorkoutForm';
+import { FallbackScreen } from '../../ui/FallbackScreen';
 import { loadStrengthWorkout } from '../../use-cases/strength/workouts';
 
 export function EditStrengthWorkoutScreen({

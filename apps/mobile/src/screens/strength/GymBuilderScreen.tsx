@@ -1,10 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { PaidGate, usePaidFeature } from '../../context/paidFeature';
+import { usePaidFeature } from '../../context/paidFeature';
 import { useRiderQuery } from '../../context/useRiderQuery';
-import { FallbackScreen } from '../../features/strength/FallbackScreen';
 import { TemplateBuilder } from '../../features/strength/TemplateBuilder';
-import { Screen } from '../../ui/Screen';
+import { LockedScreen } from '../../features/subscription/LockedScreen';
+import { FallbackScreen } from '../../ui/FallbackScreen';
 import { loadTemplates } from '../../use-cases/strength/templates';
 
 export function GymBuilderScreen({
@@ -12,12 +12,7 @@ export function GymBuilderScreen({
 }: StaticScreenProps<{ templateId: string } | undefined>): ReactNode {
   const { isUnlocked } = usePaidFeature('gymBuilder');
   const query = useRiderQuery(loadTemplates, []);
-  if (!isUnlocked)
-    return (
-      <Screen title="Gym builder">
-        <PaidGate feature="gymBuilder">{null}</PaidGate>
-      </Screen>
-    );
+  if (!isUnlocked) return <LockedScreen feature="gymBuilder" />;
   if (!query.data) return <FallbackScreen title="Gym builder" query={query} />;
   return (
     <TemplateBuilder template={query.data.find(({ id }) => id === route.params?.templateId)} />

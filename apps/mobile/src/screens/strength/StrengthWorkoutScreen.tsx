@@ -2,10 +2,10 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useRiderQuery } from '../../context/useRiderQuery';
-import { FallbackScreen } from '../../features/strength/FallbackScreen';
 import { WorkoutActions } from '../../features/strength/WorkoutActions';
 import { WorkoutOverview } from '../../features/strength/WorkoutOverview';
 import { IconButton } from '../../ui/Button';
+import { FallbackScreen } from '../../ui/FallbackScreen';
 import { Screen } from '../../ui/Screen';
 import { loadStrengthWorkout } from '../../use-cases/strength/workouts';
 

@@ -1,12 +1,12 @@
 import type { Workout, WorkoutPlan } from '@cycling/core/workouts/workout';
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { PaidGate, usePaidFeature } from '../../context/paidFeature';
+import { usePaidFeature } from '../../context/paidFeature';
 import { useSession } from '../../context/runtimeContext';
 import { useRiderQuery } from '../../context/useRiderQuery';
+import { LockedScreen } from '../../features/subscription/LockedScreen';
 import { IntervalBuilder } from '../../features/workouts/builder/IntervalBuilder';
-import { QueryView } from '../../ui/QueryView';
-import { Screen } from '../../ui/Screen';
+import { FallbackScreen } from '../../ui/FallbackScreen';
 import { loadWorkout, saveWorkout } from '../../use-cases/workouts/library';
 
 /** `workoutId` edits that workout; `templateId` starts a new one as its copy. */
@@ -31,15 +31,9 @@ export function IntervalBuilderScreen({ route }: IntervalBuilderProps): ReactNod
     navigation.dispatch(StackActions.popTo('WorkoutDetail', { workoutId: savedId }));
   }
 
-  if (isUnlocked && query.data !== undefined)
-    return (
-      <IntervalBuilder initialPlan={createInitialPlan(query.data, !workoutId)} onSave={savePlan} />
-    );
+  if (!isUnlocked) return <LockedScreen feature="intervalBuilder" />;
+  if (query.data === undefined) return <FallbackScreen title="Interval builder" query={query} />;
   return (
-    <Screen title="Interval builder">
-      <PaidGate feature="intervalBuilder">
-        <QueryView query={query}>{() => null}</QueryView>
-      </PaidGate>
-    </Screen>
+    <IntervalBuilder initialPlan={createInitialPlan(query.data, !workoutId)} onSave={savePlan} />
   );
 }

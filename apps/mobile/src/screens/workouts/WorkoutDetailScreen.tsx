@@ -11,8 +11,7 @@ import { useRiderQuery } from '../../context/useRiderQuery';
 import { WorkoutOverview } from '../../features/workouts/WorkoutOverview';
 import { Button, IconButton } from '../../ui/Button';
 import { ConfirmDialog } from '../../ui/ConfirmDialog';
-import { EmptyState } from '../../ui/EmptyState';
-import { QueryView } from '../../ui/QueryView';
+import { FallbackScreen } from '../../ui/FallbackScreen';
 import { Screen } from '../../ui/Screen';
 import { loadWorkout, removeWorkout } from '../../use-cases/workouts/library';
 
@@ -27,6 +26,7 @@ export function WorkoutDetailScreen({
   const [isDeleting, setIsDeleting] = useState(false);
   const openBuilder = (params: { workoutId?: string; templateId?: string }): void =>
     isUnlocked ? navigate('IntervalBuilder', params) : showUpgradeSheet();
+  if (!query.data) return <FallbackScreen title="Workout" query={query} />;
 
   const actions = (
     <>
@@ -52,30 +52,16 @@ export function WorkoutDetailScreen({
   return (
     <Screen
       title="Workout"
-      actions={query.data && actions}
+      actions={actions}
       footer={
-        query.data && (
-          <Button
-            icon={Bike}
-            label="Ride this workout"
-            onPress={() => navigate('RideSetup', { workoutId })}
-          />
-        )
+        <Button
+          icon={Bike}
+          label="Ride this workout"
+          onPress={() => navigate('RideSetup', { workoutId })}
+        />
       }
     >
-      <QueryView query={query} skeletonHeight={320}>
-        {(workout) =>
-          workout ? (
-            <WorkoutOverview workout={workout} />
-          ) : (
-            <EmptyState
-              icon={Bike}
-              title="Workout not found"
-              message="It has been deleted. Go back and choose another."
-            />
-          )
-        }
-      </QueryView>
+      <WorkoutOverview workout={query.data} />
       {isDeleting && (
         <ConfirmDialog
           isDestructive

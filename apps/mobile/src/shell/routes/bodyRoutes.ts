@@ -7,7 +7,7 @@ import { WeightLogScreen } from '../../screens/body/WeightLogScreen';
 
 export const BODY_ROUTES = {
   WeightLog: WeightLogScreen,
-  Medication: MedicationScreen,
+  Medication: { screen: MedicationScreen, linking: 'medications/:medicationId' },
   MedicationEditor: MedicationEditorScreen,
   SideEffects: SideEffectsScreen,
   Insights: InsightsScreen,

@@ -8,12 +8,15 @@ import { StrengthLogScreen } from '../../screens/strength/StrengthLogScreen';
 import { StrengthWorkoutScreen } from '../../screens/strength/StrengthWorkoutScreen';
 
 export const STRENGTH_ROUTES = {
-  EditStrengthWorkout: EditStrengthWorkoutScreen,
-  Exercise: ExerciseScreen,
+  EditStrengthWorkout: {
+    screen: EditStrengthWorkoutScreen,
+    linking: 'gym-workouts/:workoutId/edit',
+  },
+  Exercise: { screen: ExerciseScreen, linking: 'exercises/:exerciseKey' },
   Exercises: ExercisesScreen,
   GymBuilder: GymBuilderScreen,
   PastStrengthWorkout: PastStrengthWorkoutScreen,
   StrengthImport: StrengthImportScreen,
   StrengthLog: StrengthLogScreen,
-  StrengthWorkout: StrengthWorkoutScreen,
+  StrengthWorkout: { screen: StrengthWorkoutScreen, linking: 'gym-workouts/:workoutId' },
 };

@@ -3,7 +3,7 @@ import { IntervalBuilderScreen } from '../../screens/workouts/IntervalBuilderScr
 import { WorkoutDetailScreen } from '../../screens/workouts/WorkoutDetailScreen';
 
 export const WORKOUT_ROUTES = {
-  WorkoutDetail: WorkoutDetailScreen,
+  WorkoutDetail: { screen: WorkoutDetailScreen, linking: 'workouts/:workoutId' },
   IntervalBuilder: IntervalBuilderScreen,
   Coaching: CoachingScreen,
 };

@@ -26,8 +26,15 @@ export async function listMedications({ db, userId }: Store): Promise<Medication
     .sort((first, second) => second.steps[0]!.fromDate.localeCompare(first.steps[0]!.fromDate));
 }
 
+export async function findMedication(
+  store: Store,
+  medicationId: string,
+): Promise<Medication | null> {
+  return (await listMedications(store)).find(({ id }) => id === medicationId) ?? null;
+}
+
 export async function getMedication(store: Store, medicationId: string): Promise<Medication> {
-  const medication = (await listMedications(store)).find(({ id }) => id === medicationId);
+  const medication = await findMedication(store, medicationId);
   if (medication) return medication;
   throw new UserFacingError(
     `medicationId ${medicationId} does not exist`,

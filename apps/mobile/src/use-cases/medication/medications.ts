@@ -4,6 +4,7 @@ import { addDays, type LocalDate } from '@cycling/core/time/localDate';
 import { listDoses } from '../../storage/medication/doseRepository';
 import {
   deleteMedicationRow,
+  findMedication,
   getMedication,
   listMedications,
   upsertMedication,
@@ -118,6 +119,9 @@ export function deleteMedication({ store }: RiderContext, medicationId: string):
   return deleteMedicationRow(store, medicationId);
 }
 
-export function loadMedication({ store }: RiderContext, medicationId: string): Promise<Medication> {
-  return getMedication(store, medicationId);
+export function loadMedication(
+  { store }: RiderContext,
+  medicationId: string,
+): Promise<Medication | null> {
+  return findMedication(store, medicationId);
 }
