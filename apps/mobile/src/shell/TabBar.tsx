@@ -2,16 +2,10 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconSource } from '../ui/Icon';
-import { useIsWideLayout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { SPACE, useColors } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
-import { useIsShortLayout } from '../ui/useIsShortLayout';
-
-export function useIsTabRail(): boolean {
-  const isShortLayout = useIsShortLayout();
-  return useIsWideLayout() || isShortLayout;
-}
+import { useIsTabRail } from '../ui/windowLayout';
 
 /** A bottom bar, or a side rail in a wide or short window. */
 export function TabBar({

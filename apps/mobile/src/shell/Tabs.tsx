@@ -9,8 +9,9 @@ import { HistoryScreen } from '../screens/HistoryScreen';
 import { TodayScreen } from '../screens/TodayScreen';
 import { TrendsScreen } from '../screens/TrendsScreen';
 import { WorkoutsScreen } from '../screens/WorkoutsScreen';
+import { useIsTabRail } from '../ui/windowLayout';
 import { renderScreenLayout } from './ScreenLayout';
-import { TabBar, useIsTabRail } from './TabBar';
+import { TabBar } from './TabBar';
 
 const TAB_ICONS = {
   Today: Sun,

@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { Divider, Row, Stack } from './layout';
 import { CONTENT_STYLE, ScreenFrame, type ScreenFrameProps, useHeaderInsets } from './ScreenFrame';
 import { StageProfile } from './StageProfile';
 import { Text } from './Text';
 import { MIN_TARGET_SIZE, SPACE, useColors } from './theme';
-import { useIsShortLayout } from './useIsShortLayout';
+import { useIsShortLayout, useIsTabRail } from './windowLayout';
 
 interface ScreenProps extends ScreenFrameProps {
   readonly title: string;
@@ -93,11 +94,16 @@ export function TabScreen({
   actions,
   ...frameProps
 }: ScreenProps & MastheadProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const isRail = useIsTabRail();
+  // The tab bar already pads the inset of its own edge.
   return (
-    <ScreenFrame
-      hasTabBar
-      header={<Masthead title={title} subtitle={subtitle} actions={actions} />}
-      {...frameProps}
-    />
+    <SafeAreaInsetsContext value={isRail ? { ...insets, left: 0 } : insets}>
+      <ScreenFrame
+        hasBottomBar={!isRail}
+        header={<Masthead title={title} subtitle={subtitle} actions={actions} />}
+        {...frameProps}
+      />
+    </SafeAreaInsetsContext>
   );
 }

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Divider, Stack } from './layout';
 import { MAX_CONTENT_WIDTH, SPACE, useColors } from './theme';
-import { useIsShortLayout } from './useIsShortLayout';
+import { useIsShortLayout } from './windowLayout';
 
 /** The centred column of every screen. A virtualized list applies it to its rows. */
 export const CONTENT_STYLE: ViewStyle = {
@@ -26,8 +26,8 @@ export function ScreenFrame({
   children,
   footer,
   isScrollable = true,
-  hasTabBar = false,
-}: ScreenFrameProps & { readonly header: ReactNode; readonly hasTabBar?: boolean }): ReactNode {
+  hasBottomBar = false,
+}: ScreenFrameProps & { readonly header: ReactNode; readonly hasBottomBar?: boolean }): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const footerPadding = useIsShortLayout() ? SPACE.xs : SPACE.md;
@@ -42,7 +42,7 @@ export function ScreenFrame({
           flex: 1,
           paddingLeft: insets.left,
           paddingRight: insets.right,
-          paddingBottom: hasTabBar ? 0 : insets.bottom,
+          paddingBottom: hasBottomBar ? 0 : insets.bottom,
         }}
       >
         {isScrollable ? (

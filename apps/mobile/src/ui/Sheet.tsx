@@ -6,7 +6,7 @@ import { IconButton } from './Button';
 import { Row, Stack, useIsWideLayout } from './layout';
 import { Text } from './Text';
 import { SPACE, useColors } from './theme';
-import { useIsShortLayout } from './useIsShortLayout';
+import { useIsShortLayout } from './windowLayout';
 
 export interface SheetProps {
   readonly title: string;

@@ -6,7 +6,7 @@ import { Stack } from '../../ui/layout';
 import { LegalLinks } from '../../ui/LegalLinks';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { useIsShortLayout } from '../../ui/useIsShortLayout';
+import { useIsShortLayout } from '../../ui/windowLayout';
 import { isPaid } from '../../use-cases/subscription/entitlementMonitor';
 import { PAID_FEATURES, type PaidFeature } from '../../use-cases/subscription/paidFeatures';
 import { PaidFeatureList } from './PaidFeatureList';
@@ -40,8 +40,8 @@ export function UpgradeProvider({ children }: { readonly children: ReactNode }):
             <Text variant="heading">{PAID_FEATURES[feature].name}</Text>
             <Text>{PAID_FEATURES[feature].benefit}</Text>
           </Card>
-          <PaidFeatureList excludedFeature={feature} />
           {isShortLayout && actions}
+          <PaidFeatureList excludedFeature={feature} />
         </Sheet>
       )}
     </ShowUpgradeContext>
