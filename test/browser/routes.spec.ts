@@ -9,7 +9,7 @@ test('a link to a deleted record or a locked feature explains itself and leads b
     '/rides/deleted/trim': 'Ride not found',
     '/workouts/deleted': 'Workout not found',
     '/gym-workouts/deleted/edit': 'Workout not found',
-    '/exercises/deleted': 'Exercise not found',
+    '/exercise': 'Exercise not found',
     '/medications/deleted': 'Medication not found',
     '/insights': 'Part of Pro',
   };

@@ -12,7 +12,8 @@ export const STRENGTH_ROUTES = {
     screen: EditStrengthWorkoutScreen,
     linking: 'gym-workouts/:workoutId/edit',
   },
-  Exercise: { screen: ExerciseScreen, linking: 'exercises/:exerciseKey' },
+  // exerciseKey stays in the query: it may hold a dot, which makes the server take a path for a file.
+  Exercise: { screen: ExerciseScreen, initialParams: { exerciseKey: '' } },
   Exercises: ExercisesScreen,
   GymBuilder: GymBuilderScreen,
   PastStrengthWorkout: PastStrengthWorkoutScreen,
