@@ -25,7 +25,7 @@ export function Screen({ title, actions, ...frameProps }: ScreenProps): ReactNod
     <View style={useHeaderInsets()}>
       <Row gap="xs" style={[CONTENT_STYLE, { minHeight, paddingHorizontal: SPACE.xs }]}>
         <IconButton icon={ArrowLeft} label="Back" onPress={navigation.goBack} />
-        <Text role="heading" variant="title" numberOfLines={1} style={{ flex: 1 }}>
+        <Text role="heading" variant="title" numberOfLines={2} style={{ flex: 1 }}>
           {title}
         </Text>
         {actions}

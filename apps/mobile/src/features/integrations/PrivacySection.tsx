@@ -1,6 +1,7 @@
 import { HIDDEN_DISTANCE_M } from '@cycling/core/rides/hideRouteEnds';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
+import { useUnits } from '../../context/useRider';
 import { useRiderMutation } from '../../context/useRiderMutation';
 import { useSetting } from '../../context/useSetting';
 import { SwitchRow } from '../../ui/ListRow';
@@ -10,13 +11,14 @@ import { HIDE_ROUTE_ENDS_SETTING, setRoutePrivacy } from '../../use-cases/upload
 
 export function PrivacySection(): ReactNode {
   const [hidesRouteEnds] = useSetting(HIDE_ROUTE_ENDS_SETTING);
+  const { distance } = useUnits();
   const privacyChange = useRiderMutation(setRoutePrivacy);
   return (
     <Section title="Privacy" gap="sm">
       <SwitchRow
         icon={MapPinOff}
         title="Hide where I start and finish"
-        subtitle={`Leaves the first and last ${HIDDEN_DISTANCE_M} m of the route out of uploads and exports.`}
+        subtitle={`Leaves the first and last ${distance.format(HIDDEN_DISTANCE_M)} of the route out of uploads and exports.`}
         value={hidesRouteEnds ?? false}
         onChange={privacyChange.run}
       />

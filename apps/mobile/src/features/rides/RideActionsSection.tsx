@@ -45,7 +45,6 @@ export function RideActionsSection({ ride }: { readonly ride: RideSummary }): Re
           title="Delete this ride?"
           message={`“${ride.title}” is removed from this device for good, and your fitness and best efforts are calculated without it.`}
           confirmLabel="Delete"
-          cancelLabel="Keep"
           onConfirm={confirmDeletion}
           onClose={() => setIsDeleting(false)}
         />
