@@ -22,13 +22,13 @@ export function SimulatorControls({ runtime, standIns }: SimulatorProps): ReactN
     <>
       <SignInHint runtime={runtime} />
       <DemoRiderControls runtime={runtime} />
+      <StoreControls store={standIns.entitlementSource} />
       <ClockControls clock={standIns.clock} />
       <RideControls runtime={runtime} standIns={standIns} />
       <TrainerControls controlPoint={standIns.rideSimulator.trainerControlPoint} />
       <BroadcastControls peripheral={standIns.hrPeripheral} />
       <WatchControls watch={standIns.watchLink} />
       <HealthControls runtime={runtime} source={standIns.healthSource} />
-      <StoreControls store={standIns.entitlementSource} />
       <SpotifyControls spotify={standIns.spotify} />
     </>
   );
