@@ -12,7 +12,6 @@ import type {
   GattConnection,
   SensorSource,
 } from '../services/sensors';
-import { assertNotAborted } from '../use-cases/transferOptions';
 import { createBluetoothCentral } from './bluetoothCentral';
 import { parseBluetoothUuids } from './bluetoothUuid';
 
