@@ -1,4 +1,5 @@
 import { expect, test } from './fixtures';
+import { updateControls } from './liveRide';
 
 const DAY_SEC = 86_400;
 
@@ -92,8 +93,6 @@ test('a rider without a wearable enters sleep and takes a morning reading', asyn
   app,
   page,
 }) => {
-  const updateControls = (changes) =>
-    page.evaluate((values) => simulator.rideSimulator.updateControls(values), changes);
   await app.start();
   await app.press('Enter sleep');
   await app.fill('Awake in between', '25');
@@ -101,17 +100,17 @@ test('a rider without a wearable enters sleep and takes a morning reading', asyn
   await app.press('Save');
   await expect(page.getByTestId('metric-sleepMin')).toContainText('7:35');
 
-  await updateControls({ isStopped: true, hr: 55 });
+  await updateControls(page, { isStopped: true, hr: 55 });
   await app.runUseCase('pairSimulatedSensors', ['strap']);
   await app.press('Morning reading');
   await app.press('Start reading');
   await app.advanceClock(30);
   await app.checkScreen('reading-running');
-  await updateControls({ offSensorIds: ['strap'] });
+  await updateControls(page, { offSensorIds: ['strap'] });
   await app.advanceClock(31);
   await expect(app.getText('The signal was too poor')).toBeVisible();
 
-  await updateControls({ offSensorIds: [] });
+  await updateControls(page, { offSensorIds: [] });
   await app.advanceClock(40);
   await app.press('Start reading');
   await app.advanceClock(61);
