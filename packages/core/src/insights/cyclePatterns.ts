@@ -1,4 +1,3 @@
-import { mean } from 'simple-statistics';
 import { calculateMeanValue, groupBy } from '../collections';
 import type { DatedValue } from './datedValue';
 import { type CycleSample, findExtremeDay } from './rotationTest';
