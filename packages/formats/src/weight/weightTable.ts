@@ -104,7 +104,7 @@ function assertBodyWeightTable({ headers, rows }: CsvTable): void {
   if (rows.length > MAX_ROW_COUNT) {
     throw new UserFacingError(
       `rows.length must be at most ${MAX_ROW_COUNT}, received ${rows.length}`,
-      `The file has more than ${MAX_ROW_COUNT} rows. Split it into smaller files.`,
+      `The file has more than ${MAX_ROW_COUNT.toLocaleString('en-US')} rows. Split it into smaller files.`,
     );
   }
   const personIndex = headers.findIndex((header) => PERSON_HEADER_PATTERN.test(header));
