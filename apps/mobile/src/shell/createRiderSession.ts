@@ -18,48 +18,37 @@ import { startWatchSync } from '../use-cases/watch/watchSync';
 import { startWidgetSync } from '../use-cases/widgets/widgetSync';
 import { startWorkoutRunner } from '../use-cases/workouts/workoutRunner';
 
-export async function createRiderSession(context: RiderContext): Promise<RiderSession> {
-  const entitlement = await startEntitlementMonitor(context);
-  const sensors = startSensorManager(context);
-  const recorder = await startRecorder({ ...context, sensors });
-  const workoutRunner = await startWorkoutRunner({ ...context, sensors }, recorder);
-  const coach = startCoach(context, recorder, workoutRunner);
-  const hrBroadcast = createHrBroadcast(context, sensors);
-  const widgets = startWidgetSync(context, entitlement);
-  const watch = await startWatchSync({ ...context, sensors }, { recorder, hrBroadcast, widgets });
-  const earbuds = startEarbudHr({ ...context, sensors }, { recorder, hrBroadcast });
-  const strengthLog = await startStrengthLog(context);
-  const music = createMusicPlayer(context.services);
-  const healthSync = startHealthSync(context);
-  const doseReminders = startDoseReminders(context);
-  const uploads = startUploadQueue(context);
-  const rideImporter = createRideImporter(context);
+interface SessionWorker {
+  stop(): unknown;
+}
 
-  /** In start order; they stop in reverse. */
-  const workers: { stop(): unknown }[] = [
-    entitlement,
-    sensors,
-    recorder,
-    workoutRunner,
-    coach,
-    hrBroadcast,
-    widgets,
-    startLockScreenSync(context, { recorder, hrBroadcast }),
-    ...(watch ? [watch] : []),
-    earbuds,
-    strengthLog,
-    startRideRecalculation(context),
-    doseReminders,
-    uploads,
-    healthSync,
-    ...(music ? [music] : []),
-    rideImporter,
-  ];
+/** Adds each worker to `workers` as it starts. */
+async function startWorkers(
+  context: RiderContext,
+  workers: SessionWorker[],
+): Promise<Omit<RiderSession, 'stop'>> {
+  function addWorker<T extends SessionWorker | null>(worker: T): T {
+    if (worker) workers.push(worker);
+    return worker;
+  }
+
+  const entitlement = addWorker(await startEntitlementMonitor(context));
+  const sensors = addWorker(startSensorManager(context));
+  const sensorContext = { ...context, sensors };
+  const recorder = addWorker(await startRecorder(sensorContext));
+  const workoutRunner = addWorker(await startWorkoutRunner(sensorContext, recorder));
+  const coach = addWorker(startCoach(context, recorder, workoutRunner));
+  const hrBroadcast = addWorker(createHrBroadcast(context, sensors));
+  const widgets = addWorker(startWidgetSync(context, entitlement));
+  addWorker(startLockScreenSync(context, { recorder, hrBroadcast }));
+  const watch = addWorker(await startWatchSync(sensorContext, { recorder, hrBroadcast, widgets }));
+  const earbuds = addWorker(startEarbudHr(sensorContext, { recorder, hrBroadcast }));
+  const strengthLog = addWorker(await startStrengthLog(context));
+  addWorker(startRideRecalculation(context));
 
   return {
-    ...context,
+    ...sensorContext,
     entitlement,
-    sensors,
     recorder,
     workoutRunner,
     coach,
@@ -68,19 +57,32 @@ export async function createRiderSession(context: RiderContext): Promise<RiderSe
     watch,
     earbuds,
     strengthLog,
-    music,
-    doseReminders,
-    healthSync,
-    uploads,
-    rideImporter,
-    async stop() {
-      for (const worker of workers.splice(0).reverse()) {
-        try {
-          await worker.stop();
-        } catch (error) {
-          console.error(error);
-        }
-      }
-    },
+    music: addWorker(createMusicPlayer(context.services)),
+    doseReminders: addWorker(startDoseReminders(context)),
+    uploads: addWorker(startUploadQueue(context)),
+    healthSync: addWorker(startHealthSync(context)),
+    rideImporter: addWorker(createRideImporter(context)),
   };
+}
+
+export async function createRiderSession(context: RiderContext): Promise<RiderSession> {
+  const workers: SessionWorker[] = [];
+
+  async function stopWorkers(): Promise<void> {
+    for (const worker of workers.splice(0).reverse()) {
+      try {
+        await worker.stop();
+      } catch (error) {
+        console.error(error);
+      }
+    }
+  }
+
+  try {
+    return { ...(await startWorkers(context, workers)), stop: stopWorkers };
+  } catch (error) {
+    // A retry must not run beside the recorder of the failed start.
+    await stopWorkers();
+    throw error;
+  }
 }
