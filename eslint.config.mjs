@@ -2,7 +2,7 @@ import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/{browser,corpus,native,soak}/**'];
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/{browser,compatibility,corpus,native,soak}/**'];
 
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'apps/mobile/{ios,android}', '**/test-results']),
