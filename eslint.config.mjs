@@ -2,7 +2,10 @@ import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/{browser,compatibility,corpus,native,soak}/**'];
+const TEST_FILES = [
+  '**/*.test.{ts,tsx}',
+  'test/{browser,compatibility,corpus,native,screenshots,soak}/**',
+];
 
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'apps/mobile/{ios,android}', '**/test-results']),
