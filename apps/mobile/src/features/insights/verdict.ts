@@ -55,7 +55,7 @@ export function createVerdict({ fromDate, series: { weight, power } }: WeightAnd
   const { baseline, current } = power.values!;
   const caveat =
     powerDirection === 'down' ? ' Efforts that were not all-out would look the same.' : '';
-  const comparison = `Your best 20 minutes of the last four weeks is ${formatNumber(current)} W, against ${formatNumber(baseline)} W`;
+  const comparison = `Your best 20 minutes of the last four weeks is ${formatNumber(current)}\u00a0W, against ${formatNumber(baseline)}\u00a0W`;
   const [baselineDay] = power.points[0]!;
   // A late baseline covers another period than the weight change, so the headline omits weight.
   if (baselineDay - toEpochDay(fromDate) > BEST_WINDOW_DAY_COUNT) {
