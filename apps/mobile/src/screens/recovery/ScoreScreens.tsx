@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { usePaidFeature } from '../../context/paidFeature';
 import { LoadRecoveryTrend } from '../../features/recovery/LoadRecoveryTrend';
-import { METRICS } from '../../features/recovery/metrics';
 import { MetricTrend } from '../../features/recovery/MetricTrend';
 import { ScoreComponents } from '../../features/recovery/ScoreComponents';
 import { StrainComponents } from '../../features/recovery/StrainComponents';
