@@ -14,7 +14,11 @@ export function LegalLinks(): ReactNode {
   return (
     <Row wrap gap="xl" justify="center">
       {links.map(({ label, url }) => (
-        <Touchable key={label} role="link" onPress={() => void Linking.openURL(url)}>
+        <Touchable
+          key={label}
+          accessibilityHint="Opens in the browser"
+          onPress={() => void Linking.openURL(url)}
+        >
           <Text variant="caption" color="muted" style={{ textDecorationLine: 'underline' }}>
             {label}
           </Text>
