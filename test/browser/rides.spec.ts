@@ -45,6 +45,7 @@ test('acceptance 10: a finished ride exports as a valid GPX file with track poin
   const title = `<b>Col & "back"</b> 🚴`;
   await app.press('Edit ride');
   await app.fill('Title', title);
+  await app.checkScreen('ride-edit');
   await app.press('Save');
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
 
