@@ -22,13 +22,19 @@ export function assertNotRecording({ recorder }: RiderSession): void {
     );
 }
 
-/** The samples of one ride take about as long to transfer as this many other rows. */
-const STREAMS_ROW_WEIGHT = 30;
+/** Roughly the transfer time of a row, relative to a row of any other table. */
+const ROW_WEIGHTS: Partial<Record<string, number>> = {
+  dailyMetrics: 10,
+  healthDay: 10,
+  ride: 10,
+  rideStreams: 30,
+  strengthEntry: 4,
+};
 
 export type PageCounter = (tableName: string, rowCount: number) => void;
 
 function weighRows(tableName: string, rowCount: number): number {
-  return tableName === 'rideStreams' ? STREAMS_ROW_WEIGHT * rowCount : rowCount;
+  return (ROW_WEIGHTS[tableName] ?? 1) * rowCount;
 }
 
 /** Returns the function to call after each page. It throws once the transfer must end. */
