@@ -2,7 +2,7 @@ import { UserFacingError } from '@cycling/core/errors';
 import fc from 'fast-check';
 
 /** Copies of `original` with a few bytes overwritten, a span removed, or the end cut off. */
-function createMutationArbitrary(original: Uint8Array): fc.Arbitrary<Uint8Array> {
+export function createMutationArbitrary(original: Uint8Array): fc.Arbitrary<Uint8Array> {
   const offset = fc.nat(original.length - 1);
   const byte = fc.oneof(
     fc.nat(255),

@@ -21,3 +21,23 @@ test.each([
 ])('decodeControlResponse reads "%s"', (hex, expected) => {
   expect(decodeControlResponse(Buffer.from(hex, 'hex'))).toEqual(expected);
 });
+
+test('decodeControlResponse reads any response, and no truncated packet or other opcode', () => {
+  const byte = fc.nat(255);
+  const otherOpcode = byte.filter((opcode) => opcode !== 0x80);
+  fc.assert(
+    fc.property(
+      byte,
+      byte,
+      fc.uint8Array(),
+      fc.nat(2),
+      otherOpcode,
+      (requestOpcode, resultCode, parameters, truncatedLength, opcode) => {
+        const bytes = Uint8Array.of(0x80, requestOpcode, resultCode, ...parameters);
+        expect(decodeControlResponse(bytes)).toEqual({ requestOpcode, resultCode });
+        expect(decodeControlResponse(bytes.subarray(0, truncatedLength))).toBeNull();
+        expect(decodeControlResponse(bytes.with(0, opcode))).toBeNull();
+      },
+    ),
+  );
+});

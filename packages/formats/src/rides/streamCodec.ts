@@ -67,6 +67,8 @@ export function decodeRideStreams(bytes: Uint8Array): RideStreams {
   if (bytes[0] !== CODEC_VERSION) {
     throw new RangeError(`stream codec version must be ${CODEC_VERSION}, received ${bytes[0]}`);
   }
+  if (bytes.length <= HEADER_BYTES)
+    throw new RangeError(`bytes.length must be over ${HEADER_BYTES}, received ${bytes.length}`);
   const header = createDataView(bytes);
   const bodyBytes = header.getUint32(BODY_SIZE_OFFSET);
   assertAtMost('bodyBytes', bodyBytes, getMaxBodyBytes(MAX_RIDE_SAMPLE_COUNT));
