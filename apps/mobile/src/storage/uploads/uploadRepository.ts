@@ -50,11 +50,11 @@ export async function updateUpload(
 }
 
 /** A requeued upload is not automatic, so that it stays if `autoUpload` has been turned off since. */
-export async function requeuePendingUploads({ db, userId }: Store): Promise<void> {
+export async function requeuePendingUploads({ db, userId }: Store, rideId?: string): Promise<void> {
   await db
     .updateTable('upload')
     .set({ status: 'queued', isAutomatic: 0 })
-    .where((builder) => builder.and({ userId, status: 'pending' }))
+    .where((builder) => builder.and({ userId, status: 'pending', ...(rideId && { rideId }) }))
     .execute();
 }
 

@@ -4,6 +4,7 @@ import { deleteRideRow, updateRide } from '../../storage/rides/rideRepository';
 import type { RideAttributes } from '../../storage/rides/schema';
 import { saveRideTombstone } from '../../storage/rides/tombstoneRepository';
 import { runTransaction } from '../../storage/store';
+import { requeuePendingUploads } from '../../storage/uploads/uploadRepository';
 import type { RiderContext } from '../riderContext';
 import { createDefaultTitle } from './defaultTitle';
 import {
@@ -31,7 +32,7 @@ export function editRide(
   });
 }
 
-/** Permanently removes the samples outside `range`. */
+/** Permanently removes the samples outside `range`, also from files that wait on the server. */
 export function trimRide(
   { store }: RiderContext,
   rideId: string,
@@ -47,6 +48,7 @@ export function trimRide(
       reportedDistanceM: ride.reportedDistanceM && ride.reportedDistanceM * keptShare,
     };
     await replaceStoredRide(transaction, attributes, sliceRideStreams(streams, range));
+    await requeuePendingUploads(transaction, rideId);
   });
 }
 

@@ -11,7 +11,7 @@ import { runTransaction } from '../../storage/store';
 import { listServerUploads } from '../../storage/uploads/uploadRepository';
 import { deleteLocalData } from '../account/deleteLocalData';
 import { saveCredentials } from '../account/signIn';
-import { deleteRide } from '../rides/editRide';
+import { deleteRide, trimRide } from '../rides/editRide';
 import { createRideFile } from '../rides/exportRide';
 import { saveRide } from '../rides/saveRide';
 import { connectWithOAuth, disconnectPlatform, setAutoUpload } from './connections';
@@ -213,6 +213,19 @@ test('hiding route ends replaces a file that is pending on the server', async ()
   await waitForUpload(session, { status: 'delivered' });
   const routes = getArrivals().map(({ content }) => decodeRideFile(content)[0].streams.channels);
   expect(routes.map(({ latitudeDeg }) => latitudeDeg[0])).toEqual([NaN]);
+});
+
+test('trimming a ride replaces its file that is pending on the server', async () => {
+  const { session, getArrivals, suspendDelivery } = await connectRider();
+  await suspendDelivery();
+  await saveRide(session, RIDE);
+  await waitForUpload(session, { status: 'pending' });
+  await trimRide(session, 'ride', { startIndex: 0, endIndex: 400 });
+  await waitForUpload(session, { status: 'pending' });
+  await connectWithOAuth(session, 'strava');
+  await waitForUpload(session, { status: 'delivered' });
+  const rides = getArrivals().flatMap(({ content }) => decodeRideFile(content));
+  expect(rides.map(({ streams }) => streams.offsetsSec.length)).toEqual([400]);
 });
 
 test('a declined upload scope is explained', async () => {
