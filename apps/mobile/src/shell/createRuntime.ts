@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Services } from '../services/services';
 import { deleteAccountRecords, findAccountEmail } from '../storage/account/accountRepository';
 import { type Database, initializeDatabase } from '../storage/database';
+import { truncateWriteAheadLog } from '../storage/writeAheadLog';
 import { deleteLocalData } from '../use-cases/account/deleteLocalData';
 import {
   clearCredentials,
@@ -95,6 +96,7 @@ export function createRuntime(services: Services): Runtime {
       await restartSession(async ({ store }) => {
         await deleteAccountRecords(store);
         await clearCredentials(services);
+        await truncateWriteAheadLog(store.db);
       });
     },
   };

@@ -1,6 +1,7 @@
 import { resetAccountRecords } from '../../storage/account/accountRepository';
 import { runTransaction } from '../../storage/store';
 import { listServerUploads, saveServerUpload } from '../../storage/uploads/uploadRepository';
+import { truncateWriteAheadLog } from '../../storage/writeAheadLog';
 import { deleteSpotifyTokens } from '../music/spotifyTokens';
 import type { RiderContext } from '../riderContext';
 
@@ -12,4 +13,5 @@ export async function deleteLocalData({ store, email, services }: RiderContext):
     for (const key of uploadKeys) await saveServerUpload(transaction, key);
   });
   await deleteSpotifyTokens(services);
+  await truncateWriteAheadLog(store.db);
 }
