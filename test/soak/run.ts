@@ -37,4 +37,6 @@ async function runSuites() {
   }
 }
 
-runSuites();
+// Node also exits when a suite awaits a promise that never settles, which must not pass.
+process.exitCode = 1;
+runSuites().then(() => (process.exitCode = 0));
