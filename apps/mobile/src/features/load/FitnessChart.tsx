@@ -20,7 +20,7 @@ export function FitnessChart({ range }: { readonly range: DateRange }): ReactNod
         points: query.data?.map((day) => [toEpochDay(day.localDate), day[key]]) ?? [],
       })),
       xAxis: { kind: 'date' },
-      yAxis: { unit: '' },
+      yAxis: { unit: 'TSS/day' },
     }),
     [query.data, colors],
   );
