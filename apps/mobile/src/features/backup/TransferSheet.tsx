@@ -50,7 +50,7 @@ export function TransferSheet({
       {children}
       {isPending && (
         <Stack gap="xs">
-          <Figure value={formatPercent(fraction)} />
+          <Figure value={formatPercent(fraction, 1)} />
           <ProgressBar label="Progress" fraction={fraction} />
         </Stack>
       )}

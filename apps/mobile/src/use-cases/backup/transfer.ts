@@ -27,7 +27,7 @@ const ROW_WEIGHTS: Partial<Record<string, number>> = {
   dailyMetrics: 10,
   healthDay: 10,
   ride: 10,
-  rideStreams: 30,
+  rideStreams: 75,
   strengthEntry: 4,
 };
 
