@@ -6,10 +6,11 @@ export const DATABASE_NAME = 'cycling.db';
 /** Preparing and finalizing are two of a statement's round trips to the database thread. */
 const MAX_CACHED_STATEMENT_COUNT = 128;
 
+/** Without the limit, in bytes, the log keeps the size of the largest transaction, such as a restore. */
+const WAL_PRAGMAS = 'pragma journal_mode = wal; pragma journal_size_limit = 8000000';
+
 /** `filePragmas` suit the platform's file system, and run before the first read. */
-export async function openSqlConnection(
-  filePragmas = 'pragma journal_mode = wal',
-): Promise<SqlConnection> {
+export async function openSqlConnection(filePragmas = WAL_PRAGMAS): Promise<SqlConnection> {
   const database = await openDatabaseAsync(DATABASE_NAME);
   await database.execAsync(filePragmas);
   /** In order of last use. */
