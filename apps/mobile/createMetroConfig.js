@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { getDefaultConfig } = require('expo/metro-config');
 
 module.exports = function createMetroConfig(projectRoot) {
@@ -9,5 +10,7 @@ module.exports = function createMetroConfig(projectRoot) {
     .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
     .sort()
     .join();
+  // Metro's default is a single worker on two cores.
+  config.maxWorkers = availableParallelism();
   return config;
 };

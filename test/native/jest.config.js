@@ -19,6 +19,7 @@ const BABEL_OPTIONS = {
 };
 
 module.exports = {
+  maxWorkers: 2,
   testTimeout: 300_000,
   // TanStack Query keeps a five-minute garbage collection timer for each unmounted query.
   forceExit: true,
