@@ -78,9 +78,13 @@ export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   const serverUrl = resolveDatabaseUrl();
   const databaseName = `cycling_test_${randomBytes(8).toString('hex')}`;
   await runMaintenanceStatement(serverUrl, `create database ${databaseName}`);
+  const dropStatement = `drop database if exists ${databaseName}`;
   return {
     databaseUrl: replaceDatabaseName(serverUrl, databaseName),
+    // Only a superuser may force out an autovacuum worker, which a plain drop ends by itself.
     dropDatabase: () =>
-      runMaintenanceStatement(serverUrl, `drop database if exists ${databaseName} with (force)`),
+      runMaintenanceStatement(serverUrl, `${dropStatement} with (force)`).catch(() =>
+        runMaintenanceStatement(serverUrl, dropStatement),
+      ),
   };
 }
