@@ -1,4 +1,3 @@
-const { availableParallelism } = require('node:os');
 const { getDefaultConfig } = require('expo/metro-config');
 
 module.exports = function createMetroConfig(projectRoot) {
@@ -10,7 +9,5 @@ module.exports = function createMetroConfig(projectRoot) {
     .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
     .sort()
     .join();
-  // Metro's default is a single worker on two cores.
-  config.maxWorkers = availableParallelism();
   return config;
 };
